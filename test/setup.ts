@@ -1,0 +1,25 @@
+import { act, configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+import { toast } from "sonner-native";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+// The jestSetup of FlashList 2.0.2 substitutes a missing export, so only the measurements are mocked.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
+}));
+
+setUpTests();
+configure({ asyncUtilTimeout: 20000 });
+
+// A visible toast holds a timer that delays the Jest exit.
+afterEach(() => act(() => void toast.dismiss()));
