@@ -1,0 +1,123 @@
+import { amountSchema, getDefaultAmount, type Amount, type FoodAmount } from "@/domain/amount";
+import { shiftDay } from "@/domain/dates";
+import type { Food, UserFood } from "@/domain/food";
+import type { MealSlot } from "@/domain/meals";
+import type { SqlExecutor } from "@/services/sql";
+import { foodsTable } from "../schemas/foodsTable";
+import type { Store } from "../store";
+import { insertRecords, selectRecords } from "../table";
+
+const RECENT_FOOD_COUNT = 20;
+const USUAL_FOODS = { maxCount: 5, windowDayCount: 28, minDayCount: 2 };
+
+/** A SQL condition on `foods`: not deleted, and not replaced by the user's edited copy. */
+export const IS_ACTIVE_FOOD = `foods.deleted_at IS NULL AND foods.id NOT IN (
+  SELECT replaces_food_id FROM foods WHERE replaces_food_id IS NOT NULL AND deleted_at IS NULL)`;
+
+async function findUserFood(executor: SqlExecutor, id: string): Promise<UserFood | null> {
+  const [food] = await selectRecords(executor, foodsTable, "WHERE id = ?", [id]);
+  return food ?? null;
+}
+
+/** Copies catalog foods into the user database, so that they can be logged without the catalog. */
+export async function keepCatalogFoods(transaction: SqlExecutor, foods: readonly Food[]) {
+  for (const food of foods.filter(({ source }) => source === "usda")) {
+    const isFavorite = (await findUserFood(transaction, food.id))?.isFavorite ?? false;
+    const copy = { ...food, isFavorite, replacesFoodId: null, deletedAt: null };
+    await insertRecords(transaction, foodsTable, [copy], "update");
+  }
+}
+
+/** The foods in the user database: custom foods, recipes and the catalog foods in use. */
+export function createUserFoodRepo({ database, clock }: Store) {
+  async function getLastAmounts(foods: readonly Food[]): Promise<Map<string, Amount>> {
+    const rows = await database.queryRows(
+      `SELECT food_id, quantity, unit_label, unit_base_amount
+       FROM json_each(?) AS food_ids JOIN entries ON entries.rowid = (
+         SELECT rowid FROM entries WHERE food_id = food_ids.value
+         ORDER BY created_at DESC, rowid DESC LIMIT 1)`,
+      [JSON.stringify(foods.map((food) => food.id))],
+    );
+    return new Map(
+      rows.map((row) => [
+        String(row.food_id),
+        amountSchema.parse({
+          quantity: row.quantity,
+          unit: { label: row.unit_label, baseAmount: row.unit_base_amount },
+        }),
+      ]),
+    );
+  }
+
+  /** Pairs each food with the amount last logged, else one serving. */
+  async function attachDefaultAmounts(foods: readonly Food[]): Promise<FoodAmount[]> {
+    const lastAmounts = await getLastAmounts(foods);
+    return foods.map((food) => ({
+      food,
+      amount: getDefaultAmount(food, lastAmounts.get(food.id) ?? null),
+    }));
+  }
+
+  async function selectFoodAmounts(clause: string, parameters: (string | number)[] = []) {
+    return attachDefaultAmounts(await selectRecords(database, foodsTable, clause, parameters));
+  }
+
+  return {
+    attachDefaultAmounts,
+
+    /** Includes deleted foods. */
+    findFood: (id: string) => findUserFood(database, id),
+
+    listRecentFoods: () =>
+      selectFoodAmounts(
+        `JOIN entries ON entries.rowid = (
+           SELECT rowid FROM entries WHERE food_id = foods.id
+           ORDER BY created_at DESC, rowid DESC LIMIT 1)
+         WHERE ${IS_ACTIVE_FOOD} ORDER BY entries.created_at DESC, entries.rowid DESC LIMIT ?`,
+        [RECENT_FOOD_COUNT],
+      ),
+
+    /** The foods eaten at `meal` on the most days of the four weeks before `date`. */
+    listUsualFoods: ({ date, meal }: MealSlot) =>
+      selectFoodAmounts(
+        `JOIN (
+           SELECT food_id, count(DISTINCT date) AS day_count, max(date) AS last_day
+           FROM entries INDEXED BY entries_by_date
+           WHERE date >= ? AND date < ? AND meal = ? GROUP BY food_id
+         ) AS usage ON usage.food_id = foods.id
+         WHERE day_count >= ? AND ${IS_ACTIVE_FOOD} ORDER BY day_count DESC, last_day DESC LIMIT ?`,
+        [
+          shiftDay(date, -USUAL_FOODS.windowDayCount),
+          date,
+          meal,
+          USUAL_FOODS.minDayCount,
+          USUAL_FOODS.maxCount,
+        ],
+      ),
+
+    listFavoriteFoods: () =>
+      selectFoodAmounts(`WHERE is_favorite AND ${IS_ACTIVE_FOOD} ORDER BY search_text`),
+
+    /** Custom foods and recipes. */
+    listOwnFoods: () =>
+      selectFoodAmounts(`WHERE source <> 'usda' AND ${IS_ACTIVE_FOOD} ORDER BY search_text`),
+
+    /** Creates or updates a custom food. */
+    saveFood: (food: UserFood) => insertRecords(database, foodsTable, [food], "update"),
+
+    setFavorite: (food: Food, isFavorite: boolean) =>
+      database.runTransaction(async (transaction) => {
+        await keepCatalogFoods(transaction, [food]);
+        await transaction.execute("UPDATE foods SET is_favorite = ? WHERE id = ?", [
+          Number(isFavorite),
+          food.id,
+        ]);
+      }),
+
+    setDeleted: (id: string, isDeleted: boolean) =>
+      database.execute("UPDATE foods SET deleted_at = ? WHERE id = ?", [
+        isDeleted ? clock.getNow().toISOString() : null,
+        id,
+      ]),
+  };
+}

@@ -1,0 +1,20 @@
+import { checkInSchema } from "@/domain/checkIn";
+import { datedGoalsSchema } from "@/domain/goals";
+import { importBatchSchema } from "@/domain/importBatch";
+import { metadataItemSchema } from "@/domain/metadata";
+import { profileSchema } from "@/domain/profile";
+import { recipeSchema } from "@/domain/recipe";
+import { savedMealSchema } from "@/domain/savedMeal";
+import { waterLogSchema } from "@/domain/water";
+import { weightLogSchema } from "@/domain/weight";
+import { defineTable } from "./defineTable";
+
+export const profileTable = defineTable("profile", profileSchema);
+export const goalsTable = defineTable("goals", datedGoalsSchema);
+export const recipesTable = defineTable("recipes", recipeSchema, ["ingredients"]);
+export const savedMealsTable = defineTable("saved_meals", savedMealSchema, ["items"]);
+export const waterLogsTable = defineTable("water_logs", waterLogSchema);
+export const weightLogsTable = defineTable("weight_logs", weightLogSchema);
+export const checkInsTable = defineTable("check_ins", checkInSchema);
+export const importBatchesTable = defineTable("import_batches", importBatchSchema);
+export const metadataTable = defineTable("metadata", metadataItemSchema);

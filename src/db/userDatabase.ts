@@ -1,0 +1,34 @@
+import { createSerialQueue } from "@/domain/serialQueue";
+import type { SqlConnection, SqlExecutor } from "@/services/sql";
+
+export interface UserDatabase extends SqlConnection {
+  /**
+   * Commits if `task` resolves and rolls back if it rejects. `task` must use only `transaction`:
+   * a call on the database waits for the transaction to end, which is a deadlock.
+   */
+  runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+}
+
+/** Queues all work on `connection`, so that no statement joins another caller's transaction. */
+export function createUserDatabase(connection: SqlConnection): UserDatabase {
+  const enqueue = createSerialQueue();
+  return {
+    execute: (sql, parameters) => enqueue(() => connection.execute(sql, parameters)),
+    queryRows: (sql, parameters) => enqueue(() => connection.queryRows(sql, parameters)),
+    executeScript: (sql) => enqueue(() => connection.executeScript(sql)),
+    close: () => enqueue(() => connection.close()),
+    runTransaction: (task) =>
+      enqueue(async () => {
+        await connection.executeScript("BEGIN IMMEDIATE");
+        try {
+          const result = await task(connection);
+          await connection.executeScript("COMMIT");
+          return result;
+        } catch (error) {
+          // After some errors, such as a full disk, SQLite has rolled back and ROLLBACK fails.
+          await connection.executeScript("ROLLBACK").catch(() => undefined);
+          throw error;
+        }
+      }),
+  };
+}
