@@ -1,0 +1,23 @@
+import { foodSchema, type Food } from "@/domain/food";
+import type { SqlRow } from "@/services/sql";
+
+/** The columns of the `foods` view that `parseCatalogFood` reads. */
+export const CATALOG_FOOD_COLUMNS = `foods.id, fdc_id, gtin, name, brand, category, base_unit,
+  portions, kcal, protein, carb, fat, fiber, sugars, saturated_fat, sodium`;
+
+export function parseCatalogFood(row: SqlRow): Food {
+  const portions: [label: string, baseAmount: number][] = JSON.parse(String(row.portions));
+  const { kcal, protein, carb, fat, fiber, sugars, saturated_fat: saturatedFat, sodium } = row;
+  return foodSchema.parse({
+    id: row.id,
+    source: "usda",
+    fdcId: row.fdc_id,
+    gtin: row.gtin,
+    name: row.name,
+    brand: row.brand,
+    category: row.category,
+    baseUnit: row.base_unit,
+    portions: portions.map(([label, baseAmount]) => ({ label, baseAmount })),
+    referenceNutrients: { kcal, protein, carb, fat, fiber, sugars, saturatedFat, sodium },
+  });
+}
