@@ -9,6 +9,7 @@ const roots = ["src", "test", "scripts", "data"].map((directory) => `<rootDir>/$
 
 module.exports = {
   testTimeout: 120000,
+  globalSetup: "<rootDir>/test/globalSetup.js",
   projects: [
     {
       displayName: "logic",

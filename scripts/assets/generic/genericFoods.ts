@@ -1,0 +1,126 @@
+import type { FoodCategory } from "@/domain/foodCategories";
+import { roundHalfUp } from "@/domain/numbers";
+import { scaleNutrients, type Nutrients } from "@/domain/nutrients";
+import type { StapleFood } from "@data/stapleFood";
+import type { CatalogFood, CatalogTier } from "../catalog/catalogFood";
+import { getNameKey } from "../text/nameKey";
+import type { GenericRecord } from "../usda/genericRecord";
+import { getGenericCategory } from "./genericCategory";
+import { cleanGenericName, removeSurveyCodes } from "./genericName";
+import { findDensity, listPortions, parsePortions } from "./genericPortions";
+import { estimateServing } from "./servingEstimate";
+
+type CompleteRecord = GenericRecord & { nutrients: Nutrients };
+
+const SR_NATIVE_FOODS_GROUP = 3500;
+const OBSCURE_DESCRIPTION =
+  /\b(imported|industrial|USDA Commodity|school|separable fat|(external|seam|subcutaneous|intermuscular) fat|carcass|composite of|mechanically|choice|select|prime(?! rib)|added solution|unenriched|as ingredient|for use (on|with)|lungs?|spleen|pancreas|brains?|thymus|giblets|capons|stewing|skin only)\b|(boiled|drained|cooked), with salt/i;
+
+const DRINK_CATEGORIES: FoodCategory[] = ["alcohol", "coffee", "drink", "milk", "supplement"];
+const SOLID_DESCRIPTION =
+  /yogurt|sour|whipped|topping|condensed|\bbar\b|\b(dry|dried|powder(ed)?|mix|concentrate|instant)\b/i;
+const PREPARED_DESCRIPTION = /(?<!not )\b(prepared with|reconstituted|diluted|made with)\b/;
+
+function isDrink({ description }: GenericRecord, category: FoodCategory): boolean {
+  if (!DRINK_CATEGORIES.includes(category)) return false;
+  return PREPARED_DESCRIPTION.test(description) || !SOLID_DESCRIPTION.test(description);
+}
+
+/** The fields that depend on the base unit, which is ml if there is a `density` in g per ml. */
+function convertToBaseUnit(
+  nutrients: Nutrients,
+  portions: StapleFood["portions"],
+  density: number | null,
+): Pick<CatalogFood, "baseUnit" | "referenceNutrients" | "portions"> {
+  return {
+    baseUnit: density ? "ml" : "g",
+    referenceNutrients: scaleNutrients(nutrients, density ?? 1),
+    portions: portions.map(([label, grams]) => ({
+      label,
+      baseAmount: Math.max(0.1, roundHalfUp(grams / (density ?? 1), 1)),
+    })),
+  };
+}
+
+function getTier(record: GenericRecord, category: FoodCategory, brand: string | null): CatalogTier {
+  const isNativeFood = record.dataset === "sr" && record.groupCode === SR_NATIVE_FOODS_GROUP;
+  if (category === "babyFood" || isNativeFood) return "obscure";
+  if (brand) return "branded";
+  return OBSCURE_DESCRIPTION.test(record.description) ? "obscure" : "generic";
+}
+
+/** Common foods have short names, and USDA weighed more portions of them. */
+function estimatePopularity(record: GenericRecord, name: string): number {
+  const qualifierCount = name.split(",").length - 1;
+  const surveyBonus = record.dataset === "survey" ? 10 : 0;
+  const portionBonus = 2 * Math.min(record.portions.length, 6);
+  return Math.max(0, 150 + surveyBonus + portionBonus - name.length - 5 * qualifierCount);
+}
+
+function listAliases({ synonyms, description }: GenericRecord): string[] {
+  const [, removedClass = ""] = /^(Fish|Nuts|Seeds|Cereals),/.exec(description) ?? [];
+  return [removedClass, ...synonyms.map((synonym) => removeSurveyCodes(`, ${synonym}`))].filter(
+    (alias) => alias !== "" && !/commodity|URMIS|\d{3}|^(any|all) /i.test(alias),
+  );
+}
+
+function createGenericFood(record: CompleteRecord): CatalogFood {
+  const { name, brand } = cleanGenericName(record.description);
+  const category = getGenericCategory(record);
+  const portions = parsePortions(record.portions);
+  const labeledPortions = listPortions(portions, estimateServing(record, category, portions));
+  const density = isDrink(record, category) ? findDensity(portions) : null;
+  return {
+    id: record.id,
+    fdcId: record.fdcId,
+    name,
+    brand,
+    category,
+    ...convertToBaseUnit(record.nutrients, labeledPortions, density),
+    tier: getTier(record, category, brand),
+    popularity: estimatePopularity(record, name),
+    aliases: listAliases(record),
+    gtins: [],
+    isBarcodeOnly: false,
+  };
+}
+
+function createStapleFood(staple: StapleFood, record: CompleteRecord): CatalogFood {
+  const { portions, density = null, ...fields } = staple;
+  return {
+    ...createGenericFood(record),
+    ...fields,
+    ...convertToBaseUnit(record.nutrients, portions, density),
+    brand: null,
+    tier: "staple",
+  };
+}
+
+function hasEnergy(record: GenericRecord): record is CompleteRecord {
+  return record.nutrients.kcal !== null;
+}
+
+/**
+ * Cleans `records` and applies `staples`, which are ordered most eaten first. Of foods with one
+ * name, search lists the staple, else the first in `records`.
+ */
+export function createGenericFoods(records: GenericRecord[], staples: StapleFood[]): CatalogFood[] {
+  const recordsById = new Map(records.filter(hasEnergy).map((record) => [record.id, record]));
+  const foods = staples.map((staple, index) => {
+    const record = recordsById.get(staple.id);
+    if (!record) throw new Error(`The staple "${staple.name}" has the unknown id ${staple.id}.`);
+    return { ...createStapleFood(staple, record), popularity: staples.length - index };
+  });
+
+  const stapleIds = new Set(staples.map(({ id }) => id));
+  const nameKeys = new Set(foods.map(getNameKey));
+  for (const record of recordsById.values()) {
+    const food = createGenericFood(record);
+    const isDuplicate = nameKeys.has(getNameKey(food));
+    nameKeys.add(getNameKey(food));
+    if (stapleIds.has(record.id) || (isDuplicate && record.dataset === "survey")) continue;
+    // An SR duplicate keeps its id, which a template or an entry may hold.
+    foods.push({ ...food, isBarcodeOnly: isDuplicate });
+  }
+  return foods;
+}

@@ -1,0 +1,20 @@
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupByKey<Key, Item>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) appendToGroup(groups, getKey(item), item);
+  return groups;
+}
+
+/** The first item for each key, in the order of `items`. */
+export function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => unknown): Item[] {
+  return [...groupByKey(items, getKey).values()].flatMap((group) => group.slice(0, 1));
+}
