@@ -2,12 +2,14 @@ import { z } from "zod";
 import {
   amountSchema,
   calculateNutrients,
+  isMeasure,
+  listUnits,
   WEIGHTLESS_SERVING,
   type Amount,
   type FoodAmount,
 } from "./amount";
 import { dayKeySchema, timestampSchema } from "./dates";
-import { baseUnitSchema, foodSchema } from "./food";
+import { baseUnitSchema, foodSchema, type Food, type Unit } from "./food";
 import { mealSchema, type MealSlot } from "./meals";
 import { nutrientsSchema, type Nutrients } from "./nutrients";
 
@@ -99,4 +101,15 @@ export function createEntry(draft: EntryDraft, context: EntryContext): Entry {
 
 export function changeEntryAmount(entry: Entry, amount: Amount): Entry {
   return { ...entry, amount, nutrients: calculateNutrients(entry.referenceNutrients, amount) };
+}
+
+/**
+ * The units that a draft or an entry can be changed to: its own, the measures of its base unit,
+ * and the portions of `food` if that still has the same base unit.
+ */
+export function listUnitsOfDraft({ baseUnit, amount }: EntryDraft, food?: Food | null): Unit[] {
+  const foodPortions = baseUnit !== null && food?.baseUnit === baseUnit ? food.portions : [];
+  const ownPortions = isMeasure(amount.unit) ? [] : [amount.unit];
+  const otherPortions = foodPortions.filter(({ label }) => label !== amount.unit.label);
+  return listUnits({ baseUnit, portions: [...ownPortions, ...otherPortions] });
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { DayKey } from "./dates";
+import { formatRelativeDay, type DayKey } from "./dates";
 
 export const MEALS = ["breakfast", "lunch", "dinner", "snack"] as const;
 export const mealSchema = z.enum(MEALS);
@@ -25,4 +25,9 @@ export function getMealAtTime(time: Date): Meal {
   if (hours < 15) return "lunch";
   if (hours >= 17 && hours < 21) return "dinner";
   return "snack";
+}
+
+/** `Lunch · Today`. */
+export function formatSlot({ date, meal }: MealSlot, today: DayKey): string {
+  return `${MEAL_LABELS[meal]} · ${formatRelativeDay(date, today)}`;
 }
