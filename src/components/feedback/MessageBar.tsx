@@ -1,0 +1,44 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { createThemedStyles } from "@/theme/ThemeContext";
+import { RADII, SPACING } from "@/theme/tokens";
+import { TextButton } from "../buttons/TextButton";
+import { Icon, type IconName } from "../media/Icon";
+import { AppText } from "../typography/AppText";
+
+interface MessageBarProps {
+  icon: IconName;
+  message: string;
+  onUndo?: () => void;
+}
+
+/** The dark bar of a toast or a running total. Screen readers announce its message. */
+export function MessageBar({ icon, message, onUndo }: MessageBarProps) {
+  const styles = useStyles();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View style={styles.bar}>
+      <Icon name={icon} size={18} color="onInverse" />
+      <AppText variant="label" color="onInverse" numberOfLines={4} style={styles.message}>
+        {message}
+      </AppText>
+      {onUndo && (
+        <TextButton label="Undo" color="inverseAccent" ignoresDoubleTap onPress={onUndo} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    minHeight: 46,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderRadius: RADII.control,
+    backgroundColor: colors.inverse,
+  },
+  message: { flex: 1, paddingVertical: SPACING.md },
+}));

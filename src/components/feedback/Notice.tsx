@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "@/theme/ThemeContext";
+import { RADII, SPACING } from "@/theme/tokens";
+import { TONES } from "@/theme/tones";
+import { Icon, type IconName } from "../media/Icon";
+import { AppText } from "../typography/AppText";
+
+interface NoticeProps {
+  tone: "primary" | "warning" | "error";
+  icon?: IconName;
+  title?: string;
+  message: string;
+  /** An action, such as a chip. */
+  children?: ReactNode;
+}
+
+/** An inline note. Screen readers announce a warning or an error when it appears. */
+export function Notice({ tone, icon, title, message, children }: NoticeProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  const isAlert = tone !== "primary";
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Icon
+        name={icon ?? (isAlert ? "alert-circle-outline" : "information-outline")}
+        size={20}
+        color={foreground}
+      />
+      <View style={styles.texts}>
+        {title ? (
+          <AppText variant="label" color={foreground}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="caption" role={isAlert ? "alert" : undefined} aria-live="polite">
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  texts: { flex: 1, alignItems: "flex-start", justifyContent: "center", gap: SPACING.xxs },
+});

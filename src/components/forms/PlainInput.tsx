@@ -1,0 +1,48 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { use, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { useTheme } from "@/theme/ThemeContext";
+import { MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { FONT_FAMILIES } from "@/theme/typography";
+import { SheetContext } from "../layout/Sheet";
+
+const NUMERIC_INPUT_MODES = { decimal: "decimal", integer: "numeric" } as const;
+
+interface PlainInputProps extends TextInputProps {
+  numeric?: keyof typeof NUMERIC_INPUT_MODES;
+  ref?: Ref<TextInput>;
+}
+
+/** A themed text input with no frame. Inside a sheet, it lifts the sheet above the keyboard. */
+export function PlainInput({ numeric, style, ...props }: PlainInputProps) {
+  const { colors, scheme } = useTheme();
+  const Input = use(SheetContext)
+    ? (BottomSheetTextInput as unknown as typeof TextInput)
+    : TextInput;
+  return (
+    <Input
+      inputMode={numeric && NUMERIC_INPUT_MODES[numeric]}
+      selectTextOnFocus={numeric !== undefined}
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.secondaryText}
+      cursorColor={colors.primary}
+      {...props}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontSize: 16,
+    fontFamily: FONT_FAMILIES.medium,
+    // The frame around the input shows the focus.
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+});

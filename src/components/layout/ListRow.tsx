@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/theme/tokens";
+import type { Tone } from "@/theme/tones";
+import { Touchable } from "../buttons/Touchable";
+import { Icon, type IconName } from "../media/Icon";
+import { IconTile } from "../media/IconTile";
+import { AppText } from "../typography/AppText";
+import { Row } from "./Row";
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The current setting, shown at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the chevron. On a row with `onPress` it must not be a control. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, value, icon, tone, accessory, onPress }: ListRowProps) {
+  const chevron = onPress && <Icon name="chevron-right" color="secondaryText" />;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      <Row spreads wraps style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText variant="label" color={tone === "error" ? "destructive" : "text"}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? <AppText color="secondaryText">{value}</AppText> : null}
+      </Row>
+      {accessory === undefined ? chevron : accessory}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={[title, subtitle, value].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  titles: { flexShrink: 1, gap: SPACING.xxs },
+});

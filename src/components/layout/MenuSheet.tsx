@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import type { IconName } from "../media/Icon";
+import { ListRow } from "./ListRow";
+import { Sheet } from "./Sheet";
+
+export interface MenuItem {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onSelect: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  items: MenuItem[];
+  onClose: () => void;
+}
+
+/** Calls `onClose` before the selected item's `onSelect`. */
+export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {items.map(({ onSelect, isDestructive, ...item }) => (
+          <ListRow
+            key={item.title}
+            {...item}
+            tone={isDestructive ? "error" : "primary"}
+            accessory={null}
+            onPress={() => {
+              onClose();
+              onSelect();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "@/theme/ThemeContext";
+import { FLOATING_SHADOW, RADII, SPACING } from "@/theme/tokens";
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Draws the footer as a raised panel. */
+  isFooterRaised?: boolean;
+  /** For a child that scrolls by itself and sets its own margins, such as a FlashList. */
+  hasOwnScroll?: boolean;
+  /** For a screen above the tab bar, which already covers the bottom inset. */
+  isTab?: boolean;
+  children: ReactNode;
+}
+
+/** Owns the safe area, scrolling and the keyboard for every screen. */
+export function Screen({
+  header,
+  footer,
+  isFooterRaised,
+  hasOwnScroll,
+  isTab,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  const footerView = footer ? (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[
+        styles.footer,
+        isFooterRaised && styles.raisedFooter,
+        { paddingBottom: bottomInset + SPACING.md },
+      ]}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  if (hasOwnScroll) {
+    return (
+      // The negative offset lets the keyboard cover the footer's bottom inset.
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={[styles.screen, { paddingTop: insets.top }]}
+      >
+        {header}
+        <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>{children}</View>
+        {footerView}
+      </KeyboardAvoidingView>
+    );
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        bottomOffset={footerHeight + SPACING.xl}
+        keyboardShouldPersistTaps="handled"
+        style={styles.body}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.background,
+  },
+  raisedFooter: {
+    paddingTop: SPACING.lg,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -1,0 +1,111 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { createContext, useEffect, useRef, type ReactNode } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "@/theme/ThemeContext";
+import { RADII, SPACING } from "@/theme/tokens";
+import { IconButton } from "../buttons/IconButton";
+import { AppText } from "../typography/AppText";
+import { Row } from "./Row";
+
+/** True inside a sheet, where a text input must report its focus to the sheet. */
+export const SheetContext = createContext(false);
+
+interface SheetProps {
+  title: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+// The library's own background and handle announce themselves as adjustable controls.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+/** A bottom sheet that is open while it is mounted. Its children render at the root of the app. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // An unmounted sheet also reports a dismissal when its exit animation ends.
+      onDismiss={() => sheet.current && onClose()}
+      accessible={false}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + SPACING.sm}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <Row spreads>
+            <AppText variant="section" role="heading">
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Dismiss" tone="muted" size={32} onPress={onClose} />
+          </Row>
+          <SheetContext value>{children}</SheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.fill,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+}));
