@@ -1,0 +1,51 @@
+import { screen } from "@testing-library/react-native";
+import { createFakeServices } from "@test/fakes/createFakeServices";
+import { launchApp, press, renderApp } from "@test/helpers/renderApp";
+
+test("a profile row counts as onboarding done when the flag is missing", async () => {
+  const { services } = await renderApp();
+
+  expect(services.keyValueStore.items.has("isOnboardingDone")).toBe(false);
+  expect(screen.getByRole("tab", { name: "Today" })).toBeSelected();
+});
+
+test("the splash screen is hidden once the diary is ready", async () => {
+  const { services } = await renderApp();
+
+  expect(services.hideSplashScreen).toHaveBeenCalled();
+});
+
+test("the diary opens while the catalog is still opening", async () => {
+  await renderApp({ openCatalog: () => new Promise(() => undefined) });
+
+  expect(screen.getByRole("tab", { name: "Today" })).toBeOnTheScreen();
+});
+
+test("a database from a newer version is refused with the reason", async () => {
+  const services = createFakeServices();
+  await services.databases.connection.executeScript("PRAGMA user_version = 999");
+
+  await launchApp(services);
+
+  expect(screen.getByText(/saved by a newer version of Gramleaf/)).toBeOnTheScreen();
+});
+
+test("the recovery screen shares a database that cannot be opened", async () => {
+  const services = createFakeServices();
+  services.databases.openUserDatabase = () => Promise.reject(new Error("file is not a database"));
+  await launchApp(services);
+
+  await press("Share diary file");
+
+  expect(services.databases.shareUserDatabase).toHaveBeenCalledTimes(1);
+});
+
+test("Try again opens the diary after a temporary failure", async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.databases, "openUserDatabase").mockRejectedValueOnce(new Error("locked"));
+  await launchApp(services);
+
+  await press("Try again");
+
+  expect(screen.queryByText("Your diary can't be opened")).not.toBeOnTheScreen();
+});

@@ -1,0 +1,19 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { ToastHost } from "@/components/feedback/ToastHost";
+import { useTheme } from "@/theme/ThemeContext";
+import { RootNavigator } from "./RootNavigator";
+
+export function Navigation() {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  return (
+    <NavigationContainer theme={theme}>
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

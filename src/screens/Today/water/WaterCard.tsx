@@ -1,0 +1,4 @@
+import type { DayKey } from "@/domain/dates";
+export function WaterCard(_props: { date: DayKey }) {
+  return null;
+}
