@@ -8,6 +8,7 @@ import { calculateFingerprint } from "./fingerprint";
 import { readManifest, writeManifest, type AssetManifest } from "./manifest";
 import { CATALOG_FILE_NAME, findDataDirectory, GENERATED_DIRECTORY } from "./paths";
 import { replaceDirectory } from "./replaceDirectory";
+import { buildTemplates } from "./templates/buildTemplates";
 
 export interface BuildOptions {
   /** Ignores the data directory. */
@@ -56,7 +57,12 @@ export async function buildAssets({
   log(`Building the ${kind} assets${dataDirectory ? ` from ${dataDirectory}` : ""}.`);
   const foods = await collectFoods(dataDirectory, log);
   return replaceDirectory(outputDirectory, async (directory) => {
-    const templates: AssetManifest["templates"] = [];
+    log("Resizing the photographs…");
+    const templates = await buildTemplates({
+      dataDirectory,
+      outputDirectory: directory,
+      catalogFoodIds: new Set(foods.map(({ id }) => id)),
+    });
     log("Writing the catalog…");
     const catalog = await buildCatalog(foods, directory);
     const manifest: AssetManifest = { kind, fingerprint, catalog, templates };

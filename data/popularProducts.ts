@@ -1,0 +1,3 @@
+import type { PopularProduct } from "./popularProduct";
+
+export const POPULAR_PRODUCTS: PopularProduct[] = [];
