@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { MealSlot } from "@/domain/meals";
+import { filterTemplates, type TemplateFilter } from "@/domain/templateFilters";
+import { useTemplates } from "@/queries/templates";
+import { useServices } from "@/services/ServicesContext";
+import { SPACING } from "@/theme/tokens";
+import { Notice } from "../feedback/Notice";
+import { QueryFallback } from "../feedback/QueryFallback";
+import { StateMessage } from "../feedback/StateMessage";
+import { MEAL_OPTIONS } from "../food/MealPicker";
+import { ChipGroup } from "../forms/ChipGroup";
+import type { Option } from "../forms/options";
+import { TemplateCard } from "./TemplateCard";
+
+const FILTER_OPTIONS: Option<TemplateFilter>[] = [
+  { value: "all", label: "All" },
+  ...MEAL_OPTIONS,
+  { value: "highProtein", label: "High protein" },
+  { value: "vegetarian", label: "Vegetarian" },
+];
+
+const UNAVAILABLE_TITLE = "Food database unavailable";
+/** Each cell has this margin, which makes half of the gap between two cards. */
+const CELL_MARGIN = SPACING.md / 2;
+
+/** The filter chips and the cards. It scrolls by itself and sets its own margins. */
+export function TemplateGrid({ slot }: { slot: MealSlot }) {
+  const navigation = useNavigation();
+  const bundledCount = useServices().mealTemplates.length;
+  const query = useTemplates();
+  const [filter, setFilter] = useState<TemplateFilter>("all");
+
+  if (!query.data) {
+    return (
+      <View style={styles.fallback}>
+        <QueryFallback query={query} blockHeights={[36, 184, 184]} />
+      </View>
+    );
+  }
+  if (query.data.length === 0) {
+    return (
+      <StateMessage
+        icon="database-alert-outline"
+        tone="warning"
+        title={UNAVAILABLE_TITLE}
+        message="Templates need it. You can still log your recent and custom foods."
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <ChipGroup label="Filter" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+        {query.data.length < bundledCount && (
+          <Notice
+            tone="warning"
+            title={UNAVAILABLE_TITLE}
+            message="Only templates made of foods you have logged are shown."
+          />
+        )}
+      </View>
+      <FlashList
+        // A new filter starts at the top.
+        key={filter}
+        data={filterTemplates(query.data, filter, slot.meal)}
+        numColumns={2}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.grid}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <TemplateCard
+              template={item}
+              onPress={() =>
+                navigation.navigate("MealDetail", { kind: "template", id: item.id, slot })
+              }
+            />
+          </View>
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fallback: { flex: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  controls: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxs },
+  grid: { paddingHorizontal: SPACING.lg - CELL_MARGIN, paddingBottom: SPACING.lg },
+  cell: { flexGrow: 1, padding: CELL_MARGIN },
+});
