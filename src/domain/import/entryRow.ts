@@ -26,13 +26,13 @@ const MEAL_PATTERNS: [Meal, RegExp][] = [
 ];
 const TOTAL_MEAL = /^(daily )?totals?$/i;
 const EXERCISE_MEAL = /^exercises?$/i;
-const CONTROL_CHARACTERS = /[\0-\x1f\x7f]+/g;
+const INVISIBLE_CHARACTERS = /[\0-\x1f\x7f\xa0]+/g;
 
 function readText(text = ""): string {
   if (text.length > MAX_TEXT_LENGTH) {
     throw new SkippedRowError(`${quoteCell(text)} is over ${MAX_TEXT_LENGTH} characters long.`);
   }
-  return unescapeFormula(text).replace(CONTROL_CHARACTERS, " ").trim().normalize();
+  return unescapeFormula(text).replace(INVISIBLE_CHARACTERS, " ").trim().normalize();
 }
 
 function readNutrient(key: NutrientKey, { cells }: ImportRow, context: RowContext): number | null {
@@ -74,9 +74,10 @@ function readMeal({ cells }: ImportRow): Meal {
 /** The row's whole amount as one serving with no weight: `600 g`, `1.5 Cup`, `2 × 1 slice`. */
 function readServing({ cells }: ImportRow, { decimalSeparator }: RowContext): Unit {
   const amountText = readText(cells.amount).replace(/^(\d+)(?:\.00?|(\.\d)0)(?= )/, "$1$2");
-  if (/\d|[¼-¾⅐-⅞]/.test(amountText)) return { label: amountText, baseAmount: null };
+  const hasUnit = /[^\d\s.,]/.test(amountText) && !isUnknownValue(amountText);
+  if (hasUnit) return { label: amountText, baseAmount: null };
 
-  const quantity = parseMeasurement(cells.quantity ?? "", decimalSeparator)?.value ?? 0;
+  const quantity = parseMeasurement(cells.quantity ?? amountText, decimalSeparator)?.value ?? 0;
   const unitText = readText(cells.unit);
   if (!(quantity > 0 && Number.isFinite(quantity) && unitText)) return WEIGHTLESS_SERVING;
   const separator = /^\d/.test(unitText) ? " × " : " ";
@@ -98,6 +99,10 @@ export function readEntryRow(row: ImportRow, context: RowContext): EntryContent 
   const nutrients = readNutrients(row, context);
   const meal = readMeal(row);
   const granularity = getGranularity(row, context);
+  // An entry on a day with no food would count toward the streak and lower the average intake.
+  if (granularity === "day" && nutrients.kcal === 0) {
+    throw new SkippedRowError("No food was logged on this day.");
+  }
   const names = { food: "Imported food", meal: `${MEAL_LABELS[meal]} total`, day: "Daily total" };
 
   const draft = createQuickDraft(readText(row.cells.name) || names[granularity], nutrients);

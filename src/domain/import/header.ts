@@ -6,8 +6,6 @@ import { normalizeLineEnds } from "./csvText";
 const DELIMITERS = [",", ";", "\t", "|"];
 const SEARCHED_BYTE_COUNT = 32 * 1024;
 const SEARCHED_RECORD_COUNT = 30;
-/** What decoding gives for UTF-16 and for binary data. */
-const NON_TEXT_CHARACTER = /\0/;
 
 export interface Header {
   layout: TableLayout | { kind: "notText" };
@@ -30,7 +28,8 @@ export function findHeader({ name, bytes }: NamedBytes): Header {
     });
   }
   const { delimiter, recordIndex, cells, fieldCount } = best;
-  const isText = fieldCount > 0 || !NON_TEXT_CHARACTER.test(text);
+  // UTF-16 and binary data decode to text with NUL characters.
+  const isText = fieldCount > 0 || !text.includes("\0");
   return {
     layout: isText ? classifyTable(name, cells) : { kind: "notText" },
     delimiter,

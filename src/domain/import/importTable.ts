@@ -6,10 +6,10 @@ import type { RowLocation } from "./skippedRow";
 import { UNIT_FACTORS } from "./units";
 
 export interface ImportRow extends RowLocation {
-  /** The trimmed text of each matched column. */
-  cells: Partial<Record<Field, string>>;
-  /** True if the row has values past the last header, so its columns may be shifted. */
-  hasExtraCells: boolean;
+  /** The trimmed text of each matched column. Undefined if the row ends before the column. */
+  cells: Partial<Record<Field, string | undefined>>;
+  /** Set if the cells do not line up with the header, so that none of them is reliable. */
+  defect: "extraCells" | "truncated" | null;
 }
 
 export interface CellSample extends RowLocation {
@@ -61,5 +61,5 @@ function collectEvidence({ columns, evidence }: ImportTable, row: ImportRow) {
 export function addTableRow(table: ImportTable, row: ImportRow): void {
   if (table.columns.metric && !WEIGHT_METRIC.test(row.cells.metric ?? "")) return;
   table.rows.push(row);
-  if (!row.hasExtraCells) collectEvidence(table, row);
+  if (!row.defect) collectEvidence(table, row);
 }

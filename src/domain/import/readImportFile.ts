@@ -1,10 +1,8 @@
 import { UserFacingError } from "../errors";
-import { formatNumber } from "../format";
 import { extractCsvFiles, type NamedBytes } from "./archive";
-import type { Columns, Field } from "./columns";
-import { decodeText, describeWrongEncoding, parseCsvRecords } from "./csvText";
+import { describeWrongEncoding } from "./csvText";
 import { findHeader, type Header } from "./header";
-import { addTableRow, type ImportRow, type ImportTable } from "./importTable";
+import type { ImportTable } from "./importTable";
 import {
   BYTES_PER_MEGABYTE,
   MAX_FILE_MEGABYTES,
@@ -13,6 +11,7 @@ import {
 } from "./limits";
 import { isUnknownValue } from "./numberCells";
 import { ignoreProgress, scaleProgress, type ProgressReporter } from "./progress";
+import { readTable } from "./readTable";
 import type { SkippedRow } from "./skippedRow";
 
 export interface ImportFile {
@@ -52,33 +51,6 @@ function assertImportable({ name, byteCount }: ImportFile) {
       "This is a JSON file. If it's a Gramleaf backup, restore it in Settings. To import, choose a CSV or zip file.",
     );
   }
-}
-
-async function readTable(
-  file: NamedBytes,
-  header: Header & { columns: Columns; maxRowCount: number },
-  reportProgress: ProgressReporter,
-): Promise<ImportTable> {
-  const { columns, delimiter, columnCount } = header;
-  const table: ImportTable = { columns, rows: [], evidence: { dates: {}, numbers: {} } };
-  const matchedColumns = Object.entries(columns).filter(([, column]) => column);
-  const text = await decodeText(file, scaleProgress(reportProgress, 0, 0.2));
-  let recordCount = 0;
-
-  const source = { fileName: file.name, text, delimiter };
-  await parseCsvRecords(source, scaleProgress(reportProgress, 0.2, 1), (record, line) => {
-    if (recordCount++ <= header.recordIndex || !record.some((cell) => cell.trim())) return;
-    const cells: ImportRow["cells"] = {};
-    for (const [field, { index }] of matchedColumns) cells[field as Field] = record[index]?.trim();
-    const hasExtraCells = record.slice(columnCount).some((cell) => cell.trim());
-    addTableRow(table, { fileName: file.name, line, cells, hasExtraCells });
-    if (table.rows.length > header.maxRowCount) {
-      throw new UserFacingError(
-        `This file is over the limit of ${formatNumber(MAX_ROW_COUNT)} rows. ${SHORTER_EXPORT_ADVICE}`,
-      );
-    }
-  });
-  return table;
 }
 
 async function readCsvFile(

@@ -17,12 +17,14 @@ export interface RowContext extends Conventions {
 
 const EARLIEST_DAY = "1970-01-01";
 const DELETED_MARKER = /^(1([.,]0+)?|true|yes|wahr|vrai|verdadero)$/i;
+const DEFECT_REASONS = {
+  extraCells: "It has more values than the header has columns.",
+  truncated: "The file ends in the middle of this row. It may be an incomplete download.",
+};
 
-/** Throws a `SkippedRowError` for a row that was deleted or whose columns may be shifted. */
-export function assertUsableRow({ cells, hasExtraCells }: ImportRow): void {
-  if (hasExtraCells) {
-    throw new SkippedRowError("It has more values than the header has columns.");
-  }
+/** Throws a `SkippedRowError` for a row that is malformed or was deleted. */
+export function assertUsableRow({ cells, defect }: ImportRow): void {
+  if (defect) throw new SkippedRowError(DEFECT_REASONS[defect]);
   if (DELETED_MARKER.test(cells.deleted ?? "")) {
     throw new SkippedRowError("It was deleted in the other app.");
   }
