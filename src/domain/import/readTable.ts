@@ -46,7 +46,11 @@ export async function readTable(
 
   // Spreadsheets may omit a row's trailing empty cells, but they end that row with a line break.
   const lastRow = table.rows.at(-1);
-  if (lastRow && !text.endsWith("\n") && Object.values(lastRow.cells).includes(undefined)) {
+  if (
+    lastRow &&
+    !text.endsWith("\n") &&
+    Object.values(lastRow.cells).some((cell) => cell === undefined)
+  ) {
     lastRow.defect = "truncated";
   }
   return table;
