@@ -1,13 +1,18 @@
 import type { FoodAmount } from "@/domain/amount";
 import { normalizeBarcode } from "@/domain/barcode";
 import type { Food } from "@/domain/food";
-import { splitWords } from "@/domain/search/words";
-import type { LineInterpretation } from "@/domain/typedLine/lineInterpretation";
+import type { SearchHit } from "@/domain/search/mergeHits";
+import type { LineInterpretation, MealItem } from "@/domain/typedLine/lineInterpretation";
+import { readLine } from "@/domain/typedLine/readLine";
+import { resolveAmount } from "@/domain/typedLine/resolveAmount";
 import { foodsTable } from "../schemas/foodsTable";
+import { createFoodSearch, type FoodSearch } from "../search/createFoodSearch";
 import type { Store } from "../store";
 import { selectRecords } from "../table";
-import type { CatalogRepo } from "./catalogRepo";
 import { createUserFoodRepo, IS_ACTIVE_FOOD } from "./userFoodRepo";
+
+/** The alternatives that each item of a meal offers. */
+const MEAL_ITEM_MATCH_COUNT = 15;
 
 /** Reads both databases. If the catalog is unavailable, each method uses the user's foods alone. */
 export interface FoodRepo {
@@ -24,85 +29,84 @@ export interface FoodRepo {
 export function createFoodRepo(store: Store): FoodRepo {
   const { attachDefaultAmounts } = createUserFoodRepo(store);
 
-  /** Resolves to null if the catalog is unavailable or `read` rejects. */
-  async function readCatalog<Result>(read: (catalog: CatalogRepo) => Promise<Result>) {
-    const catalog = await store.catalog;
-    return catalog && read(catalog).catch(() => null);
-  }
-
-  async function findBarcodeFood(gtins: string[]): Promise<Food | null> {
-    const catalogFood = await readCatalog((catalog) => catalog.findFoodByBarcode(gtins));
+  /** The food of the first matching barcode, as a list of at most one. */
+  async function lookUpBarcode(search: FoodSearch, gtins: string[]): Promise<FoodAmount[]> {
+    if (gtins.length === 0) return [];
+    const catalogFood = await search.readCatalog((catalog) => catalog.findFoodByBarcode(gtins));
     const userFoods = await selectRecords(
       store.database,
       foodsTable,
       `WHERE (gtin IN (SELECT value FROM json_each(?)) OR replaces_food_id = ?)
-       AND ${IS_ACTIVE_FOOD} ORDER BY rowid DESC`,
+       AND ${IS_ACTIVE_FOOD} ORDER BY +rowid DESC`,
       [JSON.stringify(gtins), catalogFood?.id ?? null],
     );
     const scannedFoods = gtins.flatMap((gtin) => userFoods.filter((food) => food.gtin === gtin));
     const ownFood = scannedFoods.find((food) => food.source !== "usda");
-    if (ownFood || !catalogFood) return ownFood ?? scannedFoods[0] ?? null;
-    const editedCopy = userFoods.find((food) => food.replacesFoodId === catalogFood.id);
-    return editedCopy ? { ...editedCopy, gtin: catalogFood.gtin } : catalogFood;
+    const editedCopy = userFoods.find((food) => food.replacesFoodId === catalogFood?.id);
+    const catalogMatch = catalogFood && { ...(editedCopy ?? catalogFood), gtin: catalogFood.gtin };
+    const food = ownFood ?? catalogMatch ?? scannedFoods[0];
+    return food ? attachDefaultAmounts([food]) : [];
   }
 
-  async function findFoodByBarcode(gtins: string[]) {
-    const food = await findBarcodeFood(gtins);
-    return (await attachDefaultAmounts(food ? [food] : []))[0] ?? null;
+  /** Loads the foods of `hits`, and returns a function that picks those of some of the hits. */
+  async function loadFoodAmounts(search: FoodSearch, hits: SearchHit[]) {
+    const foodAmounts =
+      hits.length > 0 ? await attachDefaultAmounts(await search.loadFoods(hits)) : [];
+    const foodAmountsById = new Map(foodAmounts.map((item) => [item.food.id, item]));
+    return (someHits: SearchHit[]) => someHits.flatMap(({ id }) => foodAmountsById.get(id) ?? []);
   }
 
-  async function search(query: string) {
-    const words = splitWords(query.slice(0, 200));
-    const gtins = normalizeBarcode(query);
-    const scanned = gtins.length > 0 ? await findBarcodeFood(gtins) : null;
-    if (scanned || words.length === 0) {
-      return { foods: scanned ? [scanned] : [], isCatalogUnavailable: false };
+  async function readItems(search: FoodSearch, text: string): Promise<MealItem[]> {
+    const [scanned] = await lookUpBarcode(search, normalizeBarcode(text));
+    if (scanned) {
+      const query = text.trim();
+      const matches = [resolveAmount(scanned, { name: query, amount: null })];
+      return [{ text: query, query, matches, quickAdd: null }];
     }
-    const userFoods = await selectRecords(
-      store.database,
-      foodsTable,
-      `WHERE ${IS_ACTIVE_FOOD} ${"AND instr(' ' || search_text, ?) ".repeat(words.length)} LIMIT 50`,
-      words.map((word) => ` ${word}`),
+    const { decimalSeparator } = store.locale;
+    const lineItems = await readLine(text, { findHits: search.findHits, decimalSeparator });
+    const matchCount = lineItems.length > 1 ? MEAL_ITEM_MATCH_COUNT : undefined;
+    const items = lineItems.map((item) => ({ ...item, hits: item.hits.slice(0, matchCount) }));
+    const pickFoods = await loadFoodAmounts(
+      search,
+      items.flatMap((item) => item.hits),
     );
-    const expression = words.map((word) => `"${word}"*`).join(" ");
-    const catalogFoods = await readCatalog((catalog) =>
-      catalog.selectFoods(
-        `WHERE food_rank IN (SELECT rowid FROM generic_index WHERE generic_index MATCH ? LIMIT 50)
-         OR food_rank IN (SELECT rowid FROM branded_index WHERE branded_index MATCH ? LIMIT 50)
-         ORDER BY food_rank`,
-        [expression, expression],
-      ),
-    );
-    const hiddenIds = new Set(userFoods.flatMap((food) => [food.id, food.replacesFoodId]));
-    const foods = [...userFoods, ...(catalogFoods ?? []).filter(({ id }) => !hiddenIds.has(id))];
-    return { foods: foods.slice(0, 50), isCatalogUnavailable: catalogFoods === null };
+    return items.map(({ reading, hits, ...item }) => ({
+      ...item,
+      query: reading.name,
+      matches: pickFoods(hits).map((foodAmount) => resolveAmount(foodAmount, reading)),
+    }));
   }
 
   return {
-    findFoodByBarcode,
+    async searchFoods(query) {
+      const search = createFoodSearch(store);
+      const scanned = await lookUpBarcode(search, normalizeBarcode(query));
+      if (scanned.length > 0) return scanned;
+      const hits = await search.findHits(query, "browse");
+      return (await loadFoodAmounts(search, hits))(hits);
+    },
 
-    searchFoods: async (query) => attachDefaultAmounts((await search(query)).foods),
+    async findFoodByBarcode(gtins) {
+      const [scanned] = await lookUpBarcode(createFoodSearch(store), gtins);
+      return scanned ?? null;
+    },
 
     async getFoods(ids) {
-      const foods =
-        (await readCatalog((catalog) => catalog.selectFoodsById(ids))) ??
-        (await selectRecords(
-          store.database,
-          foodsTable,
-          "WHERE source = 'usda' AND id IN (SELECT value FROM json_each(?))",
-          [JSON.stringify(ids)],
-        ));
+      const { readCatalog, selectUserFoods } = createFoodSearch(store);
+      const catalogFoods = await readCatalog((catalog) => catalog.selectFoodsById(ids));
+      const foods = catalogFoods ?? (await selectUserFoods(ids));
       return new Map(foods.map((food) => [food.id, food]));
     },
 
     async interpretLine(text) {
-      const { foods, isCatalogUnavailable } = await search(text);
-      const matches = (await attachDefaultAmounts(foods)).map((foodAmount) => ({
-        ...foodAmount,
-        missingUnit: null,
-        outOfRangeAmount: null,
-      }));
-      return { kind: "search", query: text.trim(), matches, isCatalogUnavailable };
+      const search = createFoodSearch(store);
+      const items = await readItems(search, text);
+      const isCatalogUnavailable = search.isCatalogUnavailable();
+      if (items.length > 1) return { kind: "meal", items, isCatalogUnavailable };
+      const { query = text.trim(), matches = [], quickAdd } = items[0] ?? {};
+      if (quickAdd) return { kind: "quickAdd", ...quickAdd };
+      return { kind: "search", query, matches, isCatalogUnavailable };
     },
   };
 }

@@ -1,0 +1,77 @@
+/**
+ * A typed phrase, and the phrases that USDA or US labels use for it. Search tries the typed words
+ * too. Phrases are in the form of `normalizeText`, and a typed phrase also matches its plural.
+ */
+// prettier-ignore
+export const SYNONYMS: Record<string, string[]> = {
+  // British, Australian and Indian English
+  "aubergine": ["eggplant"], "brinjal": ["eggplant"], "courgette": ["zucchini"],
+  "rocket": ["arugula"], "beetroot": ["beet"], "swede": ["rutabaga"], "capsicum": ["bell pepper"],
+  "coriander": ["cilantro"], "spring onion": ["green onion", "scallion"], "mangetout": ["snow pea"],
+  "sweetcorn": ["corn"], "broad bean": ["fava bean"], "butter bean": ["lima bean"],
+  "haricot": ["navy"], "runner bean": ["green bean"], "pak choi": ["bok choy"],
+  "kumara": ["sweet potato"], "spud": ["potato"], "jacket potato": ["baked potato"],
+  "mash": ["mashed potato"], "gherkin": ["pickle"], "sultana": ["golden raisin"],
+  "satsuma": ["tangerine"], "rockmelon": ["cantaloupe"], "prawn": ["shrimp"],
+  "mince": ["ground"], "minced": ["ground"], "gammon": ["ham"], "banger": ["sausage"],
+  "back bacon": ["canadian bacon"], "black pudding": ["blood sausage"], "fish finger": ["fish stick"],
+  "crisp": ["chip"], "biscuit": ["cookie"], "sweets": ["candy"], "candy floss": ["cotton candy"],
+  "ice lolly": ["popsicle", "ice pop"], "porridge": ["oatmeal"], "wholemeal": ["whole wheat"],
+  "plain flour": ["all purpose flour"], "self raising": ["self rising"], "cornflour": ["cornstarch"],
+  "caster sugar": ["granulated sugar"], "icing sugar": ["powdered sugar"], "treacle": ["molasses"],
+  "double cream": ["heavy cream"], "single cream": ["light cream"], "soured cream": ["sour cream"],
+  "semi skimmed": ["2"], "skimmed": ["skim", "nonfat"], "full fat": ["whole milk", "whole"],
+  "natural yogurt": ["plain yogurt"], "tinned": ["canned"], "rapeseed": ["canola"],
+  "linseed": ["flaxseed"], "groundnut": ["peanut"], "soya": ["soy"], "bap": ["roll"],
+  "sarnie": ["sandwich"], "toastie": ["grilled sandwich"], "fizzy drink": ["soda", "soft drink"],
+  "fizzy water": ["sparkling water"], "lager": ["beer"], "chana": ["chickpea"],
+  "chapati": ["roti"], "dhal": ["dal"], "daal": ["dal"], "dahl": ["dal"],
+
+  // Spellings
+  "yoghurt": ["yogurt"], "yogourt": ["yogurt"], "omelette": ["omelet"], "donut": ["doughnut"],
+  "doughnut": ["donut"], "chilli": ["chili"], "chile": ["chili"], "lasagne": ["lasagna"],
+  "pitta": ["pita"], "houmous": ["hummus"], "humous": ["hummus"], "whisky": ["whiskey"],
+  "fibre": ["fiber"], "flavour": ["flavor"], "flavoured": ["flavored"], "savoury": ["savory"],
+  "liquorice": ["licorice"], "filo": ["phyllo"], "kebab": ["kabob"], "catsup": ["ketchup"],
+  "filet": ["fillet"], "fillet": ["filet"], "lite": ["light"], "bbq": ["barbecue"],
+  "barbeque": ["barbecue"], "barbecue": ["bbq"], "expresso": ["espresso"],
+
+  // Abbreviations
+  "pb": ["peanut butter"], "pbj": ["peanut butter jelly sandwich"],
+  "pb j": ["peanut butter jelly sandwich"], "oj": ["orange juice"], "evoo": ["olive oil"],
+  "mayo": ["mayonnaise"], "guac": ["guacamole"], "choc": ["chocolate"], "veggie": ["vegetable"],
+  "veg": ["vegetable"], "mac cheese": ["macaroni cheese"], "decaf": ["decaffeinated"],
+  "parm": ["parmesan"], "sub": ["submarine"], "blt": ["bacon lettuce tomato sandwich"],
+  "froyo": ["frozen yogurt"], "gf": ["gluten free"], "ww": ["whole wheat"], "dr": ["doctor"],
+  "doctor": ["dr"], "mtn": ["mountain"], "mountain dew": ["mtn dew"], "mms": ["m ms"],
+  "m m": ["m ms"], "mnm": ["m ms"], "1000 island": ["thousand island"], "seven up": ["7up", "7 up"],
+
+  // Other names
+  "coke": ["coca cola", "cola"], "soda": ["soft drink"], "pop": ["soft drink"],
+  "garbanzo": ["chickpea"], "garbanzo bean": ["chickpea"], "scallion": ["green onion"],
+  "string bean": ["green bean"], "green bean": ["snap bean"], "bell pepper": ["sweet pepper"],
+  "burger": ["hamburger"], "hot dog": ["frankfurter"], "jam": ["jelly"], "jelly": ["jam"],
+  "shake": ["milkshake"], "calamari": ["squid"], "pepita": ["pumpkin seed"], "jello": ["gelatin"],
+  "skim": ["nonfat"], "fat free": ["nonfat"], "nonfat": ["fat free"], "0": ["nonfat"],
+  "one percent": ["1"], "two percent": ["2"], "zero percent": ["nonfat"],
+  "sugar free": ["diet", "zero sugar"], "uncooked": ["raw", "dry"], "dried": ["dry"],
+  "dry": ["dried", "raw"], "whole grain": ["whole wheat"], "roast": ["roasted"],
+};
+
+/**
+ * Words that describe a food but may be absent from its name, and what stands in for each.
+ * A food that matches only through this table ranks below one that has the typed word.
+ */
+// prettier-ignore
+export const DESCRIPTOR_SUBSTITUTES: Record<string, string[]> = {
+  "fresh": [""], "organic": [""], "homemade": [""], "plain": [""], "regular": [""], "ripe": [""],
+  "natural": [""], "leftover": [""], "warm": [""], "cold": [""], "hot": [""], "whole": [""],
+  "sliced": [""], "chopped": [""], "diced": [""], "shredded": [""], "grated": [""], "cubed": [""],
+  "crumbled": [""], "melted": [""], "peeled": [""], "toasted": [""], "frozen": [""], "baby": [""],
+  "boneless": [""], "skinless": [""], "lean": [""], "side": [""], "free range": [""],
+  "grass fed": [""], "wild": [""], "mixed": [""], "unsalted": [""], "salted": [""], "my": [""],
+  "grilled": ["cooked"], "steamed": ["cooked"], "boiled": ["cooked"], "baked": ["cooked"],
+  "roasted": ["cooked"], "roast": ["cooked"], "broiled": ["cooked"], "poached": ["cooked"],
+  "sauteed": ["cooked"], "seared": ["cooked"], "pan seared": ["cooked"], "air fried": ["cooked"],
+  "cooked": ["baked", "boiled", "roasted"], "raw": ["dry"],
+};

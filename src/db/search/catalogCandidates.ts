@@ -1,0 +1,91 @@
+import { z } from "zod";
+import { createLetterMask } from "@/domain/search/letterMask";
+import type { QueryTerm, QueryVariant } from "@/domain/search/queryVariants";
+import { TIER_SCORES, type CatalogCandidate, type Tier } from "@/domain/search/rankCatalogFoods";
+import { isCorrectable, listSpellingProbes, type Vocabulary } from "@/domain/search/spelling";
+import type { SqlExecutor } from "@/services/sql";
+
+const CANDIDATE_LIMITS = { generic: 100, branded: 60, loose: 30 };
+const SIMILAR_WORD_LIMIT = 40;
+
+const tierSchema = z.enum(Object.keys(TIER_SCORES) as Tier[]);
+
+/** Words hold only letters and digits, so quoting them leaves no FTS syntax. */
+function createTermExpression({ forms, prefix }: QueryTerm): string {
+  const otherForms = forms.filter((form) => prefix === null || !form.startsWith(prefix));
+  const phrases = otherForms.map((form) => `"${form}"`);
+  return `(${(prefix === null ? phrases : [`"${prefix}"*`, ...phrases]).join(" OR ")})`;
+}
+
+function createMatchExpression(variants: QueryVariant[]): string {
+  const expressions = variants.map(({ terms }) => terms.map(createTermExpression).join(" AND "));
+  // The empty phrase matches no row.
+  return [...new Set(expressions)].join(" OR ") || '""';
+}
+
+const createRankQuery = (index: string, limit: number) =>
+  `SELECT * FROM (SELECT rowid FROM ${index} WHERE ${index} MATCH ? LIMIT ${limit})`;
+
+/** The first matches in static rank order, with separate limits for generic and branded foods. */
+export async function selectCatalogCandidates(
+  catalog: SqlExecutor,
+  variants: QueryVariant[],
+): Promise<CatalogCandidate[]> {
+  const strictExpression = createMatchExpression(variants.filter((variant) => !variant.isLoose));
+  const looseExpression = createMatchExpression(variants.filter((variant) => variant.isLoose));
+  const rows = await catalog.queryRows(
+    `SELECT food_rank, id, name, aliases, brand, brand_keywords, tier, kcal FROM foods
+     WHERE food_rank IN (
+       ${createRankQuery("generic_index", CANDIDATE_LIMITS.generic)} UNION ALL
+       ${createRankQuery("branded_index", CANDIDATE_LIMITS.branded)} UNION ALL
+       ${createRankQuery("generic_index", CANDIDATE_LIMITS.loose)})`,
+    [strictExpression, strictExpression, looseExpression],
+  );
+  return rows.map((row) => ({
+    rank: Number(row.food_rank),
+    id: String(row.id),
+    name: String(row.name),
+    aliases: row.aliases ? String(row.aliases).split("\n") : [],
+    brand: row.brand ? String(row.brand) : null,
+    brandKeywords: row.brand_keywords ? String(row.brand_keywords).split(" ") : null,
+    tier: tierSchema.parse(row.tier),
+    kcal: Number(row.kcal),
+  }));
+}
+
+/** SQL for `bits` without its lowest set bit. */
+const clearLowestBit = (bits: string) => `(${bits} & (${bits} - 1))`;
+
+/** The words that start like the typed one, and lack at most 2 of its letters and add at most 3. */
+const SIMILAR_WORDS_QUERY = `SELECT * FROM (
+  SELECT word, frequency FROM (
+    SELECT word, frequency, ? & ~letter_mask AS missing, letter_mask & ~? AS added
+    FROM vocabulary WHERE word BETWEEN ? AND ? AND length(word) >= ?)
+  WHERE ${clearLowestBit(clearLowestBit("missing"))} = 0
+    AND ${clearLowestBit(clearLowestBit(clearLowestBit("added")))} = 0
+  ORDER BY (missing <> 0) + (added <> 0) + (${clearLowestBit("missing")} <> 0)
+    + (${clearLowestBit("added")} <> 0), frequency DESC
+  LIMIT ${SIMILAR_WORD_LIMIT})`;
+
+/** The part of the vocabulary that could correct `typedWords`. */
+export async function selectSimilarWords(
+  catalog: SqlExecutor,
+  typedWords: string[],
+): Promise<Vocabulary> {
+  const words = typedWords.filter(isCorrectable);
+  if (words.length === 0) return new Map();
+  const rows = await catalog.queryRows(
+    [
+      "SELECT word, frequency FROM vocabulary WHERE word IN (SELECT value FROM json_each(?))",
+      ...words.map(() => SIMILAR_WORDS_QUERY),
+    ].join(" UNION ALL "),
+    [
+      JSON.stringify(words.flatMap(listSpellingProbes)),
+      ...words.flatMap((word) => {
+        const [mask, firstLetter] = [createLetterMask(word), word.charAt(0)];
+        return [mask, mask, firstLetter, `${firstLetter}~`, word.length - 2];
+      }),
+    ],
+  );
+  return new Map(rows.map((row) => [String(row.word), Number(row.frequency)]));
+}

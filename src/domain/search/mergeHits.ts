@@ -1,0 +1,82 @@
+import { matchName, type NameMatch } from "./matchName";
+import type { QueryVariant } from "./queryVariants";
+import { isExactHit, removeNearDuplicates, type CatalogHit, type Tier } from "./rankCatalogFoods";
+
+export const MAX_RESULT_COUNT = 50;
+/** At most this many of the user's foods precede the catalog food that the query names. */
+const MAX_LEADING_USER_FOODS = 5;
+
+/** A custom food, a recipe, or a catalog food that the user has logged or made a favorite. */
+export interface UserCandidate {
+  id: string;
+  name: string;
+  brand: string | null;
+  /** The catalog food that this one is or replaces. */
+  catalogId: string | null;
+}
+
+export interface SearchHit {
+  id: string;
+  tier: Tier | "user";
+  match: NameMatch;
+  /** The query is this food's name or its brand, not only words that occur in them. */
+  isExact: boolean;
+}
+
+/** `browse` lists foods for the user to choose from; with `select`, the first is logged as it is. */
+export type SearchPurpose = "browse" | "select";
+
+function createCatalogSearchHit(hit: CatalogHit): SearchHit {
+  const { id, tier } = hit.candidate;
+  return { id, tier, match: hit.match, isExact: isExactHit(hit) };
+}
+
+/** Orders by strength of match, and keeps the order of `candidates` within each strength. */
+function matchUserFoods(
+  candidates: UserCandidate[],
+  variants: QueryVariant[],
+  catalogHits: CatalogHit[],
+): SearchHit[] {
+  const catalogHitsById = new Map(catalogHits.map((hit) => [hit.candidate.id, hit]));
+  const strictVariants = variants.filter((variant) => !variant.isLoose);
+  const getStrength = (hit: SearchHit) => Number(hit.isExact) + Number(hit.match.isWholeWords);
+
+  const hits = candidates.flatMap(({ id, name, brand, catalogId }): SearchHit[] => {
+    // The catalog's match counts too, because only the catalog has the aliases.
+    const catalogHit = catalogHitsById.get(catalogId ?? "");
+    const inheritedHit = catalogHit && createCatalogSearchHit(catalogHit);
+    const match = matchName({ name, brand, aliases: [], brandKeywords: null }, strictVariants);
+    const isExact = match !== null && match.isWholeWords && match.coversSubject;
+    if (inheritedHit && !isExact) return [{ ...inheritedHit, id, tier: "user" }];
+    return match ? [{ id, tier: "user", match, isExact }] : [];
+  });
+  return hits.sort((first, second) => getStrength(second) - getStrength(first));
+}
+
+interface MergeInput {
+  userCandidates: UserCandidate[];
+  catalogHits: CatalogHit[];
+  variants: QueryVariant[];
+}
+
+/**
+ * The user's foods, then the catalog's. If the query names a catalog food, that food precedes the
+ * user's weaker matches: `egg` finds Egg before a recent Eggplant, and `2 eggs` before Egg salad.
+ */
+export function mergeHits(input: MergeInput, purpose: SearchPurpose): SearchHit[] {
+  const { userCandidates, catalogHits, variants } = input;
+  const userHits = matchUserFoods(userCandidates, variants, catalogHits);
+  const userIds = new Map(userCandidates.map(({ catalogId, id }) => [catalogId, id]));
+  const rankedHits = removeNearDuplicates(catalogHits).map((hit) => {
+    const userId = userIds.get(hit.candidate.id);
+    return userHits.find(({ id }) => id === userId) ?? createCatalogSearchHit(hit);
+  });
+
+  const directHits = userHits.filter((hit) => !hit.match.variant.isLoose);
+  const namedHits = rankedHits.slice(0, 1).filter((hit) => hit.isExact);
+  const leadingHits = directHits
+    .filter((hit) => hit.isExact || (purpose === "browse" && hit.match.isWholeWords))
+    .slice(0, MAX_LEADING_USER_FOODS);
+  const hits = new Set([...leadingHits, ...namedHits, ...directHits, ...rankedHits]);
+  return [...hits].slice(0, MAX_RESULT_COUNT);
+}

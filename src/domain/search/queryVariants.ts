@@ -1,0 +1,90 @@
+import { DESCRIPTOR_SUBSTITUTES, SYNONYMS } from "@data/synonyms";
+import { listInflections, removeStopWords, STOP_WORDS } from "./words";
+
+export interface QueryTerm {
+  /** The words that match in full. */
+  forms: string[];
+  /** The start of the words that match in part. Null for a word that the user did not type. */
+  prefix: string | null;
+}
+
+/** One reading of a query. A food matches if it has every term. */
+export interface QueryVariant {
+  terms: QueryTerm[];
+  /** Subtracted from the score of a match. */
+  penalty: number;
+  /** True if the variant omits or generalizes a typed descriptor. */
+  isLoose: boolean;
+}
+
+/** The words of a query, as typed or after a correction that costs `penalty`. */
+export interface Spelling {
+  words: string[];
+  penalty: number;
+}
+
+type PhraseTable = Map<string, string[]>;
+
+const SYNONYM_TABLE: PhraseTable = new Map(Object.entries(SYNONYMS));
+const DESCRIPTOR_TABLE: PhraseTable = new Map(Object.entries(DESCRIPTOR_SUBSTITUTES));
+const PENALTIES = { synonym: 2, compound: 2, descriptor: 20 };
+const MAX_REWRITE_COUNT = 6;
+
+/** Every way to replace phrases of one or two words. The first result is `words` unchanged. */
+function listRewrites(words: string[], table: PhraseTable): string[][] {
+  if (words.length === 0) return [[]];
+  const tails = listRewrites(words.slice(1), table);
+  const rewrites = tails.map((tail) => [...words.slice(0, 1), ...tail]);
+  for (const length of words.length > 1 ? [2, 1] : [1]) {
+    const phrase = words.slice(0, length).join(" ");
+    for (const substitute of table.get(phrase) ?? table.get(phrase.replace(/s$/, "")) ?? []) {
+      const head = substitute.split(" ").filter(Boolean);
+      const remainders = length === 1 ? tails : [words.slice(length)];
+      rewrites.push(...remainders.map((tail) => [...head, ...tail]));
+    }
+  }
+  return rewrites.slice(0, MAX_REWRITE_COUNT);
+}
+
+/** `corn flakes` → `cornflakes`, and `7up` → `7 up`. */
+function listCompounds(words: string[]): string[][] {
+  const joined = words
+    .slice(1)
+    .map((word, index) => [
+      ...words.slice(0, index),
+      words[index] + word,
+      ...words.slice(index + 2),
+    ]);
+  const split = words.flatMap((word) => word.match(/\d+|\D+/g) ?? []);
+  return split.length > words.length ? [...joined, split] : joined;
+}
+
+/** `coffee wit` is on its way to `coffee with`. */
+function listUnfinishedReadings(words: string[]): string[][] {
+  const lastWord = words[words.length - 1] ?? "";
+  const isUnfinished = [...STOP_WORDS].some((word) => word.startsWith(lastWord));
+  return words.length > 1 && isUnfinished ? [words.slice(0, -1)] : [];
+}
+
+export function listQueryVariants(spelling: Spelling): QueryVariant[] {
+  const words = removeStopWords(spelling.words);
+  const createVariant = (variantWords: string[], penalty: number): QueryVariant => ({
+    terms: variantWords.map((word) => ({
+      forms: listInflections(word),
+      prefix: words.includes(word) ? word : null,
+    })),
+    penalty: spelling.penalty + penalty,
+    isLoose: penalty === PENALTIES.descriptor,
+  });
+
+  const rewrites = listRewrites(words, SYNONYM_TABLE);
+  const looseRewrites = [
+    ...rewrites.slice(0, 2).flatMap((rewrite) => listRewrites(rewrite, DESCRIPTOR_TABLE).slice(1)),
+    ...listUnfinishedReadings(words),
+  ].filter((rewrite) => words.length > 1 && rewrite.length > 0);
+  return [
+    ...rewrites.map((rewrite, index) => createVariant(rewrite, index > 0 ? PENALTIES.synonym : 0)),
+    ...listCompounds(words).map((compound) => createVariant(compound, PENALTIES.compound)),
+    ...looseRewrites.map((rewrite) => createVariant(rewrite, PENALTIES.descriptor)),
+  ];
+}
