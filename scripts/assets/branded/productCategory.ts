@@ -12,7 +12,9 @@ const CATEGORY_RULES: [RegExp, CategoryChoices][] = [
   [/bars|processed cereal/i, ["snack", "supplement", "cereal"]],
   [/popcorn/i, ["nut", "snack", "candy", "fruit"]],
   [/wholesome/i, ["fruit", "snack", "nut", "vegetable", "candy"]],
-  [/dessert sauces|gelatin|pudding|frozen desserts/i, ["dessert", "iceCream", "condiment"]],
+  [/frozen desserts/i, ["iceCream", "dessert"]],
+  [/sushi/i, ["dish"]],
+  [/dessert sauces|gelatin|pudding/i, ["dessert", "iceCream", "condiment"]],
   [/sauce|dip|dressing|pickle|season|spice|condiment|gravy|syrup|honey|jam|sugar/i, ["condiment"]],
   [/baking (dec|add)|sweet spreads/i, ["condiment", "candy"]],
   [/ice.cream/i, ["iceCream"]],
@@ -26,7 +28,7 @@ const CATEGORY_RULES: [RegExp, CategoryChoices][] = [
   [/pasta|noodle/i, ["pasta"]],
   [/rice/i, ["rice"]],
   [
-    /dinner|entree|meal(s|$)(?<!corn meal)|appetizer|sushi|sides|deli|cooked/i,
+    /dinner|entree|meal(s|$)(?<!corn meal)|appetizer|sides|deli|cooked/i,
     [
       "dish",
       "pizza",

@@ -11,12 +11,23 @@ const NAME_REWRITES: Rewrite[] = [
   [new RegExp(String.raw`(?<![\w.])${QUANTITY}${PACKAGE_UNIT}${CONTAINER}`, "gi"), ""],
   [/,? \(?(pack|case|box) of \d+\)?/gi, ""],
   [/\(\s*[\d\s/x-]*\)/g, ""],
+  [
+    /(?<=\w,?) (resealable bag|(plastic |glass |aluminum )?(bottle|can)s?)(?=,|\s*$)(?<!in a \w+)/gi,
+    "",
+  ],
+  [/^enriched macaroni product, ([^,]+)/i, "$1 pasta"],
+  [/,? enriched macaroni product/i, " pasta"],
+  [/\bpasta pasta\b/i, "pasta"],
+  [/(?<=\d) g\b/gi, "g"],
+  [/ \| /g, " / "],
   [/\bw\/o\b ?/gi, "without "],
   [/\bw\/ ?/gi, "with "],
   [/\bchoc\b\.?/gi, "chocolate"],
   [/\s+[-/]\s*(?=[-/,]|$)/g, ""],
   [/\s+\.(?=\s|$)|(?<=\w{4})\.\s*$/g, ""],
 ];
+
+const COMPANY_ENDING = /^(company|co|inc|llc|brands?|foods?)\.?, /i;
 
 /** Removes each comma-separated phrase that only repeats earlier words, as USDA appends the flavor. */
 function removeRepeatedPhrases(phrases: string[]): string[] {
@@ -37,8 +48,9 @@ function removeBrandPrefix(name: string, brand: string | null): string {
   const index = words.findIndex(
     (_, lastIndex) => getBrandKey(words.slice(0, lastIndex + 1).join(" ")) === brandKey,
   );
-  const remainder = cleanPunctuation(words.slice(index + 1).join(" "));
-  const isOwnPhrase = words[index]?.endsWith(",");
+  const ending = words.slice(index + 1).join(" ");
+  const remainder = cleanPunctuation(ending.replace(COMPANY_ENDING, ""));
+  const isOwnPhrase = words[index]?.endsWith(",") || COMPANY_ENDING.test(ending);
   const canStandAlone = /^[^ ,]+ /.test(remainder) && !/^(&|and|with|of|in) /i.test(remainder);
   return remainder !== "" && (isOwnPhrase || canStandAlone) ? remainder : name;
 }

@@ -16,9 +16,12 @@ const SR_NATIVE_FOODS_GROUP = 3500;
 const OBSCURE_DESCRIPTION =
   /\b(imported|industrial|USDA Commodity|school|separable fat|(external|seam|subcutaneous|intermuscular) fat|carcass|composite of|mechanically|choice|select|prime(?! rib)|added solution|unenriched|as ingredient|for use (on|with)|lungs?|spleen|pancreas|brains?|thymus|giblets|capons|stewing|skin only)\b|(boiled|drained|cooked), with salt/i;
 
+/** SR writes trademarks in capitals. */
+const TRADEMARK = /\b(?!USDA)[A-Z]{4}|\bV8\b/;
+
 const DRINK_CATEGORIES: FoodCategory[] = ["alcohol", "coffee", "drink", "milk", "supplement"];
 const SOLID_DESCRIPTION =
-  /yogurt|sour|whipped|topping|condensed|\bbar\b|\b(dry|dried|powder(ed)?|mix|concentrate|instant)\b/i;
+  /yogurt|sour|whipped|topping|condensed|\bbar\b|\b(dry|dried|powder(ed)?|mix|concentrate)\b/i;
 const PREPARED_DESCRIPTION = /(?<!not )\b(prepared with|reconstituted|diluted|made with)\b/;
 
 function isDrink({ description }: GenericRecord, category: FoodCategory): boolean {
@@ -45,7 +48,7 @@ function convertToBaseUnit(
 function getTier(record: GenericRecord, category: FoodCategory, brand: string | null): CatalogTier {
   const isNativeFood = record.dataset === "sr" && record.groupCode === SR_NATIVE_FOODS_GROUP;
   if (category === "babyFood" || isNativeFood) return "obscure";
-  if (brand) return "branded";
+  if (brand || TRADEMARK.test(record.description)) return "branded";
   return OBSCURE_DESCRIPTION.test(record.description) ? "obscure" : "generic";
 }
 

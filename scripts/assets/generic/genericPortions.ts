@@ -6,7 +6,7 @@ import {
   parsePortionText,
   type PortionText,
 } from "../text/portionLabel";
-import { cleanPunctuation, rewriteText, type Rewrite } from "../text/rewriteText";
+import { cleanPunctuation, findRuleValue, rewriteText, type Rewrite } from "../text/rewriteText";
 import type { SourcePortion } from "../usda/genericRecord";
 
 export interface WeighedPortion extends PortionText {
@@ -19,10 +19,12 @@ const MILLILITERS_PER_CUP = 8 * FLUID_OUNCE.baseAmount;
 
 /** Amounts for recipes and survey coders, and the weights of what an amount turns into. */
 const UNUSABLE_PORTION =
-  /^1 (cubic inch|surface inch|linear inch|lb|recipe|quart|gallon|unit\b.*yield)|\byields\b|with ice|amount to make|^1-/i;
+  /^1 (cubic inch|surface inch|linear inch|lb|recipe|quart|gallon|unit\b.*yield)|\byields\b|with ice|amount to make|^1-|gerber|heinz|beech-?nut|earth's best/i;
+/** A maker's package (`1 Swanson Salisbury Steak Dinner`), which says nothing about other foods. */
+const TRADEMARKED_PORTION = /^1 [^(,]*\b([A-Z][a-z]+ [A-Za-z]|[A-Za-z]+'s )/;
 
 const NOUN_REWRITES: Rewrite[] = [
-  [/\(([\d.]+ (?:fl )?oz)[^)]*\)/, "[$1]"],
+  [/\(([\d.]+ (?:fl )?oz|\d+ inch(?=\)))[^)]*\)/, "[$1]"],
   [/\(.*\)|\(.*/g, ""],
   [/\b(1 )?(nlea|racc)( serving)?( size)?/, "serving"],
   [
@@ -33,6 +35,7 @@ const NOUN_REWRITES: Rewrite[] = [
   [/^(?!\d)([^[\d]*?)[, ]+[\d.].*/, "$1"],
   [/^(serving|item|portion)\b[^[]*/, "$1 "],
   [/(\w)\/[a-z]+( size)?/g, "$1"],
+  [/ (for|from|of|with|in|per|about|makes) *$/, ""],
   [/\[(.*)\].*/, "($1)"],
   [/^(\w+) (?=(chopped|sliced|diced|mashed|cubes|pieces|slices|halves|whole|shredded)\b)/, "$1, "],
 ];
@@ -44,7 +47,9 @@ function cleanNoun(noun: string): string {
 
 export function parsePortions(portions: SourcePortion[]): WeighedPortion[] {
   return portions.flatMap(({ text, grams }) => {
-    const portion = grams > 0 && !UNUSABLE_PORTION.test(text) ? parsePortionText(text) : null;
+    if (!(grams > 0) || UNUSABLE_PORTION.test(text) || TRADEMARKED_PORTION.test(text)) return [];
+    // In `6 inch sub`, the number is a length and not a count.
+    const portion = parsePortionText(text.replace(/^(\d+) inch (sub)\b.*/, "1 $2 ($1 inch)"));
     const noun = cleanNoun(portion?.noun ?? "");
     return portion && /^[a-z]/.test(noun) ? [{ count: portion.count, noun, grams }] : [];
   });
@@ -72,12 +77,17 @@ function findClosestPortion(portions: WeighedPortion[], estimate: ServingEstimat
     .sort((first, second) => getRatio(first) - getRatio(second))[0];
 }
 
+const SCALED_COUNTS: [noun: RegExp, counts: number[]][] = [
+  [/^cup/, [0.25, 0.5, 0.75, 1.5, 2]],
+  [/^(tbsp|tsp|packet|slice)/, [2, 3]],
+];
+
 /** Halves and multiples of the portions that people count or measure out. */
 function listScaledPortions(portions: WeighedPortion[]): WeighedPortion[] {
   return portions
     .filter(({ count, noun }) => count === 1 && /^cup\b|^(?!serving)[a-z]+$/.test(noun))
     .flatMap(({ noun, grams }) => {
-      const counts = noun.startsWith("cup") ? [0.25, 0.5, 0.75, 1.5, 2] : [2, 3, 4, 5, 6, 10];
+      const counts = findRuleValue(noun, SCALED_COUNTS) ?? [2, 3, 4, 5, 6, 10];
       return counts.map((count) => ({ count, noun, grams: grams * count }));
     });
 }

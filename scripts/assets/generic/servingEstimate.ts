@@ -43,7 +43,7 @@ const SR_SPICE_GROUP = 200;
 const SPICE_GRAMS = 2;
 const MAX_SERVING_KCAL = 1200;
 
-/** Uses the survey's typical amount, else the label serving, else the category's usual serving. */
+/** A slice of pizza, else the survey's typical amount, the label's serving or the category's. */
 export function estimateServing(
   record: GenericRecord,
   category: FoodCategory,
@@ -52,6 +52,7 @@ export function estimateServing(
   const kcalPerGram = (record.nutrients.kcal ?? 0) / 100;
   const isRealistic = (grams: number) => grams > 0 && grams * kcalPerGram <= MAX_SERVING_KCAL;
   const statedPortion =
+    portions.find(({ noun }) => category === "pizza" && /^(piece|slice)$/.test(noun)) ??
     record.portions.find(({ text }) => text === "Quantity not specified") ??
     portions.find(({ noun }) => /^(serving|item|sandwich)\b/.test(noun));
   if (statedPortion && isRealistic(statedPortion.grams)) {

@@ -28,7 +28,7 @@ const UNIT_SPELLINGS: Rewrite[] = [
 ];
 /** Abbreviations and adjectives, which have no plural. */
 const UNINFLECTED_NOUN =
-  /^(g|ml|oz|lb|tbsp|tsp|each|large|medium|small|mini|regular|whole|thin|thick|jumbo|\w+ed|\w+[ai])$/;
+  /^(g|ml|oz|lb|tbsp|tsp|each|full|large|medium|small|mini|regular|whole|thin|thick|jumbo|\w+ed|\w+[ai])$/;
 
 /** Splits `1 1/2 Tablespoons` into 1.5 and `tbsp`. Returns null if `text` has no leading count. */
 export function parsePortionText(text: string): PortionText | null {
@@ -55,7 +55,7 @@ function formatFraction(count: number): string | null {
 
 function inflectNoun({ count, noun }: PortionText): string {
   return noun.replace(/^[a-z]+(?=$|,| \()/, (word) =>
-    UNINFLECTED_NOUN.test(word) || count <= 1 ? word : pluralize(word),
+    UNINFLECTED_NOUN.test(word) ? word : pluralize(word, count > 1 ? 2 : 1),
   );
 }
 
