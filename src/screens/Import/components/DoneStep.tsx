@@ -1,0 +1,35 @@
+import { Button } from "@/components/buttons/Button";
+import { TextButton } from "@/components/buttons/TextButton";
+import { StateMessage } from "@/components/feedback/StateMessage";
+import type { DayKey } from "@/domain/dates";
+import type { ImportBatch } from "@/domain/importBatch";
+import { useReturnToToday } from "@/hooks/useReturnToToday";
+import { useToday } from "@/hooks/useToday";
+import { formatImportCounts } from "../formatImportCounts";
+import { StepScreen } from "./StepScreen";
+
+interface DoneStepProps {
+  batch: ImportBatch;
+  lastEntryDay?: DayKey;
+  onRestart: () => void;
+}
+
+export function DoneStep({ batch, lastEntryDay, onRestart }: DoneStepProps) {
+  const today = useToday();
+  const returnToToday = useReturnToToday();
+  return (
+    <StepScreen
+      footer={
+        <Button label="See your diary" onPress={() => returnToToday(lastEntryDay ?? today)} />
+      }
+    >
+      <StateMessage
+        icon="check-bold"
+        title={`Added ${formatImportCounts(batch)}`}
+        message="You can undo this at any time, under Past imports."
+      >
+        <TextButton label="Back to imports" onPress={onRestart} />
+      </StateMessage>
+    </StepScreen>
+  );
+}
