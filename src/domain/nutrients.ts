@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { formatFixed, formatNumber } from "./format";
 import { roundHalfUp } from "./numbers";
 
 const knownValue = z.number().nonnegative();
@@ -102,4 +103,10 @@ export function sumMacros(items: readonly Pick<Nutrients, "kcal" | Macro>[]): Ma
 /** The energy of the macros at 4, 4 and 9 kcal per gram. */
 export function calculateMacroKcal(macros: Record<Macro, number>): number {
   return MACROS.reduce((sum, macro) => sum + macros[macro] * KCAL_PER_GRAM[macro], 0);
+}
+
+/** `152`, `5.3 g`, `210 mg`, or a dash for an unknown value. */
+export function formatNutrient(key: NutrientKey, value: number | null): string {
+  if (value === null || key === "kcal") return formatNumber(value);
+  return key === "sodium" ? `${formatNumber(value)} mg` : `${formatFixed(value, 1)} g`;
 }

@@ -15,10 +15,12 @@ interface MenuSheetProps {
   title: string;
   items: MenuItem[];
   onClose: () => void;
+  /** For a menu whose `onSelect` functions unmount it themselves. */
+  staysOpen?: boolean;
 }
 
 /** Calls `onClose` before the selected item's `onSelect`. */
-export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
+export function MenuSheet({ title, items, onClose, staysOpen }: MenuSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
@@ -29,7 +31,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
             tone={isDestructive ? "error" : "primary"}
             accessory={null}
             onPress={() => {
-              onClose();
+              if (!staysOpen) onClose();
               onSelect();
             }}
           />

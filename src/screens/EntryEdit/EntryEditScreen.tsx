@@ -1,6 +1,100 @@
+import { useState } from "react";
+import { IconButton } from "@/components/buttons/IconButton";
+import { AmountEditor } from "@/components/food/AmountEditor";
+import { FoodHeading } from "@/components/food/FoodHeading";
+import { CATEGORY_ICONS } from "@/components/food/foodIcons";
+import { NutritionTable } from "@/components/food/NutritionTable";
+import { SlotControls } from "@/components/food/SlotControls";
+import { TotalsPreview } from "@/components/food/TotalsPreview";
+import { useEntryRemoval } from "@/components/food/useEntryRemoval";
+import { DiscardGuard } from "@/components/forms/DiscardGuard";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { isSameUnit } from "@/domain/amount";
+import { changeEntryAmount, listUnitsOfDraft, type Entry } from "@/domain/entry";
+import { formatSlot, type MealSlot } from "@/domain/meals";
+import { useAmountInput } from "@/hooks/useAmountInput";
+import { useReturnToToday } from "@/hooks/useReturnToToday";
+import { useToday } from "@/hooks/useToday";
+import type { RootScreenProps } from "@/navigation/routes";
+import { useSaveEntries } from "@/queries/entries";
+import { useUserFood } from "@/queries/userFoods";
 
-export function EntryEditScreen() {
-  return <Screen header={<ScreenHeader title="EntryEdit" />}>{null}</Screen>;
+function hasEntryChanged(original: Entry, edited: Entry): boolean {
+  return (
+    original.date !== edited.date ||
+    original.meal !== edited.meal ||
+    original.amount.quantity !== edited.amount.quantity ||
+    !isSameUnit(original.amount.unit, edited.amount.unit)
+  );
+}
+
+export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
+  const { entry } = route.params;
+  const today = useToday();
+  const food = useUserFood(entry.foodId).data;
+  const [slot, setSlot] = useState<MealSlot>({ date: entry.date, meal: entry.meal });
+  const input = useAmountInput(entry.amount);
+  const returnToToday = useReturnToToday();
+  const saveEntries = useSaveEntries({ runsOnce: true, onSuccess: () => returnToToday(slot.date) });
+  const removeEntries = useEntryRemoval({
+    runsOnce: true,
+    onRemoved: () => returnToToday(entry.date),
+  });
+
+  const editedEntry = {
+    ...changeEntryAmount(entry, input.amount ?? { quantity: 0, unit: input.unit }),
+    ...slot,
+  };
+  const caption = [entry.brand, entry.group?.name, formatSlot(entry, today)]
+    .filter(Boolean)
+    .join(" · ");
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Edit entry"
+          actions={
+            <IconButton
+              icon="trash-can-outline"
+              label="Delete entry"
+              color="destructive"
+              onPress={() => removeEntries([entry])}
+            />
+          }
+        />
+      }
+      isFooterRaised
+      footer={
+        <>
+          <AmountEditor
+            input={input}
+            units={listUnitsOfDraft(entry, food)}
+            baseUnit={entry.baseUnit}
+          />
+          <SlotControls
+            slot={slot}
+            onChange={setSlot}
+            submitLabel="Save"
+            isSubmitDisabled={input.amount === null}
+            onSubmit={() => saveEntries.run([editedEntry])}
+          />
+        </>
+      }
+    >
+      <FoodHeading
+        icon={entry.foodId === null ? "lightning-bolt" : CATEGORY_ICONS[food?.category ?? "other"]}
+        name={entry.name}
+        caption={caption}
+      />
+      <TotalsPreview
+        nutrients={editedEntry.nutrients}
+        date={slot.date}
+        replacedEntryId={entry.id}
+      />
+      <NutritionTable source={entry} amount={input.amount ?? entry.amount} />
+      <DiscardGuard hasChanges={hasEntryChanged(entry, editedEntry)} />
+    </Screen>
+  );
 }

@@ -1,6 +1,101 @@
+import { useState } from "react";
+import { AmountEditor } from "@/components/food/AmountEditor";
+import { FoodHeading } from "@/components/food/FoodHeading";
+import { CATEGORY_ICONS } from "@/components/food/foodIcons";
+import { NutritionTable } from "@/components/food/NutritionTable";
+import { SlotControls } from "@/components/food/SlotControls";
+import { TotalsPreview } from "@/components/food/TotalsPreview";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { calculateNutrients, getDefaultAmount, getServingAmount, listUnits } from "@/domain/amount";
+import { createFoodDraft } from "@/domain/entry";
+import type { Food } from "@/domain/food";
+import { FOOD_CATEGORY_LABELS } from "@/domain/foodCategories";
+import { formatNumber } from "@/domain/format";
+import { useAmountInput } from "@/hooks/useAmountInput";
+import { useReturnToToday } from "@/hooks/useReturnToToday";
+import type { RootRoutes, RootScreenProps } from "@/navigation/routes";
+import { useLogEntries } from "@/queries/entries";
+import { useUserFood } from "@/queries/userFoods";
+import { FoodActions } from "./components/FoodActions";
 
-export function FoodDetailScreen() {
-  return <Screen header={<ScreenHeader title="FoodDetail" />}>{null}</Screen>;
+function describeOrigin(food: Food): string {
+  if (food.source === "recipe") return "My recipe";
+  if (food.source === "custom") return [food.brand, "My food"].filter(Boolean).join(" · ");
+  return food.brand ? `${food.brand} · USDA` : `USDA · ${FOOD_CATEGORY_LABELS[food.category]}`;
+}
+
+export function FoodDetailScreen({ route: { params } }: RootScreenProps<"FoodDetail">) {
+  const storedFood = useUserFood(params.food.id).data;
+  // The user's own food can be edited while this screen is in the stack.
+  const food = storedFood && storedFood.source !== "usda" ? storedFood : params.food;
+  const unitsKey = JSON.stringify([food.id, listUnits(food)]);
+  const hasSameUnits = unitsKey === JSON.stringify([food.id, listUnits(params.food)]);
+  const amount = hasSameUnits ? params.amount : getDefaultAmount(food, params.amount);
+  return (
+    <FoodDetailForm
+      key={unitsKey}
+      {...params}
+      food={food}
+      amount={amount}
+      isFavorite={storedFood?.isFavorite ?? false}
+    />
+  );
+}
+
+function FoodDetailForm({
+  food,
+  isFavorite,
+  focusesAmount,
+  ...initial
+}: RootRoutes["FoodDetail"] & { isFavorite: boolean }) {
+  const [slot, setSlot] = useState(initial.slot);
+  const input = useAmountInput(initial.amount);
+  const returnToToday = useReturnToToday();
+  const logEntries = useLogEntries({
+    runsOnce: true,
+    onSuccess: (_entries, { date }) => returnToToday(date),
+  });
+
+  const { amount } = input;
+  const nutrients = calculateNutrients(
+    food.referenceNutrients,
+    amount ?? { quantity: 0, unit: input.unit },
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader actions={<FoodActions food={food} isFavorite={isFavorite} slot={slot} />} />
+      }
+      isFooterRaised
+      footer={
+        <>
+          <AmountEditor
+            input={input}
+            units={listUnits(food)}
+            baseUnit={food.baseUnit}
+            autoFocus={focusesAmount}
+          />
+          <SlotControls
+            slot={slot}
+            onChange={setSlot}
+            submitLabel={amount ? `Log ${formatNumber(nutrients.kcal)} kcal` : "Log"}
+            isSubmitDisabled={amount === null}
+            onSubmit={() =>
+              amount && logEntries.run({ ...slot, drafts: [createFoodDraft({ food, amount })] })
+            }
+          />
+        </>
+      }
+    >
+      <FoodHeading
+        icon={CATEGORY_ICONS[food.category]}
+        name={food.name}
+        caption={describeOrigin(food)}
+      />
+      <TotalsPreview nutrients={nutrients} date={slot.date} />
+      <NutritionTable source={food} amount={getServingAmount(food)} />
+    </Screen>
+  );
 }

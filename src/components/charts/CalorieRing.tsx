@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+import { AnimatedCircularProgress } from "react-native-circular-progress";
+import { useReducedMotion } from "react-native-reanimated";
+import { formatNumber } from "@/domain/format";
+import { calculateProgress } from "@/domain/goals";
+import { useTheme } from "@/theme/ThemeContext";
+import { SPACING } from "@/theme/tokens";
+import { COMPACT_FONT_SCALE } from "@/theme/typography";
+import { AppText } from "../typography/AppText";
+import { Strong } from "../typography/Strong";
+
+const RING_SIZE = 132;
+
+export function describeKcalProgress(eaten: number, goal: number): string {
+  const balance = `${formatNumber(Math.abs(goal - eaten))} ${eaten > goal ? "over" : "left"}`;
+  return `${formatNumber(eaten)} of ${formatNumber(goal)} kcal, ${balance}`;
+}
+
+/** The day's energy against its goal, with the remainder in the center. */
+export function CalorieRing({ eaten, goal }: { eaten: number; goal: number }) {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const isOver = eaten > goal;
+  return (
+    <View style={styles.container}>
+      <View>
+        <AnimatedCircularProgress
+          size={RING_SIZE}
+          width={12}
+          rotation={0}
+          lineCap="round"
+          fill={calculateProgress(eaten, goal) * 100}
+          duration={isMotionReduced ? 0 : 500}
+          tintColor={isOver ? colors.warning : colors.primary}
+          backgroundColor={colors.fill}
+        />
+        <View style={[StyleSheet.absoluteFill, styles.center]}>
+          <AppText variant="title" color={isOver ? "warning" : "text"} maxFontSizeMultiplier={1.1}>
+            {isOver ? `+${formatNumber(eaten - goal)}` : formatNumber(goal - eaten)}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {isOver ? "over" : "kcal left"}
+          </AppText>
+        </View>
+      </View>
+      <AppText variant="caption" color="secondaryText">
+        <Strong>{formatNumber(eaten)}</Strong> / {formatNumber(goal)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: "center", gap: SPACING.xs },
+  center: { alignItems: "center", justifyContent: "center" },
+});
