@@ -1,6 +1,17 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import type { TabRoutes } from "@/navigation/routes";
+import { DateHeader } from "./components/DateHeader";
+import { DiaryList } from "./components/DiaryList";
+import { FloatingActions } from "./components/FloatingActions";
+import { useShownDate } from "./hooks/useShownDate";
 
-export function TodayScreen() {
-  return <Screen header={<ScreenHeader title="Today" />}>{null}</Screen>;
+export function TodayScreen(props: BottomTabScreenProps<TabRoutes, "Today">) {
+  const [date, showDate] = useShownDate(props);
+  return (
+    <Screen isTab hasOwnScroll header={<DateHeader date={date} onChange={showDate} />}>
+      <DiaryList date={date} onChangeDate={showDate} />
+      <FloatingActions date={date} />
+    </Screen>
+  );
 }

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { Touchable } from "@/components/buttons/Touchable";
+import { Divider } from "@/components/layout/Divider";
+import { SwipeRow } from "@/components/layout/SwipeRow";
+import { AppText } from "@/components/typography/AppText";
+import { formatAmountWithWeight } from "@/domain/amount";
+import type { Entry } from "@/domain/entry";
+import { formatNumber } from "@/domain/format";
+import { formatNutrient } from "@/domain/nutrients";
+import { createThemedStyles } from "@/theme/ThemeContext";
+import { SPACING } from "@/theme/tokens";
+
+export function EntryRow({ entry, onDelete }: { entry: Entry; onDelete: () => void }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const detail = [formatAmountWithWeight(entry.amount, entry.baseUnit), entry.brand]
+    .filter(Boolean)
+    .join(" · ");
+  const kcal = formatNumber(entry.nutrients.kcal);
+  const protein = `${formatNutrient("protein", entry.nutrients.protein)} protein`;
+  return (
+    <SwipeRow onDelete={onDelete}>
+      <View style={styles.container}>
+        {!entry.group && <Divider />}
+        <Touchable
+          label={`${entry.name}, ${detail}, ${kcal} kcal, ${protein}`}
+          accessibilityActions={[{ name: "delete", label: "Delete" }]}
+          onAccessibilityAction={onDelete}
+          onPress={() => navigation.navigate("EntryEdit", { entry })}
+          style={[styles.row, entry.group && styles.groupedRow]}
+        >
+          <View style={styles.names}>
+            <AppText variant="label" numberOfLines={2}>
+              {entry.name}
+            </AppText>
+            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+              {detail}
+            </AppText>
+          </View>
+          <View style={styles.figures}>
+            <AppText weight="bold" align="right">
+              {kcal}
+            </AppText>
+            <AppText variant="caption" color="secondaryText" align="right">
+              {protein}
+            </AppText>
+          </View>
+        </Touchable>
+      </View>
+    </SwipeRow>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { paddingHorizontal: SPACING.lg, backgroundColor: colors.card },
+  row: { flexDirection: "row", gap: SPACING.md, paddingVertical: 10 },
+  groupedRow: {
+    marginLeft: SPACING.md,
+    paddingLeft: SPACING.lg + SPACING.xxs,
+    paddingTop: SPACING.xxs,
+    borderLeftWidth: 2,
+    borderColor: colors.primaryTint,
+  },
+  names: { flex: 1 },
+  figures: { maxWidth: "40%" },
+}));
