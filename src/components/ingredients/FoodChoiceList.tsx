@@ -1,0 +1,106 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import type { FoodAmount } from "@/domain/amount";
+import { formatCount } from "@/domain/format";
+import type { FoodChoice, FoodChoices } from "@/queries/foodChoices";
+import { SPACING } from "@/theme/tokens";
+import { Button } from "../buttons/Button";
+import { IconButton } from "../buttons/IconButton";
+import { Notice } from "../feedback/Notice";
+import { StateMessage } from "../feedback/StateMessage";
+import { FoodRow } from "../food/FoodRow";
+import { Divider } from "../layout/Divider";
+import { SectionTitle } from "../typography/SectionTitle";
+
+interface FoodChoiceListProps extends FoodChoices {
+  onSelect: (choice: FoodAmount) => void;
+  onAdd?: (choices: FoodAmount[]) => void;
+}
+
+function describeIgnoredAmount({ missingUnit, outOfRangeAmount }: FoodChoice): string | undefined {
+  if (missingUnit) return `No “${missingUnit}” for this food, so this is its usual amount`;
+  if (outOfRangeAmount) return `${outOfRangeAmount} is out of range, so this is its usual amount`;
+  return undefined;
+}
+
+export function FoodChoiceList({
+  kind,
+  choices,
+  unmatchedTexts = [],
+  isCatalogUnavailable,
+  onSelect,
+  onAdd,
+}: FoodChoiceListProps) {
+  const hasChoices = choices.length > 0;
+  return (
+    <FlashList
+      data={choices}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Divider}
+      renderItem={({ item }) => (
+        <FoodRow
+          food={item.food}
+          amount={item.amount}
+          note={describeIgnoredAmount(item)}
+          onPress={() => onSelect(item)}
+          action={
+            onAdd &&
+            kind !== "list" && (
+              <IconButton
+                icon="plus"
+                tone="primary"
+                label={`Add ${item.food.name}`}
+                ignoresDoubleTap
+                onPress={() => onAdd([item])}
+              />
+            )
+          }
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {kind === "recent" && hasChoices && <SectionTitle>Recent</SectionTitle>}
+          {isCatalogUnavailable && (
+            <Notice
+              tone="warning"
+              title="Food database unavailable"
+              message="Only your own and recent foods are shown."
+            />
+          )}
+          {unmatchedTexts.length > 0 && (
+            <Notice tone="warning" message={`No match for “${unmatchedTexts.join("”, “")}”`} />
+          )}
+        </View>
+      }
+      ListFooterComponent={
+        kind === "list" && hasChoices && onAdd ? (
+          <Button
+            label={`Add ${formatCount(choices.length, "food")}`}
+            ignoresDoubleTap
+            onPress={() => onAdd(choices)}
+          />
+        ) : null
+      }
+      ListEmptyComponent={
+        kind === "recent" ? (
+          <StateMessage icon="magnify" title="Find a food" message="Search by name or brand." />
+        ) : (
+          <StateMessage
+            icon="magnify"
+            tone="muted"
+            title="No matches"
+            message="Check the spelling, or try fewer words."
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  header: { gap: SPACING.sm },
+});

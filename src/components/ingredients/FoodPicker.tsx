@@ -1,0 +1,79 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { FoodAmount } from "@/domain/amount";
+import type { Food } from "@/domain/food";
+import { useFoodChoices } from "@/queries/foodChoices";
+import { SPACING } from "@/theme/tokens";
+import { QueryFallback } from "../feedback/QueryFallback";
+import { SearchField } from "../forms/SearchField";
+import { Screen } from "../layout/Screen";
+import { ScreenHeader } from "../layout/ScreenHeader";
+import { FoodChoiceList } from "./FoodChoiceList";
+
+interface FoodPickerProps {
+  title: string;
+  placeholder: string;
+  isEligible?: (food: Food) => boolean;
+  onSelect: (choice: FoodAmount) => void;
+  /** Shows a "+" on each row. Pressing it also clears the search. */
+  onAdd?: (choices: FoodAmount[]) => void;
+  onClose: () => void;
+  headerAction?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A food search that a screen renders in place of its own content. Going back calls `onClose`. */
+export function FoodPicker({
+  title,
+  placeholder,
+  isEligible = () => true,
+  onSelect,
+  onAdd,
+  onClose,
+  headerAction,
+  footer,
+}: FoodPickerProps) {
+  const [text, setText] = useState("");
+  const query = useFoodChoices(text);
+  usePreventRemove(true, onClose);
+
+  function addAndClearSearch(choices: FoodAmount[]) {
+    onAdd?.(choices);
+    setText("");
+  }
+
+  return (
+    <Screen
+      hasOwnScroll
+      header={<ScreenHeader title={title} actions={headerAction} />}
+      footer={footer}
+    >
+      <View style={styles.margin}>
+        <SearchField
+          label="Search foods"
+          placeholder={placeholder}
+          autoFocus
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      {query.data ? (
+        <FoodChoiceList
+          {...query.data}
+          choices={query.data.choices.filter(({ food }) => isEligible(food))}
+          onSelect={onSelect}
+          onAdd={onAdd && addAndClearSearch}
+        />
+      ) : (
+        <View style={styles.margin}>
+          <QueryFallback query={query} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  margin: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

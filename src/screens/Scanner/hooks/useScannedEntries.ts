@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { showToast } from "@/components/feedback/toasts";
+import type { Amount, FoodAmount } from "@/domain/amount";
+import { changeEntryAmount, createFoodDraft, type Entry } from "@/domain/entry";
+import type { Food } from "@/domain/food";
+import type { MealSlot } from "@/domain/meals";
+import { useDeleteEntries, useLogEntries, useSaveEntries } from "@/queries/entries";
+
+export type ScannedEntry = Entry & { food?: Food };
+
+/** The entries that "Keep scanning" has logged, newest first. */
+export function useScannedEntries(slot: MealSlot) {
+  const [entries, setEntries] = useState<ScannedEntry[]>([]);
+
+  const logEntries = useLogEntries({
+    onSuccess: (logged, { drafts }) =>
+      setEntries((current) => [
+        ...logged.map((entry, index) => ({ ...entry, food: drafts[index]?.food })),
+        ...current,
+      ]),
+  });
+  const saveEntries = useSaveEntries({
+    onSuccess: (_, saved) =>
+      setEntries((current) =>
+        current.map((entry) => ({ ...entry, ...saved.find(({ id }) => id === entry.id) })),
+      ),
+  });
+  const deleteEntries = useDeleteEntries({
+    onSuccess: (_, deleted) =>
+      setEntries((current) =>
+        current.filter((entry) => !deleted.some(({ id }) => id === entry.id)),
+      ),
+  });
+
+  return {
+    entries,
+
+    /** Logs a product once for each meal: a barcode that blurs and is read again is no second item. */
+    addProduct(match: FoodAmount) {
+      const isAdded = entries.some(
+        ({ foodId, date, meal }) =>
+          foodId === match.food.id && date === slot.date && meal === slot.meal,
+      );
+      if (isAdded) showToast("Already added. Tap it to change the amount.");
+      else logEntries.run({ ...slot, drafts: [createFoodDraft(match)] });
+    },
+
+    changeAmount: (entry: Entry, amount: Amount) =>
+      saveEntries.run([changeEntryAmount(entry, amount)]),
+
+    removeEntry: (entry: Entry) => deleteEntries.run([entry]),
+  };
+}
