@@ -1,0 +1,50 @@
+import type { DatabaseService, SqlConnection } from "@/services/sql";
+import { getOptions, waitWhileSlow } from "../previewOptions";
+import { openWasmConnection } from "./wasmSqlite";
+
+/** The reads that precede the first screen. They always succeed, so that a screen shows the fault. */
+const STARTUP_READ = /^PRAGMA|FROM (profile|goals)\b/;
+const WRITE_ERRORS = { fail: "disk I/O error", full: "database or disk is full" };
+
+function addStatementFaults(connection: SqlConnection): SqlConnection {
+  return {
+    ...connection,
+    async queryRows(sql, parameters) {
+      if (!STARTUP_READ.test(sql)) {
+        await waitWhileSlow("reads");
+        if (getOptions().reads === "fail") throw new Error("disk I/O error");
+      }
+      return connection.queryRows(sql, parameters);
+    },
+    async execute(sql, parameters) {
+      const { writes } = getOptions();
+      if (writes) throw new Error(WRITE_ERRORS[writes]);
+      return connection.execute(sql, parameters);
+    },
+  };
+}
+
+/** A temporary database, so that the stored one is intact when the option is removed. */
+async function openUnusableDatabase(fault: "corrupt" | "newer") {
+  if (fault === "corrupt") return openWasmConnection(new Uint8Array(4096).fill(1));
+  const connection = await openWasmConnection();
+  await connection.executeScript("PRAGMA user_version = 9999");
+  return connection;
+}
+
+/** Applies the options `catalog`, `userDatabase`, `reads` and `writes`. */
+export function addDatabaseFaults(databases: DatabaseService): DatabaseService {
+  return {
+    ...databases,
+    async openCatalog() {
+      await waitWhileSlow("catalog");
+      if (getOptions().catalog === "unavailable") throw new Error("The catalog is unavailable.");
+      return databases.openCatalog();
+    },
+    async openUserDatabase() {
+      const { userDatabase } = getOptions();
+      if (userDatabase) return openUnusableDatabase(userDatabase);
+      return addStatementFaults(await databases.openUserDatabase());
+    },
+  };
+}
