@@ -31,7 +31,7 @@ const CATEGORY_NOUNS: Partial<Record<FoodCategory, string>> = {
   nut: "nut|almond|peanut|cashew|pecan|walnut|pistachio|seed|(peanut|almond|nut) butter|trail mix",
   oil: "oil|butter|margarine|lard|shortening|ghee",
   pasta: "pasta|noodle|spaghetti|macaroni|lasagna|ravioli|tortellini|penne",
-  pizza: "pizza|calzone",
+  pizza: "pizza( roll)?|calzone",
   poultry: "chicken|turkey|duck|wing",
   rice: "rice|risotto",
   sausage: "sausage|bacon|ham|salami|pepperoni|frank|frankfurter|hot dog|bologna|bratwurst",

@@ -11,7 +11,10 @@ export interface PortionText {
 export const SERVING_LABEL = "1 serving";
 
 const LEADING_COUNT = /^((?:\d+[ -])?\d+\/\d+|\d* ?[¼-¾⅐-⅞]|\d*\.\d+|\d+) ?(.*)$/;
-const FRACTION_GLYPHS = [..."½⅓⅔¼¾⅕⅖⅙⅛⅜"];
+const FRACTIONS = [..."½⅓⅔¼¾⅕⅖⅙⅛⅜"].map((glyph) => ({
+  glyph,
+  value: parseNumber(glyph, ".") ?? 0,
+}));
 const FRACTION_TOLERANCE = 0.008;
 
 const UNIT_SPELLINGS: Rewrite[] = [
@@ -46,11 +49,10 @@ export function findMeasure(noun: string) {
 
 function formatFraction(count: number): string | null {
   const whole = Math.floor(count);
-  const glyph = FRACTION_GLYPHS.find(
-    (candidate) =>
-      Math.abs(whole + (parseNumber(candidate, ".") ?? 0) - count) < FRACTION_TOLERANCE,
+  const fraction = FRACTIONS.find(
+    ({ value }) => Math.abs(whole + value - count) < FRACTION_TOLERANCE,
   );
-  return glyph ? `${whole || ""}${glyph}` : null;
+  return fraction ? `${whole || ""}${fraction.glyph}` : null;
 }
 
 function inflectNoun({ count, noun }: PortionText): string {
