@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { createQuickDraft, type EntryDraft } from "./entry";
+import { formatInputNumber } from "./format";
+import { createNumberField, createOptionalNumberField } from "./numberField";
+import type { DecimalSeparator } from "./numbers";
+import { createNutrients } from "./nutrients";
+import type { QuickAdd } from "./typedLine/lineInterpretation";
+
+const KCAL_RANGE = { min: 0, max: 10000 };
+const MACRO_RANGE = { min: 0, max: 1000 };
+const DEFAULT_NAME = "Quick add";
+
+export function createQuickAddDraft({ name, nutrients }: QuickAdd): EntryDraft {
+  return createQuickDraft(name ?? DEFAULT_NAME, nutrients);
+}
+
+/** A blank macro is unknown, not 0. */
+export function createQuickAddSchema(decimalSeparator: DecimalSeparator) {
+  const macroField = createOptionalNumberField({ range: MACRO_RANGE }, decimalSeparator);
+  return z
+    .object({
+      name: z.string().trim(),
+      kcal: createNumberField({ range: KCAL_RANGE, unit: "kcal" }, decimalSeparator),
+      protein: macroField,
+      carb: macroField,
+      fat: macroField,
+    })
+    .transform(({ name, ...values }): QuickAdd => ({
+      name: name || null,
+      nutrients: createNutrients(values),
+    }));
+}
+
+export function formatQuickAddFields(quickAdd?: QuickAdd) {
+  const { kcal = null, protein = null, carb = null, fat = null } = quickAdd?.nutrients ?? {};
+  return {
+    name: quickAdd?.name ?? "",
+    kcal: formatInputNumber(kcal),
+    protein: formatInputNumber(protein),
+    carb: formatInputNumber(carb),
+    fat: formatInputNumber(fat),
+  };
+}

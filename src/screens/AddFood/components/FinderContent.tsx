@@ -1,0 +1,68 @@
+import { QueryFallback } from "@/components/feedback/QueryFallback";
+import { StateMessage } from "@/components/feedback/StateMessage";
+import { listSearchItems } from "@/domain/foodListItems";
+import { useSavedMeals } from "@/queries/savedMeals";
+import { useInterpretedLine, useIsCatalogOpening } from "@/queries/search";
+import { useTemplates } from "@/queries/templates";
+import type { LoggingTarget } from "../loggingTarget";
+import { BrowseSegments } from "./BrowseSegments";
+import { MealLine } from "./MealLine";
+import { ScrollArea } from "./ScrollArea";
+import { SearchResults } from "./SearchResults";
+
+interface FinderContentProps {
+  text: string;
+  target: LoggingTarget;
+  onChangeText: (text: string) => void;
+}
+
+/** Chooses what to show for `text`. The previous content stays until the new one has loaded. */
+export function FinderContent({ text, target, onChangeText }: FinderContentProps) {
+  const { data: line, isPlaceholderData: isStale, isError, refetch } = useInterpretedLine(text);
+  const isCatalogOpening = useIsCatalogOpening();
+  const mealSources = {
+    savedMeals: useSavedMeals().data ?? [],
+    templates: useTemplates().data ?? [],
+  };
+
+  const segments = <BrowseSegments target={target} onChangeText={onChangeText} />;
+  if (text.trim() === "") return segments;
+  if (isError) {
+    return (
+      <ScrollArea>
+        <QueryFallback query={{ isError, refetch }} />
+      </ScrollArea>
+    );
+  }
+  if (isCatalogOpening && (isStale || !line)) {
+    return (
+      <ScrollArea>
+        <StateMessage
+          icon="database-clock-outline"
+          title="Getting the food database ready"
+          message="This takes a moment after an install or update. Your results will appear here."
+        />
+      </ScrollArea>
+    );
+  }
+  if (!line) return segments;
+
+  const lineTarget: LoggingTarget = {
+    ...target,
+    addItem(item) {
+      if (!isStale) target.addItem(item);
+    },
+  };
+  if (line.kind === "meal") {
+    return (
+      <MealLine
+        line={line}
+        isStale={isStale}
+        namedMeals={listSearchItems(line.text, [], mealSources)}
+        target={lineTarget}
+        onChangeText={onChangeText}
+      />
+    );
+  }
+  return <SearchResults line={line} mealSources={mealSources} target={lineTarget} />;
+}

@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { ListCard } from "@/components/layout/ListCard";
+import { SectionTitle } from "@/components/typography/SectionTitle";
+import type { LoggableItem } from "@/domain/foodListItems";
+import { listMealRows, splitMealRows, type MealChoice } from "@/domain/mealLine";
+import { useReturnToToday } from "@/hooks/useReturnToToday";
+import { useLogEntries } from "@/queries/entries";
+import type { InterpretedLine } from "@/queries/search";
+import type { LoggingTarget } from "../loggingTarget";
+import { CatalogNotice } from "./CatalogNotice";
+import { LoggableRow } from "./LoggableRow";
+import { MealLineFooter } from "./MealLineFooter";
+import { MealLineRow } from "./MealLineRow";
+import { ScrollArea } from "./ScrollArea";
+
+interface MealLineProps {
+  line: Extract<InterpretedLine, { kind: "meal" }>;
+  /** True while `line` is the result of a previous text. */
+  isStale: boolean;
+  /** The saved meals and templates whose name matches the whole line. */
+  namedMeals: LoggableItem[];
+  target: LoggingTarget;
+  onChangeText: (text: string) => void;
+}
+
+/** A meal typed in one line: a row for each item, and one button that logs them. */
+export function MealLine({ line, isStale, namedMeals, target, onChangeText }: MealLineProps) {
+  const returnToToday = useReturnToToday();
+  const [edits, setEdits] = useState<Record<string, MealChoice>>({});
+  const rows = listMealRows(line.items, edits);
+  const { drafts, unmatchedTexts } = splitMealRows(rows);
+
+  const logAndLeave = useLogEntries({
+    runsOnce: true,
+    onSuccess: (_, { date }) => returnToToday(date),
+  });
+  const logAndKeepUnmatched = useLogEntries({
+    onSuccess(entries) {
+      target.recordAddition(entries);
+      onChangeText(unmatchedTexts.join(", "));
+    },
+  });
+
+  function logMeal() {
+    if (isStale || logAndKeepUnmatched.isPending) return;
+    const mutation = unmatchedTexts.length === 0 ? logAndLeave : logAndKeepUnmatched;
+    mutation.run({ ...target.slot, drafts });
+  }
+
+  return (
+    <>
+      <ScrollArea>
+        {line.isCatalogUnavailable && <CatalogNotice />}
+        <ListCard>
+          {rows.map((row) => (
+            <MealLineRow
+              key={row.key}
+              row={row}
+              onChange={(choice) => setEdits({ ...edits, [row.key]: choice })}
+            />
+          ))}
+        </ListCard>
+        {namedMeals.length > 0 && (
+          <>
+            <SectionTitle>Matching meals</SectionTitle>
+            <ListCard>
+              {namedMeals.map((item) => (
+                <LoggableRow key={item.id} item={item} target={target} />
+              ))}
+            </ListCard>
+          </>
+        )}
+      </ScrollArea>
+      <MealLineFooter drafts={drafts} unmatchedCount={unmatchedTexts.length} onLog={logMeal} />
+    </>
+  );
+}
