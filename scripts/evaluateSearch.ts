@@ -15,7 +15,9 @@ async function runCommand() {
   console.log(`Evaluating the ${isFullBuild ? "full" : "starter"} catalog.`);
 
   for (const caseSet of CASE_SETS) {
-    const cases = readCases(caseSet).filter(({ build }) => isFullBuild || build !== "full");
+    const cases = readCases(caseSet.fileName).filter(
+      ({ build }) => isFullBuild || build !== "full",
+    );
     const failures = await listFailures(createFoodRepo(store), cases, caseSet.kind);
     const correctCount = cases.length - failures.length;
     const percent = (100 * correctCount) / cases.length;

@@ -2,7 +2,7 @@ import type { StapleFood } from "../stapleFood";
 
 // prettier-ignore
 export const DRINKS: StapleFood[] = [
-  { id: "usda-fndds-92101900", fdcId: 2710386, name: "Latte", aliases: ["caffe latte", "flat white", "coffee with milk"], category: "coffee", portions: [["1 medium", 480], ["1 small", 360], ["1 large", 600], ["1 cup", 240]], density: 1.014 },
+  { id: "usda-fndds-92101900", fdcId: 2710386, name: "Latte", aliases: ["caffe latte", "flat white"], category: "coffee", portions: [["1 medium", 480], ["1 small", 360], ["1 large", 600], ["1 cup", 240]], density: 1.014 },
   { id: "usda-fndds-92161000", fdcId: 2710472, name: "Cappuccino", aliases: [], category: "coffee", portions: [["1 small", 360], ["1 medium", 480], ["1 large", 600], ["1 cup", 240]], density: 1.014 },
   { id: "usda-ndb-14210", fdcId: 171891, name: "Espresso", aliases: [], category: "coffee", portions: [["1 shot", 29.6], ["1 double shot", 59.2]], density: 1.001 },
   { id: "usda-fndds-92101950", fdcId: 2710410, name: "Mocha", aliases: [], category: "coffee", portions: [["1 medium", 496], ["1 small", 372], ["1 large", 620], ["1 cup", 248]], density: 1.048 },

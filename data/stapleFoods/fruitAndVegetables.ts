@@ -34,7 +34,7 @@ export const FRUIT_AND_VEGETABLES: StapleFood[] = [
   { id: "usda-ndb-09019", fdcId: 171695, name: "Applesauce, unsweetened", aliases: ["applesauce", "apple sauce"], category: "fruit", portions: [["½ cup", 122], ["1 cup", 244]] },
   { id: "usda-ndb-09238", fdcId: 169930, name: "Peaches, canned in juice", aliases: ["canned peaches", "tinned peaches"], category: "fruit", portions: [["½ cup", 125], ["1 cup", 250]] },
   { id: "usda-fndds-63311000", fdcId: 2709287, name: "Fruit salad", aliases: ["fruit", "mixed fruit"], category: "fruit", portions: [["1 cup", 150]] },
-  { id: "usda-fndds-75114000", fdcId: 2709792, name: "Mixed salad greens", aliases: ["salad", "green salad", "side salad", "mixed greens", "salad leaves", "spring mix"], category: "vegetable", portions: [["2 cups", 70], ["1 cups", 35]] },
+  { id: "usda-fndds-75114000", fdcId: 2709792, name: "Mixed salad greens", aliases: ["salad", "green salad", "side salad", "mixed greens", "salad leaves", "spring mix"], category: "vegetable", portions: [["2 cups", 70], ["1 cup", 35]] },
   { id: "usda-ndb-11253", fdcId: 169249, name: "Lettuce, green leaf", aliases: ["lettuce", "leaf lettuce"], category: "vegetable", portions: [["1 cup, shredded", 36], ["1 leaf", 24]] },
   { id: "usda-ndb-11251", fdcId: 169247, name: "Lettuce, romaine", aliases: ["romaine", "cos lettuce"], category: "vegetable", portions: [["1 cup, shredded", 47], ["1 leaf", 28]] },
   { id: "usda-ndb-11252", fdcId: 169248, name: "Lettuce, iceberg", aliases: ["iceberg"], category: "vegetable", portions: [["1 cup, shredded", 72], ["1 leaf", 8]] },

@@ -31,7 +31,7 @@ export type EvaluationCase = z.infer<typeof caseSchema>;
 
 type Item = Pick<MealItem, "matches" | "quickAdd">;
 
-export function readCases({ fileName }: CaseSet): EvaluationCase[] {
+export function readCases(fileName: string): EvaluationCase[] {
   const text = fs.readFileSync(path.join(__dirname, fileName), "utf8");
   const { data } = Papa.parse(text, { header: true, delimiter: ",", skipEmptyLines: true });
   return z.array(caseSchema).parse(data);

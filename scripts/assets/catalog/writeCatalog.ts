@@ -54,7 +54,7 @@ function encodeNutrients({ referenceNutrients }: CatalogFood): SqlValue[] {
   const scaledGrams = [protein, carb, fat, fiber, sugars, saturatedFat].map((grams) =>
     grams === null ? null : roundHalfUp(grams * GRAM_SCALE, 4),
   );
-  return [kcal, ...scaledGrams, sodium];
+  return [roundHalfUp(kcal, 4), ...scaledGrams, sodium === null ? null : roundHalfUp(sodium, 4)];
 }
 
 /** Returns the brands as `[brand_id, brand]`. */

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { foodCategorySchema } from "@/domain/foodCategories";
 import { createLetterMask } from "@/domain/search/letterMask";
 import type { QueryTerm, QueryVariant } from "@/domain/search/queryVariants";
 import { TIER_SCORES, type CatalogCandidate, type Tier } from "@/domain/search/rankCatalogFoods";
@@ -34,7 +35,7 @@ export async function selectCatalogCandidates(
   const strictExpression = createMatchExpression(variants.filter((variant) => !variant.isLoose));
   const looseExpression = createMatchExpression(variants.filter((variant) => variant.isLoose));
   const rows = await catalog.queryRows(
-    `SELECT food_rank, id, name, aliases, brand, brand_keywords, tier, kcal FROM foods
+    `SELECT food_rank, id, name, aliases, brand, brand_keywords, tier, category, kcal FROM foods
      WHERE food_rank IN (
        ${createRankQuery("generic_index", CANDIDATE_LIMITS.generic)} UNION ALL
        ${createRankQuery("branded_index", CANDIDATE_LIMITS.branded)} UNION ALL
@@ -49,6 +50,7 @@ export async function selectCatalogCandidates(
     brand: row.brand ? String(row.brand) : null,
     brandKeywords: row.brand_keywords ? String(row.brand_keywords).split(" ") : null,
     tier: tierSchema.parse(row.tier),
+    category: foodCategorySchema.parse(row.category),
     kcal: Number(row.kcal),
   }));
 }

@@ -29,17 +29,24 @@ const WEIGHTS = {
   coversHeadNoun: 8,
   sameWordOrder: 3,
   exactName: 3,
-  partialWord: -12,
+  partialWord: -18,
   termOutsideLabel: -8,
   extraWord: -2,
   extraNeutralWord: -0.5,
   minExtraWordTotal: -12,
+  extraSpecialtyWord: -8,
 };
 
 /** Words that people leave out when they mean the ordinary form of a food. */
 // prettier-ignore
 const NEUTRAL_WORDS = new Set([
   "raw", "cooked", "fresh", "plain", "regular", "original", "classic", "prepared", "whole",
+]);
+
+/** Words that mark a special form of a food, which people name when they mean it. */
+// prettier-ignore
+const SPECIALTY_WORDS = new Set([
+  "diet", "zero", "free", "light", "reduced", "meatless", "imitation", "flavored", "mix", "powder",
 ]);
 
 /** Ends the part of a name that says what the food is. */
@@ -86,7 +93,10 @@ function scoreExtraWords(words: string[]): number {
     (sum, word) => sum + (NEUTRAL_WORDS.has(word) ? WEIGHTS.extraNeutralWord : WEIGHTS.extraWord),
     0,
   );
-  return Math.max(total, WEIGHTS.minExtraWordTotal);
+  const isSpecialty = words.some((word) => SPECIALTY_WORDS.has(word));
+  return (
+    Math.max(total, WEIGHTS.minExtraWordTotal) + Number(isSpecialty) * WEIGHTS.extraSpecialtyWord
+  );
 }
 
 interface FoodWords {
@@ -94,7 +104,7 @@ interface FoodWords {
   allWords: string[];
 }
 
-/** `variant` must match `allWords`. */
+/** Null unless each term that `label` lacks is another of the food's words. */
 function matchLabel(variant: QueryVariant, label: Label, { brandWords, allWords }: FoodWords) {
   const { terms } = variant;
   const indexes = alignTerms(terms, label.words);
@@ -102,6 +112,9 @@ function matchLabel(variant: QueryVariant, label: Label, { brandWords, allWords 
     (term, termIndex) =>
       indexes[termIndex] === -1 && !brandWords.some((word) => matchesWord(term, word)),
   );
+  const isElsewhere = (term: QueryTerm) =>
+    allWords.some((word) => matchesWord(term, word) && !label.words.includes(word));
+  if (!outsideTerms.every(isElsewhere)) return null;
   const partialTerms = terms.filter((term, termIndex) => {
     const word = label.words[indexes[termIndex] ?? -1];
     return !(word ? [word, ...brandWords] : allWords).some((other) =>
@@ -140,9 +153,9 @@ export function matchName(food: SearchableFood, variants: QueryVariant[]): NameM
     if (alignTerms(variant.terms, allWords).includes(-1)) continue;
     for (const label of labels) {
       const match = matchLabel(variant, label, { brandWords, allWords });
-      if (label === labels[0] && match.isWholeWords && match.coversLabel) {
-        match.score += WEIGHTS.exactName;
-      }
+      if (!match) continue;
+      const isExactName = label === labels[0] && label.words.length === variant.terms.length;
+      if (isExactName && match.isWholeWords && match.coversLabel) match.score += WEIGHTS.exactName;
       if (!bestMatch || match.score > bestMatch.score) bestMatch = match;
     }
   }

@@ -18,6 +18,7 @@ export interface UserCandidate {
 export interface SearchHit {
   id: string;
   tier: Tier | "user";
+  brand: string | null;
   match: NameMatch;
   /** The query is this food's name or its brand, not only words that occur in them. */
   isExact: boolean;
@@ -27,8 +28,8 @@ export interface SearchHit {
 export type SearchPurpose = "browse" | "select";
 
 function createCatalogSearchHit(hit: CatalogHit): SearchHit {
-  const { id, tier } = hit.candidate;
-  return { id, tier, match: hit.match, isExact: isExactHit(hit) };
+  const { id, tier, brand } = hit.candidate;
+  return { id, tier, brand, match: hit.match, isExact: isExactHit(hit) };
 }
 
 /** Orders by strength of match, and keeps the order of `candidates` within each strength. */
@@ -48,7 +49,7 @@ function matchUserFoods(
     const match = matchName({ name, brand, aliases: [], brandKeywords: null }, strictVariants);
     const isExact = match !== null && match.isWholeWords && match.coversSubject;
     if (inheritedHit && !isExact) return [{ ...inheritedHit, id, tier: "user" }];
-    return match ? [{ id, tier: "user", match, isExact }] : [];
+    return match ? [{ id, tier: "user", brand, match, isExact }] : [];
   });
   return hits.sort((first, second) => getStrength(second) - getStrength(first));
 }

@@ -27,7 +27,7 @@ type PhraseTable = Map<string, string[]>;
 
 const SYNONYM_TABLE: PhraseTable = new Map(Object.entries(SYNONYMS));
 const DESCRIPTOR_TABLE: PhraseTable = new Map(Object.entries(DESCRIPTOR_SUBSTITUTES));
-const PENALTIES = { synonym: 2, compound: 2, descriptor: 20 };
+const PENALTIES = { synonym: 2, compound: 2, descriptor: 24 };
 const MAX_REWRITE_COUNT = 6;
 
 /** Every way to replace phrases of one or two words. The first result is `words` unchanged. */

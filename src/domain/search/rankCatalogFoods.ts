@@ -1,3 +1,4 @@
+import type { FoodCategory } from "../foodCategories";
 import { matchName, type NameMatch, type SearchableFood } from "./matchName";
 import type { QueryVariant } from "./queryVariants";
 import { removeStopWords, splitWords } from "./words";
@@ -9,6 +10,12 @@ export type Tier = keyof typeof TIER_SCORES;
 const NAMED_BRAND_SCORE = 100;
 /** For each tenfold increase in the static rank. */
 const RANK_PENALTY = 2;
+/** USDA's other names for a row are mostly variants that it stands in for: `goat` for Beef curry. */
+const USDA_ALIAS_PENALTY = 44;
+const UNCOOKED_PENALTY = 12;
+const UNCOOKED_WORDS = ["raw", "dry", "uncooked"];
+// prettier-ignore
+const COOKED_CATEGORIES: FoodCategory[] = ["fish", "grain", "legume", "meat", "pasta", "poultry", "rice"];
 const DUPLICATE_KCAL_TOLERANCE = 0.1;
 
 export interface CatalogCandidate extends SearchableFood {
@@ -16,6 +23,7 @@ export interface CatalogCandidate extends SearchableFood {
   /** The static order of the catalog, from 0. */
   rank: number;
   tier: Tier;
+  category: FoodCategory;
   kcal: number;
 }
 
@@ -32,6 +40,27 @@ export function isExactHit({ candidate, match }: CatalogHit): boolean {
   return match.brandMatch === "whole" || (isGenericTier(candidate.tier) && match.coversSubject);
 }
 
+function matchCandidate(candidate: CatalogCandidate, variants: QueryVariant[]): NameMatch | null {
+  const isCurated = candidate.tier === "staple" || candidate.tier === "popular";
+  if (isCurated || candidate.aliases.length === 0) return matchName(candidate, variants);
+  const nameMatch = matchName({ ...candidate, aliases: [] }, variants);
+  if (nameMatch) return nameMatch;
+  const aliasMatch = matchName(candidate, variants);
+  if (!aliasMatch) return null;
+  const score = aliasMatch.score - USDA_ALIAS_PENALTY;
+  return { ...aliasMatch, score, label: candidate.name, coversSubject: false, coversLabel: false };
+}
+
+/** People log rice, beans and meat as cooked unless they say otherwise. */
+function isUnexpectedlyUncooked({ candidate, match }: CatalogHit): boolean {
+  return (
+    candidate.tier === "generic" &&
+    COOKED_CATEGORIES.includes(candidate.category) &&
+    splitWords(candidate.name).some((word) => UNCOOKED_WORDS.includes(word)) &&
+    !match.variant.terms.some(({ forms }) => UNCOOKED_WORDS.some((word) => forms.includes(word)))
+  );
+}
+
 function scoreHit({ candidate, match }: CatalogHit, isStapleName: boolean): number {
   // Small brands are named after foods (Calamari, Gouda), so a staple's own name is not a brand.
   const isNamedBrand =
@@ -40,13 +69,14 @@ function scoreHit({ candidate, match }: CatalogHit, isStapleName: boolean): numb
   const baseScore = isNamedBrand
     ? NAMED_BRAND_SCORE + Math.min(tierScore, TIER_SCORES.popular)
     : tierScore;
-  return baseScore + match.score - RANK_PENALTY * Math.log10(candidate.rank + 1);
+  const uncookedPenalty = isUnexpectedlyUncooked({ candidate, match }) ? UNCOOKED_PENALTY : 0;
+  return baseScore + match.score - uncookedPenalty - RANK_PENALTY * Math.log10(candidate.rank + 1);
 }
 
 /** Matches `candidates` with the query and sorts them, best first. */
 export function rankCatalogFoods(candidates: CatalogCandidate[], variants: QueryVariant[]) {
   const hits = candidates.flatMap((candidate): CatalogHit[] => {
-    const match = matchName(candidate, variants);
+    const match = matchCandidate(candidate, variants);
     return match ? [{ candidate, match }] : [];
   });
   const isStapleName = hits.some(

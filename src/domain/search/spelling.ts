@@ -10,13 +10,18 @@ const PENALTY_PER_EDIT = 12;
 /** Correcting to the start of a word is less likely than to a whole word. */
 const UNFINISHED_WORD_COST = 0.6;
 /** A word that labels use is corrected only to a far more frequent, nearly equal word. */
-const KNOWN_WORD = { minLength: 5, minFrequencyRatio: 50, maxDistance: 1 };
+const KNOWN_WORD = { minFrequencyRatio: 50, minShortWordFrequencyRatio: 300, maxDistance: 1 };
 const MAX_CORRECTIONS_PER_WORD = 3;
 const MAX_SPELLING_COUNT = 4;
 
 export const isCorrectable = (word: string) => /^[a-z]{3,24}$/.test(word) && !STOP_WORDS.has(word);
 
-const getMaxDistance = (word: string) => (word.length >= 6 ? 2 : word.length >= 4 ? 1.4 : 0.8);
+/** Two edits in a long word; two slight ones, such as wrong vowels, in a shorter one. */
+function getMaxDistance({ length }: string): number {
+  if (length >= 7) return 2;
+  if (length >= 4) return length >= 6 ? 1.8 : 1.4;
+  return 0.8;
+}
 
 function listSplits(word: string): [string, string][] {
   return [...word]
@@ -44,17 +49,18 @@ function correctWord(typed: string, vocabulary: Vocabulary, isLastWord: boolean)
   const getFrequency = (word: string) => vocabulary.get(word) ?? 0;
   const typedFrequency = Math.max(...listInflections(typed).map(getFrequency));
   const isKnown = typedFrequency > 0;
-  if (isKnown && typed.length < KNOWN_WORD.minLength) return [];
+  const isShort = typed.length < 5;
+  const minRatio = isShort ? KNOWN_WORD.minShortWordFrequencyRatio : KNOWN_WORD.minFrequencyRatio;
 
   const edits = [...vocabulary.keys()]
-    .filter((word) => !isKnown || word[0] === typed[0])
+    .filter((word) => word[0] === typed[0] || !(isKnown || isShort))
     .map((word) => ({ words: [word], distance: measureDistance(typed, word, isLastWord) }));
   const splits = listSplits(typed).map((words) => ({ words, distance: 1 }));
   const maxDistance = isKnown ? KNOWN_WORD.maxDistance : getMaxDistance(typed);
   return [...edits, ...splits]
     .filter(({ distance }) => distance <= maxDistance)
     .map((edit) => ({ ...edit, frequency: Math.min(...edit.words.map(getFrequency)) }))
-    .filter(({ frequency }) => frequency > typedFrequency * KNOWN_WORD.minFrequencyRatio)
+    .filter(({ frequency }) => frequency > typedFrequency * minRatio)
     .map((edit) => ({ ...edit, likelihood: Math.log10(edit.frequency) - 2 * edit.distance }))
     .sort((first, second) => second.likelihood - first.likelihood)
     .slice(0, MAX_CORRECTIONS_PER_WORD)

@@ -18,7 +18,7 @@ export interface ItemReading {
 }
 
 /** A regular expression source for what follows a number that is part of a name. */
-export const NAME_SUFFIX_PATTERN =
+const NAME_SUFFIX_PATTERN =
   '(?:\\s*[%"”]|[ -]?(?:percent|per cent|lean|inch|grain|layer|spice|up|hour|island|proof|calorie|pounder|musketeers?)\\b|\\s*(?:and|&|n) half\\b|[ -]\\d\\d (?:ground|beef|turkey|lean))';
 
 const QUANTITY = `(${QUANTITY_PATTERN})(?!${NAME_SUFFIX_PATTERN})`;
@@ -38,7 +38,9 @@ const TRAILING_AMOUNT = new RegExp(
   `^(.*?[^\\s,:(-])[\\s,:(-]+(?:[x×*] ?)?${QUANTITY} ?(?:[x×]|(${SIZE_PATTERN})? ?([a-z. ]*?))\\.?\\)?$`,
   "iu",
 );
-const TRAILING_UNIT = new RegExp(`^(.+) (${UNIT_PATTERN})$`, "iu");
+/** `3 pizza slices`. Cups and bars are absent, because they end the names of other foods. */
+const TRAILING_UNIT =
+  /^(.+) ((?:slice|piece|strip|rasher|clove|stalk|stick|spear|fillet|scoop|can|bottle|link|square|serving|wedge|floret|packet|cube|shot)s?|patty|patties|leaf|leaves)$/i;
 
 const findUnit = (text = "") => UNITS.get(text.toLowerCase()) ?? null;
 const findSize = (text = "") => SIZES.get(text.toLowerCase()) ?? null;

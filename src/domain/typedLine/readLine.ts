@@ -1,5 +1,6 @@
 import type { DecimalSeparator } from "../numbers";
 import type { SearchHit, SearchPurpose } from "../search/mergeHits";
+import { normalizeText } from "../search/normalizeText";
 import { listInflections, removeStopWords, splitWords } from "../search/words";
 import type { QuickAdd } from "./lineInterpretation";
 import { parseItem, type ItemReading } from "./parseItem";
@@ -12,6 +13,8 @@ export const MAX_LINE_LENGTH = 500;
 export const MAX_SEARCHED_ITEM_COUNT = 25;
 /** The most segments that one food's name spans within a meal. */
 const MAX_NAME_SEGMENT_COUNT = 3;
+
+const CONNECTOR_PATTERN = "(?:and|with|on|n) ";
 
 export interface LineContext {
   findHits(query: string, purpose: SearchPurpose): Promise<SearchHit[]>;
@@ -36,24 +39,26 @@ const splitContentWords = (text: string) => removeStopWords(splitWords(text));
 const isProduct = ({ tier }: SearchHit) => tier === "branded" || tier === "popular";
 const isDirect = ({ match }: SearchHit) => !match.variant.isLoose;
 
-/** Whether `second` directly follows `first` in the label of `hit`, stop words aside. */
-function hasWordPair({ match }: SearchHit, first = "", second = ""): boolean {
-  const words = splitContentWords(match.label);
-  return words.some(
-    (word, index) => listInflections(first).includes(word) && words[index + 1]?.startsWith(second),
-  );
+const isCurated = ({ tier }: SearchHit) => tier === "staple" || tier === "user";
+
+/** Whether the brand or label of `hit` has `first`, then `infix` (a pattern), then `second`. */
+function hasPhrase(
+  { brand, match }: SearchHit,
+  [first = "", second = ""]: (string | undefined)[],
+  infix = "",
+) {
+  const text = normalizeText(`${brand ?? ""} ${match.label}`.replace(/[&+]/g, " and "));
+  return new RegExp(`(?:^| )(?:${listInflections(first).join("|")}) ${infix}${second}`).test(text);
 }
 
 /** Whether what looked like an amount is part of the name of `literalHit`: `100 grand`. */
 function isNumberInName(literalHit: SearchHit, text: string, { reading, hits }: LineItem) {
   if (!literalHit.match.isWholeWords || !isDirect(literalHit)) return false;
-  const [first, second] = splitContentWords(text);
-  const isCurated = literalHit.tier === "staple" || literalHit.tier === "user";
   if (reading.amount?.isAfterName) {
-    return isCurated || (literalHit.match.coversLabel && literalHit.isExact);
+    return isCurated(literalHit) || (literalHit.match.coversLabel && literalHit.isExact);
   }
   if (literalHit.match.brandMatch === "whole" && literalHit.id === hits[0]?.id) return true;
-  return !hits[0]?.isExact && (literalHit.isExact || hasWordPair(literalHit, first, second));
+  return !hits[0]?.isExact && (literalHit.isExact || hasPhrase(literalHit, splitWords(text)));
 }
 
 /** Chooses among the readings of one item by what each one finds. */
@@ -70,12 +75,13 @@ async function readItem(text: string, context: LineContext, isInMeal: boolean): 
   let item = await searchReading(firstReading);
   for (const reading of otherReadings) {
     const [hit] = item.hits;
-    if (hit?.isExact && !isProduct(hit) && !item.reading.amount?.isAfterName) break;
+    const isSettled = hit?.isExact && !isProduct(hit) && (isCurated(hit) || hit.match.coversLabel);
+    if (isSettled && !item.reading.amount?.isAfterName) break;
     const alternative = await searchReading(reading);
     const [alternativeHit] = alternative.hits;
     if (!alternativeHit) continue;
     const isBetter = reading.amount
-      ? alternativeHit.isExact && !hit?.isExact
+      ? alternativeHit.isExact && (isCurated(alternativeHit) || !hit?.isExact)
       : isNumberInName(alternativeHit, reading.name, item);
     if (isBetter || !hit) item = alternative;
   }
@@ -107,18 +113,18 @@ async function isOneFood(segments: Segment[], hit: SearchHit, context: LineConte
   const partWords = parts.map((part) => splitContentWords(part.reading.name));
   const isPhrase = partWords
     .slice(1)
-    .every((words, index) => hasWordPair(hit, partWords[index]?.slice(-1)[0], words[0]));
+    .every((words, index) =>
+      hasPhrase(hit, [partWords[index]?.slice(-1)[0], words[0]], CONNECTOR_PATTERN),
+    );
   const partHits = parts.map((part) => part.hits[0]);
   if (partHits.every((partHit) => partHit?.id === hit.id)) return true;
   if (partHits.every((partHit) => partHit?.isExact && !isProduct(partHit))) {
     // `ham and cheese sandwich`, although `cheese sandwich` is a food too.
-    const isDishName = isPhrase && coversSubject && partWords.flat().length > segments.length;
-    return !hasOnlyCommas && !isProduct(hit) && isDishName && labelSeparator.test(label);
+    const isLongName = partWords.flat().length > segments.length;
+    return !hasOnlyCommas && !isProduct(hit) && isPhrase && coversSubject && isLongName;
   }
   if (hasOnlyCommas) return !isProduct(hit) || brandMatch !== null || coversLabel;
-  return (
-    isPhrase || (!isProduct(hit) && coversLabel) || (brandMatch !== null && label.includes("&"))
-  );
+  return isPhrase || (!isProduct(hit) && coversLabel);
 }
 
 /** The first item of `segments`, and the number of segments that it spans. */

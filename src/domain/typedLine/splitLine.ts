@@ -1,5 +1,5 @@
 import type { DecimalSeparator } from "../numbers";
-import { NAME_SUFFIX_PATTERN, parseItem } from "./parseItem";
+import { parseItem } from "./parseItem";
 import { extractNutrients, parseQuickAdd } from "./parseQuickAdd";
 import { QUANTITY_PATTERN } from "./quantity";
 import { UNIT_PATTERN } from "./units";
@@ -16,7 +16,7 @@ const SEPARATOR = `(?: ?(?:[,;+]|\\.(?= )) ?| (?:${CONNECTOR}|&)(?: |$))(?:${CON
 /** Numbers, units and names that contain what would otherwise be a separator. */
 const PROTECTED = `half (?:and|&) half|\\b(?:fl|oz|lbs?|tbsp|tsp|dr|mr|mrs|st|approx)\\.|\\b${UNIT_PATTERN} and a half(?! an? )|(?:\\b|^)${QUANTITY_PATTERN}|\\([^()]*\\)`;
 const TOKEN = new RegExp(`(${SEPARATOR})|${PROTECTED}`, "giu");
-const INNER_QUANTITY = new RegExp(` (?=${QUANTITY_PATTERN}(?!${NAME_SUFFIX_PATTERN}))`, "giu");
+const AMOUNT_START = new RegExp(`^(?:an? |${QUANTITY_PATTERN})`, "iu");
 /** The end of an amount that has no name yet. */
 const FRAGMENT_END = new RegExp(
   `(?:${QUANTITY_PATTERN}|\\b(?:and|of|an?)|^\\S+ ${UNIT_PATTERN})$`,
@@ -39,16 +39,24 @@ function splitAtSeparators(line: string): Segment[] {
   return segments.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
 }
 
-/** Dictation leaves out the commas: `2 eggs 1 toast`. */
-function splitAtAmounts(segment: Segment, decimalSeparator: DecimalSeparator): Segment[] {
-  const isItem = (text: string) => {
+/** Whether `head` and `tail` each have an amount, on the same side of their names. */
+function isPairOfItems(head: string, tail: string, decimalSeparator: DecimalSeparator): boolean {
+  const readAmount = (text: string) => {
     const [{ name, amount }] = parseItem(text, decimalSeparator);
-    return amount !== null && !amount.isAfterName && /\p{L}{3}/u.test(name);
+    return /\p{L}{2}/u.test(name) ? amount : null;
   };
-  if (parseQuickAdd(segment.text, decimalSeparator) || !isItem(segment.text)) return [segment];
-  for (const { index } of segment.text.matchAll(INNER_QUANTITY)) {
+  const headAmount = readAmount(head);
+  if (headAmount?.isAfterName) return headAmount.unit !== null && readAmount(tail) !== null;
+  const startsWithAmount = AMOUNT_START.test(tail) && !FRAGMENT_END.test(head);
+  return headAmount !== null && startsWithAmount && readAmount(tail)?.isAfterName === false;
+}
+
+/** Dictation leaves out the commas: `2 eggs 1 toast`, `chicken 150 g rice 200 g`. */
+function splitAtAmounts(segment: Segment, decimalSeparator: DecimalSeparator): Segment[] {
+  if (parseQuickAdd(segment.text, decimalSeparator)) return [segment];
+  for (const { index } of segment.text.matchAll(/ /g)) {
     const [head, tail] = [segment.text.slice(0, index), segment.text.slice(index + 1)];
-    if (!isItem(head) || !isItem(tail) || FRAGMENT_END.test(head)) continue;
+    if (!isPairOfItems(head, tail, decimalSeparator)) continue;
     const rest = splitAtAmounts({ text: tail, separator: " " }, decimalSeparator);
     return [{ ...segment, text: head }, ...rest];
   }
@@ -56,14 +64,19 @@ function splitAtAmounts(segment: Segment, decimalSeparator: DecimalSeparator): S
 }
 
 /** Whether `segment` only adds an amount or nutrients to the text before it. */
-function isContinuation(previous: string, { text }: Segment, decimalSeparator: DecimalSeparator) {
+function isContinuation(
+  previous: string,
+  { text, separator }: Segment,
+  decimalSeparator: DecimalSeparator,
+) {
   const [previousReading] = parseItem(previous, decimalSeparator);
   const nutrients = extractNutrients(text, decimalSeparator);
   if (nutrients?.name === "") {
     const previousValues = extractNutrients(previous, decimalSeparator)?.values ?? {};
     const previousKeys = Object.keys(previousValues);
     if (previousKeys.length > 0) return previousKeys.every((key) => !(key in nutrients.values));
-    if ("kcal" in nutrients.values) return false;
+    // `burrito, 700 kcal` names a quick add.
+    if ("kcal" in nutrients.values) return separator.trim() === "," && !previousReading.amount;
   }
   const [joinedReading] = parseItem(`food ${text}`, decimalSeparator);
   const isAmountOnly = joinedReading.name === "food" && /^[x×(]?[\d¼-¾]/i.test(text);
