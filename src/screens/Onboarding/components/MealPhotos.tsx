@@ -1,0 +1,42 @@
+import { Image } from "expo-image";
+import { useWindowDimensions, View } from "react-native";
+import { useServices } from "@/services/ServicesContext";
+import { createThemedStyles } from "@/theme/ThemeContext";
+import { RADII, SPACING } from "@/theme/tokens";
+
+/** The photographs shrink on a short screen, to leave room for the choices. */
+const WINDOW_HEIGHT_SHARE = 0.2;
+
+/** The first three template photographs, fanned out. Decorative. */
+export function MealPhotos() {
+  const styles = useStyles();
+  const [left, center, right] = useServices().mealTemplates;
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  if (!left || !center || !right) return null;
+  return (
+    <View aria-hidden style={[styles.photos, { height, marginVertical: height * 0.08 }]}>
+      <Image source={left.photo} alt="" style={[styles.side, styles.left]} />
+      <View style={styles.centerFrame}>
+        <Image source={center.photo} alt="" style={styles.center} />
+      </View>
+      <Image source={right.photo} alt="" style={[styles.side, styles.right]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  photos: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  side: { height: "72%", aspectRatio: 0.85, borderRadius: RADII.card },
+  left: { transform: [{ rotate: "-7deg" }] },
+  right: { transform: [{ rotate: "7deg" }] },
+  centerFrame: {
+    zIndex: 1,
+    height: "100%",
+    aspectRatio: 0.84,
+    marginHorizontal: -SPACING.md,
+    padding: SPACING.xs,
+    borderRadius: RADII.card + SPACING.xs,
+    backgroundColor: colors.background,
+  },
+  center: { flex: 1, borderRadius: RADII.card },
+}));

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/typography/AppText";
+import { SPACING } from "@/theme/tokens";
+import { COMPACT_FONT_SCALE } from "@/theme/typography";
+
+export function StepTitle({ title, message }: { title: string; message: string }) {
+  return (
+    <View style={styles.container}>
+      <AppText
+        variant="title"
+        role="heading"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      <AppText color="secondaryText" align="center">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.xs, paddingBottom: SPACING.sm } });
