@@ -1,6 +1,74 @@
+import { StateMessage } from "@/components/feedback/StateMessage";
+import { showErrorToast } from "@/components/feedback/toasts";
+import { ThemedSwitch } from "@/components/forms/ThemedSwitch";
+import { ListCard } from "@/components/layout/ListCard";
+import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { AppText } from "@/components/typography/AppText";
+import type { ReminderSettings } from "@/domain/flags";
+import { formatCount } from "@/domain/format";
+import { listDailyReminderTimes } from "@/domain/reminders";
+import { usePermission } from "@/hooks/usePermission";
+import { useToday } from "@/hooks/useToday";
+import { useFlags, useSaveFlags } from "@/queries/flags";
+import { useExpectedReminders } from "@/queries/reminders";
+import { useServices } from "@/services/ServicesContext";
+import { ReminderStatus } from "./components/ReminderStatus";
+import { ScheduleFields } from "./components/ScheduleFields";
 
 export function RemindersScreen() {
-  return <Screen header={<ScreenHeader title="Reminders" />}>{null}</Screen>;
+  const { reminders: settings } = useFlags();
+  const saveFlags = useSaveFlags();
+  const permission = usePermission(useServices().notifications);
+  const { refetch: refreshReminders } = useExpectedReminders(useToday());
+
+  function saveSettings(changes: Partial<ReminderSettings>) {
+    saveFlags.run({ reminders: { ...settings, ...changes } });
+  }
+
+  function requestPermission() {
+    permission.requestPermission().then(() => refreshReminders(), showErrorToast);
+  }
+
+  /** The switch stays on after a refusal, so reminders start once the system allows them. */
+  function setEnabled(enabled: boolean) {
+    saveSettings({ enabled });
+    if (enabled) requestPermission();
+  }
+
+  const dailyCount = formatCount(listDailyReminderTimes(settings).length, "reminder");
+  return (
+    <Screen header={<ScreenHeader title="Reminders" />}>
+      <ListCard>
+        <ListRow
+          title="Water reminders"
+          subtitle={settings.enabled ? `Up to ${dailyCount} a day` : "Off"}
+          icon="bell-outline"
+          tone="water"
+          accessory={
+            <ThemedSwitch label="Water reminders" value={settings.enabled} onChange={setEnabled} />
+          }
+        />
+      </ListCard>
+      {settings.enabled ? (
+        <>
+          {permission.state && (
+            <ReminderStatus permission={permission.state} onRequestPermission={requestPermission} />
+          )}
+          <ScheduleFields settings={settings} onChange={saveSettings} />
+          <AppText variant="caption" color="secondaryText" align="center">
+            Reminders stop for the day once you reach your water goal.
+          </AppText>
+        </>
+      ) : (
+        <StateMessage
+          icon="cup-water"
+          tone="water"
+          title="Remember to drink"
+          message="Turn on reminders for a nudge through the day. They stop once you reach your water goal."
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,69 @@
+import { Chip } from "@/components/buttons/Chip";
+import { Notice } from "@/components/feedback/Notice";
+import { showErrorToast } from "@/components/feedback/toasts";
+import { toDayKey } from "@/domain/dates";
+import { UserFacingError } from "@/domain/errors";
+import { formatTime } from "@/domain/timeOfDay";
+import { useToday } from "@/hooks/useToday";
+import { useExpectedReminders, useHasReminderSyncFailed } from "@/queries/reminders";
+import type { PermissionState } from "@/services/permissions";
+import { useServices } from "@/services/ServicesContext";
+
+interface ReminderStatusProps {
+  permission: PermissionState;
+  onRequestPermission: () => void;
+}
+
+/** What happens next while reminders are on, or what stops them. */
+export function ReminderStatus({ permission, onRequestPermission }: ReminderStatusProps) {
+  const { openSystemSettings, clock, locale } = useServices();
+  const today = useToday();
+  const reminders = useExpectedReminders(today);
+  const hasSyncFailed = useHasReminderSyncFailed();
+
+  function openSettings() {
+    openSystemSettings().catch(() =>
+      showErrorToast(new UserFacingError("Open your phone’s settings and choose Gramleaf.")),
+    );
+  }
+
+  if (permission === "undetermined") {
+    return (
+      <Notice
+        tone="primary"
+        icon="bell-outline"
+        message="Gramleaf needs your permission to send reminders."
+      >
+        <Chip tone="solid" label="Allow notifications" onPress={onRequestPermission} />
+      </Notice>
+    );
+  }
+  if (permission !== "granted") {
+    return (
+      <Notice
+        tone="warning"
+        icon="bell-off-outline"
+        title="Notifications are turned off"
+        message="Allow them for Gramleaf in your phone’s settings, and your reminders will start."
+      >
+        <Chip tone="inverse" label="Open settings" onPress={openSettings} />
+      </Notice>
+    );
+  }
+  if (hasSyncFailed || reminders.isError) {
+    return (
+      <Notice tone="warning" message="Your reminders couldn’t be scheduled.">
+        <Chip tone="inverse" label="Try again" onPress={() => void reminders.refetch()} />
+      </Notice>
+    );
+  }
+
+  const now = clock.getNow();
+  const next = reminders.data?.find(({ fireAt }) => fireAt > now);
+  if (!next) return null;
+  const day = toDayKey(next.fireAt) === today ? "today" : "tomorrow";
+  const time = formatTime(next.fireAt, locale.uses24HourClock);
+  return (
+    <Notice tone="primary" icon="bell-ring-outline" message={`Next reminder ${day} at ${time}`} />
+  );
+}
