@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { ListCard } from "@/components/layout/ListCard";
+import { ListRow } from "@/components/layout/ListRow";
+import { WaterGoalSheet } from "@/components/profile/WaterGoalSheet";
+import type { ReminderSettings } from "@/domain/flags";
+import { formatVolume } from "@/domain/water";
+import { usePermission } from "@/hooks/usePermission";
+import { useToday } from "@/hooks/useToday";
+import { useFlags } from "@/queries/flags";
+import { useGoals } from "@/queries/goals";
+import type { PermissionState } from "@/services/permissions";
+import { useServices } from "@/services/ServicesContext";
+
+function describeReminders(settings: ReminderSettings, permission: PermissionState | null) {
+  if (!settings.enabled) return "Off";
+  if (permission === "denied" || permission === "blocked") return "Not allowed";
+  return settings.intervalHours === 1 ? "Every hour" : `Every ${settings.intervalHours} hours`;
+}
+
+export function WaterSettingsCard() {
+  const navigation = useNavigation();
+  const { volumeUnit, reminders } = useFlags();
+  const { waterMl } = useGoals(useToday());
+  const permission = usePermission(useServices().notifications);
+  const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title="Water goal"
+          value={formatVolume(waterMl, volumeUnit)}
+          icon="water"
+          tone="water"
+          onPress={() => setIsGoalSheetOpen(true)}
+        />
+        <ListRow
+          title="Reminders"
+          value={describeReminders(reminders, permission.state)}
+          icon="bell-outline"
+          tone="water"
+          onPress={() => navigation.navigate("Reminders")}
+        />
+      </ListCard>
+      {isGoalSheetOpen && <WaterGoalSheet onClose={() => setIsGoalSheetOpen(false)} />}
+    </>
+  );
+}
