@@ -1,3 +1,4 @@
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { ResolvedTemplate } from "@/domain/resolvedTemplate";
 import { createThemedStyles } from "@/theme/ThemeContext";
@@ -9,23 +10,45 @@ import { TemplatePhoto } from "./TemplatePhoto";
 
 interface TemplateCardProps {
   template: ResolvedTemplate;
+  /** A third line, such as the reason for a suggestion. */
+  note?: string;
   onPress: () => void;
+  /** A separate control in the lower corner of a wide card. */
+  action?: ReactNode;
 }
 
-export function TemplateCard({ template: { name, photo, totals }, onPress }: TemplateCardProps) {
+export function TemplateCard({ template, note, onPress, action }: TemplateCardProps) {
   const styles = useStyles();
+  const [actionWidth, setActionWidth] = useState(0);
+  const { name, photo, totals } = template;
   return (
-    <Touchable
-      label={`${name}, ${formatNutritionLine(totals)}`}
-      onPress={onPress}
-      style={styles.card}
-    >
-      <TemplatePhoto photo={photo} style={styles.photo} />
-      <View style={styles.texts}>
-        <AppText variant="label">{name}</AppText>
-        <NutritionLine nutrients={totals} />
-      </View>
-    </Touchable>
+    <View style={styles.card}>
+      <Touchable
+        label={[name, formatNutritionLine(totals), note].filter(Boolean).join(", ")}
+        onPress={onPress}
+        style={styles.main}
+      >
+        <TemplatePhoto photo={photo} style={action ? styles.widePhoto : styles.photo} />
+        <View style={[styles.texts, { marginRight: actionWidth }]}>
+          <AppText variant="label">{name}</AppText>
+          <NutritionLine nutrients={totals} />
+          {note ? (
+            <AppText variant="caption" color="secondaryText">
+              {note}
+            </AppText>
+          ) : null}
+        </View>
+      </Touchable>
+      {/* The action lies over the card, because one control must not contain another. */}
+      {action ? (
+        <View
+          onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+          style={styles.action}
+        >
+          {action}
+        </View>
+      ) : null}
+    </View>
   );
 }
 
@@ -38,6 +61,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderRadius: RADII.card,
   },
+  main: { flexGrow: 1 },
   photo: { width: "100%", aspectRatio: 4 / 3 },
+  widePhoto: { width: "100%", aspectRatio: 5 / 3 },
   texts: { gap: SPACING.xxs, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  action: { position: "absolute", right: SPACING.md, bottom: SPACING.lg },
 }));

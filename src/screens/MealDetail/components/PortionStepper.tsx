@@ -1,0 +1,47 @@
+import { StyleSheet } from "react-native";
+import { IconButton } from "@/components/buttons/IconButton";
+import { Row } from "@/components/layout/Row";
+import { AppText } from "@/components/typography/AppText";
+import { PORTION_FACTOR } from "@/domain/portionFactor";
+import { COMPACT_FONT_SCALE } from "@/theme/typography";
+
+interface PortionStepperProps {
+  factor: number;
+  onChange: (factor: number) => void;
+}
+
+export function PortionStepper({ factor, onChange }: PortionStepperProps) {
+  const { min, max, step } = PORTION_FACTOR;
+  return (
+    <Row gap="md">
+      <IconButton
+        icon="minus"
+        label="Smaller portion"
+        tone="primary"
+        size={44}
+        disabled={factor <= min}
+        onPress={() => onChange(factor - step)}
+      />
+      <Row accessible aria-live="polite" style={styles.value}>
+        <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {factor}×
+        </AppText>
+        <AppText color="secondaryText" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          portion
+        </AppText>
+      </Row>
+      <IconButton
+        icon="plus"
+        label="Larger portion"
+        tone="primary"
+        size={44}
+        disabled={factor >= max}
+        onPress={() => onChange(factor + step)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, alignItems: "baseline", justifyContent: "center" },
+});
