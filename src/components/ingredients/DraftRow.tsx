@@ -12,7 +12,10 @@ interface DraftRowProps {
   onRemove: () => void;
 }
 
-/** A food in a list that the user is putting together. */
+/**
+ * A food in a list that the user is putting together. Key it by index, so that a double tap on
+ * Remove reaches the same guarded button and does not remove the next food too.
+ */
 export function DraftRow({ draft, onRemove, ...props }: DraftRowProps) {
   return (
     <NutritionRow

@@ -1,5 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FoodAmount } from "@/domain/amount";
 import type { Food } from "@/domain/food";
@@ -14,9 +14,11 @@ import { FoodChoiceList } from "./FoodChoiceList";
 interface FoodPickerProps {
   title: string;
   placeholder: string;
+  text: string;
+  onChangeText: (text: string) => void;
   isEligible?: (food: Food) => boolean;
   onSelect: (choice: FoodAmount) => void;
-  /** Shows a "+" on each row. Pressing it also clears the search. */
+  /** Shows a "+" on each row. */
   onAdd?: (choices: FoodAmount[]) => void;
   onClose: () => void;
   headerAction?: ReactNode;
@@ -27,6 +29,8 @@ interface FoodPickerProps {
 export function FoodPicker({
   title,
   placeholder,
+  text,
+  onChangeText,
   isEligible = () => true,
   onSelect,
   onAdd,
@@ -34,14 +38,8 @@ export function FoodPicker({
   headerAction,
   footer,
 }: FoodPickerProps) {
-  const [text, setText] = useState("");
   const query = useFoodChoices(text);
   usePreventRemove(true, onClose);
-
-  function addAndClearSearch(choices: FoodAmount[]) {
-    onAdd?.(choices);
-    setText("");
-  }
 
   return (
     <Screen
@@ -55,7 +53,7 @@ export function FoodPicker({
           placeholder={placeholder}
           autoFocus
           value={text}
-          onChangeText={setText}
+          onChangeText={onChangeText}
         />
       </View>
       {query.data ? (
@@ -63,7 +61,7 @@ export function FoodPicker({
           {...query.data}
           choices={query.data.choices.filter(({ food }) => isEligible(food))}
           onSelect={onSelect}
-          onAdd={onAdd && addAndClearSearch}
+          onAdd={onAdd}
         />
       ) : (
         <View style={styles.margin}>

@@ -25,7 +25,7 @@ type Overlay =
   | BarcodeMiss
   | { kind: "barcodeEntry" }
   | { kind: "amount"; entry: ScannedEntry }
-  | { kind: "foodPicker"; gtin: string };
+  | { kind: "foodPicker"; gtin: string; text: string };
 
 export function ScannerScreen({ navigation, route }: RootScreenProps<"Scanner">) {
   const { slot } = route.params;
@@ -68,6 +68,8 @@ export function ScannerScreen({ navigation, route }: RootScreenProps<"Scanner">)
       <FoodPicker
         title="Which food is it?"
         placeholder="Search foods"
+        text={overlay.text}
+        onChangeText={(text) => setOverlay({ ...overlay, text })}
         isEligible={(food) => food.source !== "recipe"}
         onSelect={({ food }) => openFoodEditor(overlay.gtin, food)}
         onClose={closeOverlay}
@@ -131,7 +133,7 @@ export function ScannerScreen({ navigation, route }: RootScreenProps<"Scanner">)
           miss={overlay}
           onCreate={() => openFoodEditor(overlay.gtin)}
           onSearch={openSearch}
-          onAttach={() => setOverlay({ kind: "foodPicker", gtin: overlay.gtin })}
+          onAttach={() => setOverlay({ kind: "foodPicker", gtin: overlay.gtin, text: "" })}
           onClose={closeOverlay}
         />
       )}

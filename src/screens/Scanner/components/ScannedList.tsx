@@ -25,11 +25,11 @@ export function ScannedList({ entries, slot, onAdjust, onRemove }: ScannedListPr
   }
   return (
     <ListCard>
-      {entries.map((entry) => {
+      {entries.map((entry, index) => {
         const isInSlot = entry.date === slot.date && entry.meal === slot.meal;
         return (
           <DraftRow
-            key={entry.id}
+            key={index}
             draft={entry}
             note={isInSlot ? undefined : formatSlot(entry, today)}
             onPress={() => onAdjust(entry)}

@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { TextButton } from "@/components/buttons/TextButton";
+import { Notice } from "@/components/feedback/Notice";
+import { FormField } from "@/components/forms/FormField";
+import { Card } from "@/components/layout/Card";
+import { AppText } from "@/components/typography/AppText";
+import { findMismatchedMacroKcal } from "@/domain/foodRules";
+import { formatNumber, UNKNOWN_VALUE } from "@/domain/format";
+import { parseNumber } from "@/domain/numbers";
+import { MACROS, NUTRIENT_LABELS, type NutrientKey } from "@/domain/nutrients";
+import { useServices } from "@/services/ServicesContext";
+import { FieldGrid } from "./FieldGrid";
+import type { FoodFormControl } from "./FoodFormControl";
+
+const MAIN_NUTRIENTS = ["kcal", ...MACROS] as const;
+const EXTRA_NUTRIENTS = ["fiber", "sugars", "saturatedFat", "sodium"] as const;
+const UNITS: Partial<Record<NutrientKey, string>> = { kcal: "kcal", sodium: "mg" };
+
+export function NutrientFields({ control }: { control: FoodFormControl }) {
+  const { locale } = useServices();
+  const texts = useWatch({ control, name: "nutrients" });
+  const [showsExtras, setShowsExtras] = useState(EXTRA_NUTRIENTS.some((key) => texts[key] !== ""));
+
+  const parseNutrient = (key: NutrientKey) => parseNumber(texts[key], locale.decimalSeparator);
+  const macroKcal = findMismatchedMacroKcal({
+    kcal: parseNutrient("kcal"),
+    protein: parseNutrient("protein"),
+    carb: parseNutrient("carb"),
+    fat: parseNutrient("fat"),
+  });
+
+  const renderField = (key: NutrientKey) => (
+    <FormField
+      key={key}
+      control={control}
+      name={`nutrients.${key}`}
+      label={NUTRIENT_LABELS[key]}
+      numeric="decimal"
+      unit={UNITS[key] ?? "g"}
+      placeholder={key === "kcal" ? undefined : UNKNOWN_VALUE}
+    />
+  );
+
+  return (
+    <Card>
+      <AppText variant="section" role="heading">
+        Nutrition per serving
+      </AppText>
+      <FieldGrid>{MAIN_NUTRIENTS.map(renderField)}</FieldGrid>
+      {macroKcal !== null && (
+        <Notice
+          tone="warning"
+          title="Check the calories"
+          message={`Protein, carbs and fat add up to about ${formatNumber(macroKcal)} kcal. Alcohol and fiber can explain a gap, so you can still save.`}
+        />
+      )}
+      {showsExtras ? (
+        <FieldGrid>{EXTRA_NUTRIENTS.map(renderField)}</FieldGrid>
+      ) : (
+        <TextButton label="Add fiber, sugars and more" onPress={() => setShowsExtras(true)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { MenuSheet } from "@/components/layout/MenuSheet";
+import type { SegmentItem } from "../hooks/useSegmentItems";
+import { ItemRow } from "./ItemRow";
+
+export function ItemList({ items }: { items: SegmentItem[] }) {
+  const [menuItem, setMenuItem] = useState<SegmentItem | null>(null);
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item, index }) => (
+          <ItemRow item={item} hasDivider={index > 0} onOpenMenu={() => setMenuItem(item)} />
+        )}
+      />
+      {menuItem?.onEdit && (
+        <MenuSheet
+          title={menuItem.name}
+          items={[
+            { title: "Edit", icon: "pencil-outline", onSelect: menuItem.onEdit },
+            {
+              title: "Delete",
+              subtitle: "Days you already logged don't change",
+              icon: "trash-can-outline",
+              isDestructive: true,
+              onSelect: menuItem.onRemove,
+            },
+          ]}
+          onClose={() => setMenuItem(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { showUndoToast } from "@/components/feedback/toasts";
+import { CATEGORY_ICONS } from "@/components/food/foodIcons";
+import type { NutritionRowProps } from "@/components/food/NutritionRow";
+import {
+  useDeleteFoodWithUndo,
+  useDeleteMealWithUndo,
+} from "@/components/ingredients/deletionHooks";
+import type { IconName } from "@/components/media/Icon";
+import { calculateNutrients, formatAmount, type FoodAmount } from "@/domain/amount";
+import { formatCount } from "@/domain/format";
+import { sumDrafts } from "@/domain/resolvedTemplate";
+import type { SavedMeal } from "@/domain/savedMeal";
+import { useCurrentSlot } from "@/hooks/useCurrentSlot";
+import { useFavoriteFoods, useRemoveFavorite } from "@/queries/customFoods";
+import { useSavedMeals } from "@/queries/savedMeals";
+import { useOwnFoods, useSetFavorite } from "@/queries/userFoods";
+import type { Segment } from "../segments";
+
+/** A food, a recipe or a saved meal as a row of the list. */
+export interface SegmentItem extends Pick<
+  NutritionRowProps,
+  "name" | "brand" | "nutrients" | "detail" | "onPress"
+> {
+  id: string;
+  icon: IconName;
+  /** Absent for a favorite, which can only be removed from the favorites. */
+  onEdit?: () => void;
+  onRemove: () => void;
+}
+
+/** `items` is undefined until `query` has loaded. */
+export function useSegmentItems(segment: Segment) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const getCurrentSlot = useCurrentSlot();
+  const ownFoods = useOwnFoods({ subscribed: isFocused });
+  const favorites = useFavoriteFoods({ subscribed: isFocused });
+  const savedMeals = useSavedMeals();
+  const deleteFood = useDeleteFoodWithUndo();
+  const deleteMeal = useDeleteMealWithUndo();
+  const setFavorite = useSetFavorite();
+  const removeFavorite = useRemoveFavorite({
+    onSuccess: (_, food) =>
+      showUndoToast("Removed from favorites", () => setFavorite.run({ food, isFavorite: true })),
+  });
+
+  const describeFood = ({ food, amount }: FoodAmount) => ({
+    id: food.id,
+    icon: CATEGORY_ICONS[food.category],
+    name: food.name,
+    brand: food.brand,
+    nutrients: calculateNutrients(food.referenceNutrients, amount),
+    detail: formatAmount(amount),
+    onPress: () => navigation.navigate("FoodDetail", { food, amount, slot: getCurrentSlot() }),
+  });
+
+  const createOwnFoodItem = ({ food, amount }: FoodAmount): SegmentItem => ({
+    ...describeFood({ food, amount }),
+    onEdit: () =>
+      food.source === "recipe"
+        ? navigation.navigate("RecipeEditor", { foodId: food.id })
+        : navigation.navigate("FoodEditor", { food }),
+    onRemove: () => deleteFood(food),
+  });
+
+  const createFavoriteItem = ({ food, amount }: FoodAmount): SegmentItem => ({
+    ...describeFood({ food, amount }),
+    onRemove: () => removeFavorite.run(food),
+  });
+
+  const createMealItem = (meal: SavedMeal): SegmentItem => ({
+    id: meal.id,
+    icon: "silverware-fork-knife",
+    name: meal.name,
+    nutrients: sumDrafts(meal.items),
+    detail: formatCount(meal.items.length, "food"),
+    onPress: () =>
+      navigation.navigate("MealDetail", { kind: "savedMeal", id: meal.id, slot: getCurrentSlot() }),
+    onEdit: () => navigation.navigate("SavedMealEditor", { meal }),
+    onRemove: () => deleteMeal(meal),
+  });
+
+  if (segment === "meals")
+    return { query: savedMeals, items: savedMeals.data?.map(createMealItem) };
+  if (segment === "favorites") {
+    return { query: favorites, items: favorites.data?.map(createFavoriteItem) };
+  }
+  const source = segment === "recipes" ? "recipe" : "custom";
+  const foods = ownFoods.data?.filter(({ food }) => food.source === source);
+  return { query: ownFoods, items: foods?.map(createOwnFoodItem) };
+}
