@@ -205,3 +205,8 @@ body > div[style*="safe-area-inset-top"] {
 .scan-simulator input::placeholder {
   color: #c4c9c2;
 }
+
+/* Expo's Fast Refresh badge would cover the tab bar in screenshots. */
+.__expo_fast_refresh {
+  visibility: hidden;
+}

@@ -8,6 +8,9 @@ import type { SqlConnection, SqlRow, SqlValue } from "@/services/sql";
 const initializeSqlite: typeof SqliteInitializer =
   require("../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.mjs").default;
 
+// Its only startup warning is that OPFS is unavailable, and the preview does not use OPFS.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: () => undefined } });
+
 export async function fetchAsset(assetId: number): Promise<Uint8Array> {
   const response = await fetch(Asset.fromModule(assetId).uri);
   if (!response.ok) throw new Error(`GET ${response.url} returned status ${response.status}.`);

@@ -1,0 +1,23 @@
+import type { File } from "expo-file-system";
+import { openDatabaseAsync } from "expo-sqlite";
+import type { SqlConnection, SqlRow } from "../sql";
+
+const OPEN_OPTIONS = {
+  // By default, closing finalizes FTS5's own statements, and SQLite then crashes freeing them again.
+  finalizeUnusedStatementsBeforeClosing: false,
+};
+
+/**
+ * Opens `file`, and creates it if it is missing. Callers run transactions on this one connection
+ * behind a queue (src/db/userDatabase.ts): expo-sqlite's transaction helpers let overlapping
+ * transactions roll each other back, or open a second connection.
+ */
+export async function openSqliteFile(file: File): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(file.name, OPEN_OPTIONS, file.parentDirectory.uri);
+  return {
+    execute: async (sql, parameters = []) => void (await database.runAsync(sql, parameters)),
+    queryRows: (sql, parameters = []) => database.getAllAsync<SqlRow>(sql, parameters),
+    executeScript: (sql) => database.execAsync(sql),
+    close: () => database.closeAsync(),
+  };
+}
