@@ -23,7 +23,17 @@ module.exports = {
       displayName: "app",
       preset: "jest-expo",
       roots,
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // Metro bundles the source. In the CommonJS build, Babel cannot find the worklets.
+        "^react-native-gesture-handler/ReanimatedSwipeable$":
+          "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+      },
+      // Timers and animations then advance only inside `act`.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
+      },
       testMatch: ["**/*.test.tsx"],
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],

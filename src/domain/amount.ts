@@ -74,6 +74,9 @@ export function calculateNutrients(referenceNutrients: Nutrients, amount: Amount
   return roundNutrients(calculateExactNutrients(referenceNutrients, amount));
 }
 
+// The library turns "cookies" into "cooky".
+pluralize.addSingularRule(/(cookie|brownie|smoothie|veggie|hoagie)s$/i, "$1");
+
 const PORTION_LABEL = /^(\d*[¼-¾⅐-⅞]|\d+(?:\.\d+)?)\s+(.+)$/;
 const FRACTION_GLYPHS: Record<string, string> = {
   "0.25": "¼",
@@ -82,6 +85,9 @@ const FRACTION_GLYPHS: Record<string, string> = {
   "0.67": "⅔",
   "0.75": "¾",
 };
+/** Also matches the end of a volume, which is the counted word in `cup cherry tomatoes`. */
+const QUALIFIER_START =
+  /(?<=^(?:cups?|tbsp|tsp|oz)) |,| \(| (?:of|with|without|in|from) | \w{3,}ed$/;
 const UNINFLECTED_WORD =
   /^(extra|jumbo|large|medium|small|mini|regular|whole|thin|thick|fl|oz|lb|g|ml|tbsp|tsp)$/i;
 
@@ -98,15 +104,14 @@ function formatPortionCount(count: number): string {
   return glyph ? `${whole || ""}${glyph}` : formatNumber(count, 2);
 }
 
-/** Inflects the first word that is not a size or an abbreviation: `large slice` → `large slices`. */
+/** Inflects the counted word: `large slice, toasted` → `large slices, toasted`. */
 function inflectPortionNoun(noun: string, count: number): string {
-  const [, head = "", qualifier = ""] = /^([^,(]*)(.*)$/.exec(noun) ?? [];
-  const words = head.split(" ");
-  const index = words.findIndex((word) => !UNINFLECTED_WORD.test(word));
-  const inflected = words.map((word, wordIndex) =>
-    wordIndex === index ? pluralize(word, count > 1 ? 2 : 1) : word,
+  const qualifierIndex = noun.search(QUALIFIER_START);
+  const head = qualifierIndex === -1 ? noun : noun.slice(0, qualifierIndex);
+  const inflectedHead = head.replace(/\S+$/, (word) =>
+    UNINFLECTED_WORD.test(word) ? word : pluralize(word, count > 1 ? 2 : 1),
   );
-  return inflected.join(" ") + qualifier;
+  return inflectedHead + noun.slice(head.length);
 }
 
 /** `50 g`, `2 large`, `1½ cups`. */

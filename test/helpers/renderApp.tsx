@@ -14,10 +14,15 @@ const EMPTY_PROFILE = {
   targetWeightKg: null,
 };
 
+/** Advances the fake timers, for example past a double tap or a toast. The app's clock stays. */
+export async function advanceTime(milliseconds) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
 /** Lets pending queries, mutations and their renders finish. */
 export async function flushUpdates() {
   for (let round = 0; round < 3; round++) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+    await advanceTime(1);
   }
 }
 

@@ -1,3 +1,4 @@
+import { addMilliseconds } from "date-fns";
 import { toDayKey, type DayKey, type DayRange } from "@/domain/dates";
 import { dayTotalsSchema, type DayTotals } from "@/domain/dayTotals";
 import { createEntry, type Entry, type EntryDraft, type EntryGroup } from "@/domain/entry";
@@ -34,6 +35,11 @@ export interface EntryRepo {
   deleteEntries(entries: readonly Entry[]): Promise<void>;
 }
 
+/** The entries of one write are 1 ms apart, so that their order survives a deletion and its undo. */
+function createTimestamp(now: Date, index: number): string {
+  return addMilliseconds(now, index).toISOString();
+}
+
 export function createEntryRepo({ database, clock, createId }: Store): EntryRepo {
   function assertNotFuture(date: DayKey) {
     if (date > toDayKey(clock.getNow())) {
@@ -60,10 +66,16 @@ export function createEntryRepo({ database, clock, createId }: Store): EntryRepo
 
     async logEntries({ drafts, date, meal, template }) {
       assertNotFuture(date);
-      const createdAt = clock.getNow().toISOString();
+      const now = clock.getNow();
       const group = template ? { ...template, id: createId() } : null;
-      const entries = drafts.map((draft) =>
-        createEntry(draft, { id: createId(), date, meal, group, createdAt }),
+      const entries = drafts.map((draft, index) =>
+        createEntry(draft, {
+          id: createId(),
+          date,
+          meal,
+          group,
+          createdAt: createTimestamp(now, index),
+        }),
       );
       await database.runTransaction(async (transaction) => {
         await keepCatalogFoods(
@@ -77,17 +89,17 @@ export function createEntryRepo({ database, clock, createId }: Store): EntryRepo
 
     async copyEntries({ entries, date, meal }) {
       assertNotFuture(date);
-      const createdAt = clock.getNow().toISOString();
+      const now = clock.getNow();
       const newGroups = new Map(
         entries.map(({ group }) => [group?.id, group && { ...group, id: createId() }]),
       );
-      const copies = entries.map((entry) =>
+      const copies = entries.map((entry, index) =>
         createEntry(entry, {
           id: createId(),
           date,
           meal: meal ?? entry.meal,
           group: newGroups.get(entry.group?.id),
-          createdAt,
+          createdAt: createTimestamp(now, index),
         }),
       );
       await database.runTransaction((transaction) => upsertEntries(transaction, copies));

@@ -1,0 +1,81 @@
+import { createTestStore } from "@test/helpers/createTestStore";
+import { createTestFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import { listEntries, logFood } from "@test/helpers/logFood";
+import { GRAM } from "@/domain/amount";
+import { createEntryRepo } from "./entryRepo";
+import { createUserFoodRepo } from "./userFoodRepo";
+
+const OWN_BAR = { ...WEIGHTLESS_BAR, replacesFoodId: null, isFavorite: false, deletedAt: null };
+const listNames = (items) => items.map(({ food }) => food.name);
+
+let store;
+let repo;
+beforeEach(async () => {
+  store = await createTestStore();
+  repo = createUserFoodRepo(store);
+});
+
+describe("recent foods", () => {
+  test("are listed once each, last logged first", async () => {
+    for (const food of [OATS, EGG, OATS]) await logFood(store, food);
+
+    expect(listNames(await repo.listRecentFoods())).toEqual([OATS.name, EGG.name]);
+  });
+
+  test("are at most 20", async () => {
+    for (let index = 0; index < 25; index++)
+      await logFood(store, createTestFood({ id: `food-${index}` }));
+
+    expect(await repo.listRecentFoods()).toHaveLength(20);
+  });
+
+  test("have the amount last logged", async () => {
+    await logFood(store, OATS, { grams: 50 });
+    await logFood(store, OATS, { grams: 65 });
+
+    expect((await repo.listRecentFoods())[0].amount).toEqual({ quantity: 65, unit: GRAM });
+  });
+
+  test("omit a food whose only entry was undone", async () => {
+    await createEntryRepo(store).deleteEntries([await logFood(store, OATS)]);
+
+    expect(await repo.listRecentFoods()).toEqual([]);
+  });
+
+  test("omit a catalog food that an edited copy replaces", async () => {
+    await logFood(store, OATS);
+
+    await repo.saveFood({ ...OWN_BAR, replacesFoodId: OATS.id });
+
+    expect(await repo.listRecentFoods()).toEqual([]);
+  });
+});
+
+test("usual foods are those eaten at the same meal on at least two days", async () => {
+  for (const date of ["2027-01-05", "2027-01-06"]) {
+    await logFood(store, OATS, { date });
+    await logFood(store, EGG, { date, meal: "dinner" });
+  }
+  await logFood(store, EGG, { date: "2027-01-07" });
+
+  expect(listNames(await repo.listUsualFoods({ date: "2027-01-08", meal: "breakfast" }))).toEqual([
+    OATS.name,
+  ]);
+});
+
+test("logging a favorite keeps it a favorite", async () => {
+  await repo.setFavorite(OATS, true);
+
+  await logFood(store, OATS);
+
+  expect(listNames(await repo.listFavoriteFoods())).toEqual([OATS.name]);
+});
+
+test("deleting a custom food leaves its entries unchanged", async () => {
+  await repo.saveFood(OWN_BAR);
+  const entry = await logFood(store, OWN_BAR);
+
+  await repo.setDeleted(OWN_BAR.id, true);
+
+  expect(await listEntries(store)).toEqual([entry]);
+});
