@@ -1,3 +1,4 @@
+import { countValues } from "../groups";
 import { cleanLabelText } from "../text/labelText";
 import { convertToTitleCase } from "../text/letterCase";
 import { getBrandKey } from "../text/nameKey";
@@ -5,8 +6,8 @@ import { cleanPunctuation, rewriteText, type Rewrite } from "../text/rewriteText
 
 /** Brands that title case spells wrongly. */
 const BRAND_SPELLINGS =
-  `A&W, BelGioioso, belVita, BodyArmor, CVS, DeLallo, DiGiorno, H-E-B, HT Traders,
-  IGA, JTM, KIND, LaCroix, Malt-O-Meal, MorningStar Farms, RXBAR, SE Grocers, ShopRite, SkinnyPop,
+  `A&W, BelGioioso, belVita, BodyArmor, CVS, DeLallo, DiGiorno, Harris Teeter, H-E-B, HT Traders,
+  IGA, JTM, KIND, LaCroix, PB2, Malt-O-Meal, MorningStar Farms, RXBAR, SE Grocers, ShopRite, SkinnyPop,
   SunChips, 7UP, TGI Fridays, Walmart, WinCo Foods`.split(/,\s+/);
 
 /** Company names that USDA lists where the package shows a brand. */
@@ -20,6 +21,7 @@ const BRANDS_BY_COMPANY = {
   "Quaker Oats": "Quaker",
   "Nabisco Biscuit": "Nabisco",
   "Kraft Heinz Foods": "Kraft Heinz",
+  "Stater Bros. Markets": "Stater Bros.",
   Hershey: "Hershey's",
 };
 
@@ -49,9 +51,7 @@ export function cleanBrand(text: string): string | null {
 
 /** Returns a `cleanBrand` that gives all spellings of a brand the one most common in `texts`. */
 export function createBrandCleaner(texts: string[]): (text: string) => string | null {
-  const counts = new Map<string, number>();
-  for (const text of texts) counts.set(text, (counts.get(text) ?? 0) + 1);
-
+  const counts = countValues(texts);
   const spellingsByKey = new Map<string, string>();
   const brandsByText = new Map<string, string | null>();
   for (const [text] of [...counts].sort((first, second) => second[1] - first[1])) {

@@ -86,6 +86,14 @@ test("a package with other values is found only by its barcode", async () => {
   ]);
 });
 
+test("different products with the same words are both listed", async () => {
+  const foods = await readFoods(
+    { description: "MILK CHOCOLATE", branded_food_category: "Chocolate", gtin_upc: OTHER_UPC },
+    { description: "CHOCOLATE MILK", branded_food_category: "Milk", serving_size: 240 },
+  );
+  expect(foods.map((food) => food.isBarcodeOnly)).toEqual([false, false]);
+});
+
 test("an archive in the shape of USDA's original yields the last revision of each barcode", async () => {
   const foods = await readFoods(
     ...Array.from({ length: 1200 }, (_, index) => createRevisionRecord(index, 300)),

@@ -6,11 +6,12 @@ import { mergePackages } from "./mergePackages";
 import { applyPopularFoods } from "./popularFoods";
 import { getProductCategory } from "./productCategory";
 import { cleanProductName } from "./productName";
-import { getProductServing, hasUsableServing } from "./productServing";
+import { getProductServing, hasUsableServing, removeMisspelledServings } from "./productServing";
 import { selectProducts, type CountReason, type Product } from "./selectProducts";
 
 function createProductFood({ record, nutrients, barcode }: Product, brand: string | null) {
-  const name = cleanProductName(record.description, brand);
+  const hasName = /\p{L}{2}/u.test(record.description);
+  const name = cleanProductName((!hasName && record.category) || record.description, brand);
   const category = getProductCategory(record.category, name);
   const gtins = barcode.kind === "case" || barcode.kind === "inStore" ? [] : barcode.gtins;
   const isObscure = category === "babyFood" || !record.isSoldInUs;
@@ -52,7 +53,7 @@ async function readProductFoods(archivePath: string, countReason: CountReason) {
 export async function readBrandedFoods(archivePath: string, popularFoods: CatalogFood[]) {
   const counts = new Map<string, number>();
   const countReason = (reason: string) => void counts.set(reason, (counts.get(reason) ?? 0) + 1);
-  const products = await readProductFoods(archivePath, countReason);
+  const products = removeMisspelledServings(await readProductFoods(archivePath, countReason));
   const { foods, problems } = applyPopularFoods(products, popularFoods);
   return { foods: mergePackages(foods), counts, problems };
 }

@@ -1,7 +1,7 @@
 import { GTIN_ID_PREFIX } from "@/db/catalog/catalogSchema";
 import type { CatalogFood } from "../catalog/catalogFood";
-import { groupByKey } from "../groups";
-import { getBrandKey, getNameKey } from "../text/nameKey";
+import { groupByKey, type Group } from "../groups";
+import { getBrandKey, getNameKey, hasSameWordOrder } from "../text/nameKey";
 
 const POPULAR_BRAND_BONUS = 400;
 const BRAND_SIZE_WEIGHT = 20;
@@ -13,7 +13,8 @@ function getLabelKey({ baseUnit, portions, referenceNutrients }: CatalogFood): s
 }
 
 /** One food for `packages`, which have equal values. Its id comes from the lowest barcode. */
-function mergeBarcodes(firstPackage: CatalogFood, packages: CatalogFood[]): CatalogFood {
+function mergeBarcodes(packages: Group<CatalogFood>): CatalogFood {
+  const [firstPackage] = packages;
   const allGtins = packages.flatMap((food) => food.gtins).sort();
   // A popular product keeps the id that it has in the starter catalog.
   const gtins =
@@ -48,23 +49,33 @@ function createPopularityEstimator(foods: CatalogFood[]) {
   };
 }
 
+/** For two foods with one name key, which `Milk Chocolate` and `Chocolate Milk` also have. */
+function isSameProduct(first: CatalogFood, second: CatalogFood): boolean {
+  return first.category === second.category || hasSameWordOrder(first.name, second.name);
+}
+
+/** Marks each of `labels` that follows another label of the same product as barcode-only. */
+function markDuplicates(labels: CatalogFood[]): CatalogFood[] {
+  return labels.map((food, index) => ({
+    ...food,
+    isBarcodeOnly: labels.slice(0, index).some((other) => isSameProduct(food, other)),
+  }));
+}
+
 /**
  * Leaves one search row for each name and brand. Packages with equal values become one food; the
  * others stay as barcode-only foods, so that every barcode returns its own values.
  */
 export function mergePackages(foods: CatalogFood[]): CatalogFood[] {
   const estimatePopularity = createPopularityEstimator(foods);
-  return [...groupByKey(foods, getNameKey).values()].flatMap((packages) =>
-    [...groupByKey(packages, getLabelKey).values()]
-      .flatMap((equalPackages) =>
-        equalPackages.slice(0, 1).map((food) => mergeBarcodes(food, equalPackages)),
-      )
-      .sort(compareLabels)
-      .filter((food, index) => index === 0 || food.gtins.length > 0)
-      .map((food, index) => {
-        if (food.tier === "popular") return food;
-        const popularity = estimatePopularity(food, packages.length);
-        return { ...food, popularity, isBarcodeOnly: index > 0 };
-      }),
-  );
+  return [...groupByKey(foods, getNameKey).values()].flatMap((packages) => {
+    const labels = [...groupByKey(packages, getLabelKey).values()].map(mergeBarcodes);
+    return markDuplicates(labels.sort(compareLabels))
+      .filter((food) => !food.isBarcodeOnly || food.gtins.length > 0)
+      .map((food) =>
+        food.tier === "popular"
+          ? food
+          : { ...food, popularity: estimatePopularity(food, packages.length) },
+      );
+  });
 }

@@ -73,9 +73,11 @@ export function applyPopularFoods(products: CatalogFood[], popularFoods: Catalog
     return product ? combineFoods(food, product) : food;
   });
 
+  const matchedBrands = new Set(matchedProducts.map(({ brand }) => brand));
   const otherFoods = products
     .filter((product) => !isPopular(product))
     .map((product) => {
+      if (!matchedBrands.has(product.brand)) return product;
       const { name, brand } = popularFoodsByNameKey.get(getFormulationKey(product)) ?? product;
       return { ...product, name, brand };
     });

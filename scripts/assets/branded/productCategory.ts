@@ -1,4 +1,5 @@
 import type { FoodCategory } from "@/domain/foodCategories";
+import { memoize } from "../memoize";
 import { chooseCategory, type CategoryChoices } from "../text/nameCategory";
 import { findRuleValue } from "../text/rewriteText";
 
@@ -63,7 +64,9 @@ const CATEGORY_RULES: [RegExp, CategoryChoices][] = [
   [/vegetable|tomato|potato/i, ["vegetable", "legume"]],
 ];
 
+const findChoices = memoize((sourceCategory) => findRuleValue(sourceCategory, CATEGORY_RULES));
+
 export function getProductCategory(sourceCategory: string, name: string): FoodCategory {
   if (/\bprotein (bar|shake|powder)/i.test(name)) return "supplement";
-  return chooseCategory(name, findRuleValue(sourceCategory, CATEGORY_RULES) ?? ["other"]);
+  return chooseCategory(name, findChoices(sourceCategory) ?? ["other"]);
 }

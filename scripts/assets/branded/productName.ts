@@ -9,6 +9,7 @@ const CONTAINER = String.raw`(?: (?:plastic|paper|glass|aluminum|resealable|bag|
 
 const NAME_REWRITES: Rewrite[] = [
   [new RegExp(String.raw`(?<![\w.])${QUANTITY}${PACKAGE_UNIT}${CONTAINER}`, "gi"), ""],
+  [/ (\d+\/)?[\d.]+#|(?<=[a-z]) \d{2,4} ?g\s*$/gi, ""],
   [/,? \(?(pack|case|box) of \d+\)?/gi, ""],
   [/\(\s*[\d\s/x-]*\)/g, ""],
   [
@@ -31,6 +32,7 @@ const COMPANY_ENDING = /^(company|co|inc|llc|brands?|foods?)\.?, /i;
 
 /** Removes each comma-separated phrase that only repeats earlier words, as USDA appends the flavor. */
 function removeRepeatedPhrases(phrases: string[]): string[] {
+  if (phrases.length === 1) return phrases;
   const seenWords = new Set<string>();
   return phrases.filter((phrase) => {
     const words = listKeyWords(phrase);

@@ -1,5 +1,7 @@
-import { roundHalfUp } from "@/domain/numbers";
+import { isInRange, roundHalfUp, type NumberRange } from "@/domain/numbers";
 import type { CatalogFood } from "../catalog/catalogFood";
+import { countValues } from "../groups";
+import { memoize } from "../memoize";
 import { cleanLabelText } from "../text/labelText";
 import {
   findMeasure,
@@ -8,13 +10,23 @@ import {
   SERVING_LABEL,
   type PortionText,
 } from "../text/portionLabel";
-import { rewriteText, type Rewrite } from "../text/rewriteText";
+import { findRuleValue, rewriteText, type Rewrite } from "../text/rewriteText";
 import type { BrandedRecord } from "../usda/readBranded";
 
 const MAX_SERVING_SIZE = 1000;
 const MAX_NOUN_WORD_COUNT = 3;
 /** How far a label's rounded ounces may be from its grams or ml. */
 const MEASURE_TOLERANCE = 0.15;
+
+/** The g or ml that one such unit can hold. A label outside the range has a wrong count. */
+const UNIT_RANGES: [noun: RegExp, range: NumberRange][] = [
+  [/^cups?$/, { min: 4, max: 450 }],
+  [/^tbsp/, { min: 0.3, max: 45 }],
+  [/^tsp/, { min: 0.1, max: 20 }],
+  [/^(package|container|bottle|can|bag|pie|pizza)s?$/, { min: 3, max: Infinity }],
+];
+/** A word in a smaller share of the serving labels is taken for a misspelling. */
+const MIN_WORD_SHARE = 1 / 20_000;
 
 const PHRASE_SEPARATOR = /[|()[\],;=:]|(?<=[a-z. ])\/(?! ?\d+ )|(?<=[a-z.] ?)\//i;
 const PHRASE_REWRITES: Rewrite[] = [
@@ -36,17 +48,28 @@ function parsePhrase(phrase: string): PortionText | null {
   return { count: portion.count, noun: /^(unit|each|portion)s?$/.test(noun) ? "serving" : noun };
 }
 
+const parseServingText = memoize((servingText) =>
+  cleanLabelText(servingText)
+    .split(PHRASE_SEPARATOR)
+    .map(parsePhrase)
+    .filter((portion) => portion !== null),
+);
+
 function matchesServingSize({ count, noun }: PortionText, servingSize: number): boolean {
   const baseAmount = count * (findMeasure(noun)?.baseAmount ?? 0);
   return Math.abs(baseAmount / servingSize - 1) <= MEASURE_TOLERANCE;
 }
 
+function isPlausible({ count, noun }: PortionText, servingSize: number): boolean {
+  const range = findRuleValue(noun, UNIT_RANGES);
+  return !range || isInRange(servingSize / count, range);
+}
+
 /** The household measure in a label's serving text, else its ounces, else `1 serving`. */
 export function cleanServingLabel(servingText: string, servingSize: number): string {
-  const portions = cleanLabelText(servingText)
-    .split(PHRASE_SEPARATOR)
-    .map(parsePhrase)
-    .filter((portion) => portion !== null);
+  const portions = parseServingText(servingText).filter((portion) =>
+    isPlausible(portion, servingSize),
+  );
   const portion =
     portions.find(({ noun }) => !findMeasure(noun) && !noun.startsWith("serving")) ??
     portions.find(
@@ -70,4 +93,18 @@ export function getProductServing(
   // A label gives the ounces of a liquid as "OZ" or "ONZ" too.
   const liquidLabel = label.replace(/^([\d.]+) oz$/, "$1 fl oz");
   return { baseUnit, portions: [{ label: baseUnit === "ml" ? liquidLabel : label, baseAmount }] };
+}
+
+/** Replaces labels such as `4 cookles`, with a rare word that the food's name does not have. */
+export function removeMisspelledServings(foods: CatalogFood[]): CatalogFood[] {
+  const listWords = ({ portions }: CatalogFood) => portions[0]?.label.match(/[a-z']+/g) ?? [];
+  const wordCounts = countValues(foods.flatMap(listWords));
+  const isRare = (word: string) => (wordCounts.get(word) ?? 0) < MIN_WORD_SHARE * foods.length;
+  return foods.map((food) => {
+    const isMisspelled = listWords(food).some(
+      (word) => isRare(word) && !food.name.toLowerCase().includes(word.replace(/s$/, "")),
+    );
+    if (!isMisspelled) return food;
+    return { ...food, portions: food.portions.map((unit) => ({ ...unit, label: SERVING_LABEL })) };
+  });
 }

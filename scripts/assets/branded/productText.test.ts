@@ -1,7 +1,7 @@
 import { cleanBrand, createBrandCleaner } from "./brandName";
 import { getProductCategory } from "./productCategory";
 import { cleanProductName } from "./productName";
-import { cleanServingLabel } from "./productServing";
+import { cleanServingLabel, removeMisspelledServings } from "./productServing";
 
 test.each([
   ["BLUEBERRY PROTEIN BAR, BLUEBERRY", "Blueberry Protein Bar"],
@@ -47,6 +47,8 @@ test.each([
   ["1 1/4 Cups (30g)", 30, "1¼ cups"],
   ["1/2 cup / 125 g", 125, "½ cup"],
   ["2 Tbsp. (35 grams)", 35, "2 tbsp"],
+  ["15.5 cups", 30, "1 serving"],
+  ["0.5 COOKIES", 30, "½ cookie"],
   ["3 PCS", 43, "3 pieces"],
   ["1 oz (28g/about 17 chips)", 28, "17 chips"],
   ["0.2 PIZZA, PER CONTAINER", 130, "⅕ pizza"],
@@ -55,6 +57,15 @@ test.each([
   ['0.625 "" SLICE', 50, "1 serving"],
 ])("the serving %p of %d becomes %p", (text, size, expectedLabel) => {
   expect(cleanServingLabel(text, size)).toBe(expectedLabel);
+});
+
+test.each([
+  ["4 cookles", "1 serving"],
+  ["2 churros", "2 churros"],
+])("among many labels, the rare label %p of a churro becomes %p", (label, expectedLabel) => {
+  const createFood = (text) => ({ name: "Churro", portions: [{ label: text, baseAmount: 30 }] });
+  const foods = [createFood(label), ...Array(25_000).fill(createFood("1 cup"))];
+  expect(removeMisspelledServings(foods)[0].portions[0].label).toBe(expectedLabel);
 });
 
 test.each([

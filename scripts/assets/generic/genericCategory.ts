@@ -14,7 +14,6 @@ const PREPARED_FOODS: CategoryChoices = [
   "iceCream",
   "dessert",
   "cookie",
-  "condiment",
   "vegetable",
 ];
 

@@ -68,6 +68,13 @@ test("a survey food with the name of an SR food is dropped", () => {
   expect(createGenericFoods([createRecord({}), surveyRecord], [])).toHaveLength(1);
 });
 
+test("different foods with the same words are both listed", () => {
+  const milk = createRecord({ id: "milk", description: "Chocolate milk", kcal: 80 });
+  const candy = createRecord({ id: "candy", description: "Milk chocolate", kcal: 535 });
+  const foods = createGenericFoods([milk, candy], []);
+  expect(foods.map((food) => food.isBarcodeOnly)).toEqual([false, false]);
+});
+
 test("a staple replaces the name and portions of its USDA row", () => {
   expect(createGenericFoods([createRecord({})], [MILK_STAPLE])).toMatchObject([
     { name: "Milk", fdcId: 7, tier: "staple", portions: [{ label: "1 cup", baseAmount: 250 }] },

@@ -3,7 +3,8 @@ import { roundHalfUp } from "@/domain/numbers";
 import { scaleNutrients, type Nutrients } from "@/domain/nutrients";
 import type { StapleFood } from "@data/stapleFood";
 import type { CatalogFood, CatalogTier } from "../catalog/catalogFood";
-import { getNameKey } from "../text/nameKey";
+import { appendToGroup, groupByKey } from "../groups";
+import { getNameKey, hasSameWordOrder } from "../text/nameKey";
 import type { GenericRecord } from "../usda/genericRecord";
 import { getGenericCategory } from "./genericCategory";
 import { cleanGenericName, removeSurveyCodes } from "./genericName";
@@ -21,11 +22,16 @@ const TRADEMARK = /\b(?!USDA)[A-Z]{4}|\bV8\b/;
 
 const DRINK_CATEGORIES: FoodCategory[] = ["alcohol", "coffee", "drink", "milk", "supplement"];
 const SOLID_DESCRIPTION =
-  /yogurt|sour|whipped|topping|condensed|\bbar\b|\b(dry|dried|powder(ed)?|mix|concentrate)\b/i;
+  /yogurt|sour (cream|dressing)|(?<!with |and )whipped|topping|condensed|\b(bar|dry|dried|powder(ed)?|mix|(?<!from )concentrate)\b/i;
 const PREPARED_DESCRIPTION = /(?<!not )\b(prepared with|reconstituted|diluted|made with)\b/;
+/** Per 100 g. Above it, only liquor is a drink: the rest are powders that USDA does not call so. */
+const MAX_DRINK_KCAL = 250;
+/** Foods whose energy differs by a larger factor are different, whatever their words. */
+const MAX_DUPLICATE_KCAL_RATIO = 1.2;
 
-function isDrink({ description }: GenericRecord, category: FoodCategory): boolean {
+function isDrink({ description, nutrients }: CompleteRecord, category: FoodCategory): boolean {
   if (!DRINK_CATEGORIES.includes(category)) return false;
+  if (category !== "alcohol" && nutrients.kcal > MAX_DRINK_KCAL) return false;
   return PREPARED_DESCRIPTION.test(description) || !SOLID_DESCRIPTION.test(description);
 }
 
@@ -99,6 +105,15 @@ function createStapleFood(staple: StapleFood, record: CompleteRecord): CatalogFo
   };
 }
 
+/** For two foods with one name key, which `Milk chocolate` and `Chocolate milk` also have. */
+function isSameFood(first: CatalogFood, second: CatalogFood): boolean {
+  const energies = [first, second].map((food) => food.referenceNutrients.kcal);
+  return (
+    hasSameWordOrder(first.name, second.name) ||
+    Math.max(...energies) <= MAX_DUPLICATE_KCAL_RATIO * Math.min(...energies)
+  );
+}
+
 function hasEnergy(record: GenericRecord): record is CompleteRecord {
   return record.nutrients.kcal !== null;
 }
@@ -116,12 +131,14 @@ export function createGenericFoods(records: GenericRecord[], staples: StapleFood
   });
 
   const stapleIds = new Set(staples.map(({ id }) => id));
-  const nameKeys = new Set(foods.map(getNameKey));
+  const foodsByNameKey = groupByKey(foods, getNameKey);
   for (const record of recordsById.values()) {
+    if (stapleIds.has(record.id)) continue;
     const food = createGenericFood(record);
-    const isDuplicate = nameKeys.has(getNameKey(food));
-    nameKeys.add(getNameKey(food));
-    if (stapleIds.has(record.id) || (isDuplicate && record.dataset === "survey")) continue;
+    const similarFoods = foodsByNameKey.get(getNameKey(food)) ?? [];
+    const isDuplicate = similarFoods.some((similarFood) => isSameFood(food, similarFood));
+    appendToGroup(foodsByNameKey, getNameKey(food), food);
+    if (isDuplicate && record.dataset === "survey") continue;
     // An SR duplicate keeps its id, which a template or an entry may hold.
     foods.push({ ...food, isBarcodeOnly: isDuplicate });
   }

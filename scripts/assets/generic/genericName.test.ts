@@ -19,6 +19,8 @@ test.each([
   ["Cheese, low fat, cheddar", "Cheese, low fat, cheddar"],
   ["Fish, cod, Atlantic, cooked, dry heat", "Cod, Atlantic, cooked"],
   ["Fast foods, fish sandwich", "Fish sandwich, fast food"],
+  ["Fish, fried", "Fish, fried"],
+  ["Lentils, mature seeds, raw", "Lentils, dry"],
   ["Milk, NFS", "Milk"],
   ["Yogurt, NS as to type of milk, plain", "Yogurt, plain"],
   ["Chicken, NS as to part, baked, skin / coating not eaten", "Chicken, baked, no skin"],

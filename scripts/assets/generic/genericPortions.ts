@@ -35,7 +35,7 @@ const NOUN_REWRITES: Rewrite[] = [
   [/^(?!\d)([^[\d]*?)[, ]+[\d.].*/, "$1"],
   [/^(serving|item|portion)\b[^[]*/, "$1 "],
   [/(\w)\/[a-z]+( size)?/g, "$1"],
-  [/ (for|from|of|with|in|per|about|makes) *$/, ""],
+  [/ (for|from|of|with|in|per|about|makes|(?<=s )serving) *$/, ""],
   [/\[(.*)\].*/, "($1)"],
   [/^(\w+) (?=(chopped|sliced|diced|mashed|cubes|pieces|slices|halves|whole|shredded)\b)/, "$1, "],
 ];

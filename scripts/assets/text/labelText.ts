@@ -4,6 +4,7 @@ import { cleanPunctuation, rewriteText, type Rewrite } from "./rewriteText";
 const CHARACTER_REWRITES: Rewrite[] = [
   [/[’‘`´]/g, "'"],
   [/["“”]+/g, '"'],
+  [/^"(.*)"$/, "$1"],
   [/[®™©*\uFFFD\p{Cc}]|\((r|tm)\)/giu, " "],
 ];
 

@@ -1,3 +1,5 @@
+import { memoize } from "../memoize";
+
 const MINOR_WORDS = new Set(
   "a an and at by con de del di en for from in la n of on or the to w with y".split(" "),
 );
@@ -8,36 +10,44 @@ const FIXED_SPELLINGS = new Map(
     .map((word) => [word.toLowerCase(), word]),
 );
 const WORD = /[\p{L}\d]+(?:['&][\p{L}\d]+)*/gu;
+const CAMEL_CASE_WORD = /^\p{Lu}\p{Ll}+\p{Lu}\p{Ll}/u;
+/** As in `McCormick`, `O'Brien` and `A&W`. */
+const INNER_CAPITAL = /(?<=^Mc|^[DLO]')\p{L}(?=\p{L}{2})|(?<=&)\p{L}/gu;
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function convertWord(word: string, isPhraseStart: boolean): string {
+const capitalizeWord = memoize((word) => {
   const lowercaseWord = word.toLowerCase();
   const fixedSpelling = FIXED_SPELLINGS.get(lowercaseWord);
   if (fixedSpelling) return fixedSpelling;
-  if (MINOR_WORDS.has(lowercaseWord) && !isPhraseStart) return lowercaseWord;
-  if (/^\p{Lu}\p{Ll}+\p{Lu}\p{Ll}/u.test(word)) return word;
-  return lowercaseWord.replace(
-    /^(mc(?=\p{L}{3})|[dlo]'(?=\p{L}{3}))?(.)|&./gu,
-    (match, prefix?: string, letter?: string) =>
-      prefix && letter ? capitalizeText(prefix) + letter.toUpperCase() : match.toUpperCase(),
-  );
+  if (CAMEL_CASE_WORD.test(word)) return word;
+  return capitalizeText(lowercaseWord).replace(INNER_CAPITAL, (letter) => letter.toUpperCase());
+});
+
+/** A minor word is capitalized at either end of a phrase, as an initial, and in `Vitamin A`. */
+function isStressedWord(text: string, start: number, end: number): boolean {
+  const isInitial = end === start + 1 && text[end] === ".";
+  const isPhraseStart = /(^|[!:] |(vitamins?|grade) )$/i.test(text.slice(0, start));
+  return isInitial || isPhraseStart || end === text.length;
+}
+
+function convertWord(word: string, offset: number, text: string): string {
+  const lowercaseWord = word.toLowerCase();
+  const isMinor =
+    MINOR_WORDS.has(lowercaseWord) && !isStressedWord(text, offset, offset + word.length);
+  return isMinor ? lowercaseWord : capitalizeWord(word);
 }
 
 /** `MAC 'N CHEESE WITH BBQ PORK` → `Mac 'n Cheese with BBQ Pork`. */
 export function convertToTitleCase(text: string): string {
-  return text.replace(WORD, (word, offset: number) => {
-    const precedingText = text.slice(0, offset);
-    const isInitial = word.length === 1 && text[offset + 1] === ".";
-    return convertWord(word, isInitial || /(^|[!:] |(vitamins?|grade) )$/i.test(precedingText));
-  });
+  return text.replace(WORD, convertWord);
 }
 
 /** Converts only the words in capitals: `Fruity CHEERIOS, plain` → `Fruity Cheerios, plain`. */
 export function convertCapitalizedWords(text: string): string {
   return text.replace(WORD, (word, offset: number) =>
-    /\p{Lu}{2}|\p{Lu}'\p{Lu}/u.test(word) ? convertWord(word, offset === 0) : word,
+    /\p{Lu}'?\p{Lu}/u.test(word) ? convertWord(word, offset, text) : word,
   );
 }

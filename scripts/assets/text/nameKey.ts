@@ -19,3 +19,7 @@ export function getBrandKey(brand: string | null): string {
 export function getNameKey({ name, brand }: { name: string; brand: string | null }): string {
   return `${getBrandKey(brand)}|${[...new Set(listKeyWords(name))].sort().join(" ")}`;
 }
+
+export function hasSameWordOrder(firstName: string, secondName: string): boolean {
+  return listKeyWords(firstName).join() === listKeyWords(secondName).join();
+}

@@ -21,7 +21,7 @@ const UNIT_SPELLINGS: Rewrite[] = [
   [/\b(oza|fl(uid)?[ .]*(oz|onz|ounces?)|fl)\b\.?/g, "fl oz"],
   [/\b(onz|ozs?|ounces?)\b\.?/g, "oz"],
   [/\b(grm|gms?|gr|grams?|g)\b\.?/g, "g"],
-  [/\b(mlt|milliliters?|ml)\b\.?/g, "ml"],
+  [/\b(mlt|millilit(er|re)s?|ml)\b\.?/g, "ml"],
   [/\b(table ?spoons?(ful)?|tbsps?|tbls?p?|tbs|tbps?|tb)\b\.?/g, "tbsp"],
   [/\b(tea ?spoons?(ful)?|tsps?)\b\.?/g, "tsp"],
   [/\b(pcs?|pces?)\b\.?/g, "piece"],
@@ -56,9 +56,14 @@ function formatFraction(count: number): string | null {
 }
 
 function inflectNoun({ count, noun }: PortionText): string {
-  return noun.replace(/^[a-z]+(?=$|,| \()/, (word) =>
-    UNINFLECTED_NOUN.test(word) ? word : pluralize(word, count > 1 ? 2 : 1),
-  );
+  return noun.replace(/^[a-z]+(?=$|,| \()/, (word) => {
+    if (UNINFLECTED_NOUN.test(word)) return word;
+    // pluralize would make these `cooky` and `browny`.
+    return pluralize(
+      word.replace(/(?<=cookie|brownie|veggie|smoothie|quiche)s$/, ""),
+      count > 1 ? 2 : 1,
+    );
+  });
 }
 
 /** `½ cup`, `3 cookies`, `5.3 oz`, or `1 serving (1/12 cake)` for a fraction that has no glyph. */

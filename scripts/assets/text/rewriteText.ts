@@ -8,7 +8,8 @@ export function rewriteText(text: string, rewrites: Rewrite[]): string {
 const PUNCTUATION_REWRITES: Rewrite[] = [
   [/\(\s*\)/g, ""],
   [/\s+/g, " "],
-  [/ ?,[ ,]*(?!\d{3}\b)/g, ", "],
+  [/(?!(?<=\d),\d{3}\b) ?,[ ,]*/g, ", "],
+  [/, \(/g, " ("],
   [/\( /g, "("],
   [/,? \)/g, ")"],
   [/^[ ,;:/*-]+|[ ,;:/*&-]+$/g, ""],

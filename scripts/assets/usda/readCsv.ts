@@ -4,7 +4,7 @@ import { promisify } from "node:util";
 import { crc32 } from "node:zlib";
 import Papa from "papaparse";
 import yauzl, { type Entry, type Options, type ZipFile } from "yauzl";
-import { appendToGroup } from "../groups";
+import { appendToGroup, type Group } from "../groups";
 
 export interface CsvTable<Key extends string> {
   fileName: string;
@@ -94,7 +94,7 @@ export async function readRowsByFdcId<Key extends string>(
   archivePath: string,
   { fileName, columns }: CsvTable<Key>,
 ): Promise<Map<string, Record<Key, string>[]>> {
-  const rowsByFdcId = new Map<string, Record<Key, string>[]>();
+  const rowsByFdcId = new Map<string, Group<Record<Key, string>>>();
   const table: CsvTable<Key | "fdcId"> = { fileName, columns: { ...columns, fdcId: "fdc_id" } };
   await readCsv(archivePath, table, (row) => appendToGroup(rowsByFdcId, row.fdcId, row));
   return rowsByFdcId;
