@@ -68,10 +68,12 @@ test("a survey food with the name of an SR food is dropped", () => {
   expect(createGenericFoods([createRecord({}), surveyRecord], [])).toHaveLength(1);
 });
 
-test("different foods with the same words are both listed", () => {
-  const milk = createRecord({ id: "milk", description: "Chocolate milk", kcal: 80 });
-  const candy = createRecord({ id: "candy", description: "Milk chocolate", kcal: 535 });
-  const foods = createGenericFoods([milk, candy], []);
+test.each([
+  ["Chocolate milk", "Milk chocolate", 535],
+  ["Potato, no peel, fat added", "Potato, with peel, no added fat", 100],
+])("%s and %s are both listed", (description, otherDescription, kcal) => {
+  const otherRecord = createRecord({ id: "other", description: otherDescription, kcal });
+  const foods = createGenericFoods([createRecord({ description }), otherRecord], []);
   expect(foods.map((food) => food.isBarcodeOnly)).toEqual([false, false]);
 });
 

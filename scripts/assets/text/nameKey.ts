@@ -4,7 +4,9 @@ const IGNORED_WORDS = new Set(["and", "n", "with", "the", "flavor", "flavored"])
 
 /** The words that distinguish a name, with plural endings removed. They are keys, not English. */
 export function listKeyWords(text: string): string[] {
+  // A negation joins its word, so that `no peel, fat added` differs from `peel, no fat added`.
   return normalizeText(text)
+    .replace(/\b(no|not|without) /g, "no")
     .split(" ")
     .filter((word) => word !== "" && !IGNORED_WORDS.has(word))
     .map((word) => word.replace(/(?<=...)(ies|ie|y|es|e|s)$/, ""));
