@@ -1,0 +1,33 @@
+import { createProgressRepo, type CheckInAnswer } from "@/db/repositories/progressRepo";
+import type { DayKey } from "@/domain/dates";
+import type { WeightTarget } from "@/domain/progress/trendWeight";
+import { useStoreMutation, type WriteOptions } from "./useStoreMutation";
+import { useStoreQuery } from "./useStoreQuery";
+
+export const WEEKS_PER_PAGE = 26;
+
+export function useProgressReport(today: DayKey, { weekCount = WEEKS_PER_PAGE, subscribed = true } = {}) {
+  return useStoreQuery({
+    key: ["progressReport", today, weekCount],
+    topics: ["entries", "weights", "goals", "profile", "checkIns"],
+    keepsPreviousData: true,
+    subscribed,
+    read: (store) => createProgressRepo(store).getReport(today, weekCount),
+  });
+}
+
+export function useSaveTarget(options?: WriteOptions<void, WeightTarget | null>) {
+  return useStoreMutation({
+    topics: ["profile", "metadata"],
+    write: (store, target: WeightTarget | null) => createProgressRepo(store).saveTarget(target),
+    ...options,
+  });
+}
+
+export function useAnswerCheckIn(options?: WriteOptions<void, CheckInAnswer>) {
+  return useStoreMutation({
+    topics: ["checkIns", "goals"],
+    write: (store, answer: CheckInAnswer) => createProgressRepo(store).answerCheckIn(answer),
+    ...options,
+  });
+}
