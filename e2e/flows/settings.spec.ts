@@ -1,0 +1,40 @@
+import { expect } from "@playwright/test";
+import {
+  answerPermissionPrompt,
+  listPendingNotifications,
+  openPreview,
+  restartApp,
+  tapNotification,
+} from "../support/preview";
+import { enterBody, turnOnReminders } from "../support/settingsSteps";
+import { test } from "../support/test";
+
+test("keeps the goals from onboarding after a restart", async ({ page }) => {
+  await openPreview(page, { reset: "1" });
+  await page.getByRole("button", { name: "Continue" }).click();
+  await enterBody(page);
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("button", { name: "Save and start" }).click();
+  await page.getByRole("tab", { name: "Today" }).waitFor();
+
+  await restartApp(page);
+
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await expect(page.getByRole("group", { name: /^2,259 kcal, Protein 128 g/ })).toBeVisible();
+});
+
+test("cancels today's reminders when the water goal is reached", async ({ page }) => {
+  const getPendingCount = async () => (await listPendingNotifications(page)).length;
+  await openPreview(page, { demo: "empty" });
+  await turnOnReminders(page);
+  await answerPermissionPrompt(page, "Allow");
+  await expect(page.getByText("Next reminder today at 13:00")).toBeVisible();
+  await expect.poll(getPendingCount).toBe(60);
+  const [firstReminder] = await listPendingNotifications(page);
+
+  await tapNotification(page);
+  await page.getByRole("button", { name: "Add 500 ml" }).click({ clickCount: 4 });
+
+  await expect(page.getByRole("img", { name: "Water, 2,000 of 2,000 ml" })).toBeVisible();
+  await expect.poll(() => listPendingNotifications(page)).not.toContainEqual(firstReminder);
+});

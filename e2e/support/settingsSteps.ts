@@ -1,0 +1,20 @@
+import type { Page } from "@playwright/test";
+
+/** Fills the body fields with a moderately active man of 30 years, 180 cm and 80 kg. */
+export async function enterBody(page: Page) {
+  await page.getByRole("radio", { name: "Male", exact: true }).click();
+  await page.getByRole("textbox", { name: "Age" }).fill("30");
+  await page.getByRole("textbox", { name: "Height" }).fill("180");
+  await page.getByRole("textbox", { name: "Weight" }).fill("80");
+  await page.getByRole("radio", { name: "Moderate" }).click();
+}
+
+export async function openSetting(page: Page, rowTitle: string) {
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: new RegExp(`^${rowTitle}`) }).click();
+}
+
+export async function turnOnReminders(page: Page) {
+  await openSetting(page, "Reminders");
+  await page.getByRole("switch", { name: "Water reminders" }).click();
+}
