@@ -52,6 +52,7 @@ export const SYNONYMS: Record<string, string[]> = {
   "string bean": ["green bean"], "green bean": ["snap bean"], "bell pepper": ["sweet pepper"],
   "burger": ["hamburger"], "hot dog": ["frankfurter"], "jam": ["jelly"], "jelly": ["jam"],
   "collard green": ["collard"], "cookies cream": ["cookie creme"],
+  "blackcurrant": ["black currant"],
   "shake": ["milkshake"], "calamari": ["squid"], "pepita": ["pumpkin seed"], "jello": ["gelatin"],
   "skim": ["nonfat"], "fat free": ["nonfat"], "nonfat": ["fat free"], "0": ["nonfat"],
   "one percent": ["1"], "two percent": ["2"], "zero percent": ["nonfat"],

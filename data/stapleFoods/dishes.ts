@@ -71,4 +71,6 @@ export const DISHES: StapleFood[] = [
   { id: "usda-fndds-28310330", fdcId: 2707124, name: "Pho", aliases: [], category: "soup", portions: [["2 cups", 490], ["1 cup", 245]] },
   { id: "usda-fndds-41601070", fdcId: 2707455, name: "Miso soup", aliases: [], category: "soup", portions: [["1 cup", 245]] },
   { id: "usda-ndb-06194", fdcId: 174536, name: "Chicken broth", aliases: ["broth", "chicken stock", "stock"], category: "soup", portions: [["1 cup", 249]] },
+  { id: "usda-ndb-36012", fdcId: 169015, name: "Mozzarella sticks, fried", aliases: ["mozzarella sticks"], category: "dish", portions: [["4 sticks", 124], ["1 stick", 31]] },
+  { id: "usda-ndb-11296", fdcId: 170415, name: "Onion rings", aliases: [], category: "dish", portions: [["10 rings", 60], ["1 cup", 48]] },
 ];

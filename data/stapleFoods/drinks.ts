@@ -15,7 +15,7 @@ export const DRINKS: StapleFood[] = [
   { id: "usda-fndds-92308000", fdcId: 2710515, name: "Iced tea, sweetened", aliases: ["sweet tea", "iced tea"], category: "coffee", portions: [["1 glass", 372], ["1 cup", 248]], density: 1.048 },
   { id: "usda-ndb-01105", fdcId: 171277, name: "Hot chocolate", aliases: ["hot cocoa"], category: "coffee", portions: [["1 cup", 250], ["1 mug", 374]], density: 1.055 },
   { id: "usda-ndb-14416", fdcId: 175099, name: "Cola, diet", aliases: ["diet coke", "diet soda", "zero cola", "diet cola"], category: "drink", portions: [["1 can", 355], ["1 bottle", 592], ["1 cup", 237], ["1 glass", 355]], density: 1.001 },
-  { id: "usda-ndb-14145", fdcId: 173206, name: "Lemon-lime soda", aliases: [], category: "drink", portions: [["1 can", 370], ["1 bottle", 616], ["1 cup", 246]], density: 1.041 },
+  { id: "usda-ndb-14145", fdcId: 173206, name: "Lemon-lime soda", aliases: ["7up", "7 up"], category: "drink", portions: [["1 can", 370], ["1 bottle", 616], ["1 cup", 246]], density: 1.041 },
   { id: "usda-ndb-14136", fdcId: 174846, name: "Ginger ale", aliases: [], category: "drink", portions: [["1 can", 366], ["1 cup", 244]], density: 1.031 },
   { id: "usda-ndb-14121", fdcId: 174842, name: "Sparkling water", aliases: ["club soda", "soda water", "seltzer"], category: "drink", portions: [["1 can", 355], ["1 cup", 237], ["1 glass", 237]], density: 1.001 },
   { id: "usda-ndb-09016", fdcId: 173933, name: "Apple juice", aliases: [], category: "drink", portions: [["1 cup", 248], ["1 glass", 248]], density: 1.048 },

@@ -54,4 +54,7 @@ export const GRAINS_AND_BAKERY: StapleFood[] = [
   { id: "usda-ndb-18019", fdcId: 174906, name: "Banana bread", aliases: [], category: "bread", portions: [["1 slice", 60]] },
   { id: "usda-ndb-18243", fdcId: 172752, name: "Croutons", aliases: [], category: "condiment", portions: [["¼ cup", 10], ["1 cup", 40]] },
   { id: "usda-ndb-18337", fdcId: 172790, name: "Puff pastry, raw", aliases: ["puff pastry"], category: "bread", portions: [["1 oz", 28.35]] },
+  { id: "usda-ndb-20089", fdcId: 168897, name: "Wild rice, cooked", aliases: [], category: "rice", portions: [["1 cup", 164]] },
+  { id: "usda-ndb-20010", fdcId: 170686, name: "Buckwheat, cooked", aliases: ["kasha"], category: "grain", portions: [["1 cup", 168]] },
+  { id: "usda-ndb-20032", fdcId: 168871, name: "Millet, cooked", aliases: [], category: "grain", portions: [["1 cup", 174]] },
 ];

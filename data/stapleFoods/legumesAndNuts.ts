@@ -39,4 +39,8 @@ export const LEGUMES_AND_NUTS: StapleFood[] = [
   { id: "usda-ndb-12166", fdcId: 170189, name: "Tahini", aliases: [], category: "nut", portions: [["1 tbsp", 15]] },
   { id: "usda-ndb-12108", fdcId: 170170, name: "Coconut, dried", aliases: ["coconut", "shredded coconut", "desiccated coconut"], category: "nut", portions: [["1 oz", 28.35]] },
   { id: "usda-ndb-19059", fdcId: 167561, name: "Trail mix", aliases: [], category: "nut", portions: [["¼ cup", 37.5], ["1 cup", 150]] },
+  { id: "usda-ndb-16072", fdcId: 174253, name: "Lima beans, cooked", aliases: ["butter beans"], category: "legume", portions: [["½ cup", 94], ["1 cup", 188]] },
+  { id: "usda-ndb-16086", fdcId: 172429, name: "Split peas, cooked", aliases: [], category: "legume", portions: [["½ cup", 98], ["1 cup", 196]] },
+  { id: "usda-ndb-16063", fdcId: 173759, name: "Black-eyed peas, cooked", aliases: ["black eyed beans"], category: "legume", portions: [["½ cup", 85.5], ["1 cup", 171]] },
+  { id: "usda-ndb-12167", fdcId: 170190, name: "Chestnuts, roasted", aliases: ["chestnuts"], category: "nut", portions: [["10 chestnuts", 84], ["1 cup", 143]] },
 ];

@@ -3,7 +3,7 @@ import type { StapleFood } from "../stapleFood";
 // prettier-ignore
 export const MOST_EATEN_FOODS: StapleFood[] = [
   { id: "usda-ndb-01123", fdcId: 171287, name: "Egg", aliases: ["eggs", "whole egg", "raw egg"], category: "egg", portions: [["1 large", 50], ["1 medium", 44], ["1 small", 38], ["1 extra large", 56], ["1 jumbo", 63], ["1 cup", 243]] },
-  { id: "usda-ndb-05064", fdcId: 171477, name: "Chicken breast, cooked", aliases: ["chicken", "chicken breast", "roast chicken breast", "baked chicken", "skinless chicken breast", "chicken fillet"], category: "poultry", portions: [["4 oz", 113], ["1 breast", 86], ["1 cup", 140]] },
+  { id: "usda-ndb-05064", fdcId: 171477, name: "Chicken breast, cooked", aliases: ["chicken", "chicken breast", "roast chicken breast", "baked chicken", "skinless chicken breast", "chicken fillet"], category: "poultry", portions: [["4 oz", 113], ["1 breast", 172], ["1 cup", 140]] },
   { id: "usda-ndb-09040", fdcId: 173944, name: "Banana", aliases: ["bananas"], category: "fruit", portions: [["1 medium", 118], ["1 large", 136], ["1 small", 101], ["1 extra large", 152], ["1 cup, sliced", 150]] },
   { id: "usda-ndb-09003", fdcId: 171688, name: "Apple", aliases: ["apples"], category: "fruit", portions: [["1 medium", 182], ["1 large", 223], ["1 small", 149], ["1 slice", 25], ["1 cup, sliced", 109]] },
   { id: "usda-ndb-20045", fdcId: 168878, name: "Rice, white, cooked", aliases: ["rice", "white rice", "steamed rice", "boiled rice", "jasmine rice", "basmati rice"], category: "rice", portions: [["1 cup", 158]] },
@@ -46,7 +46,7 @@ export const MOST_EATEN_FOODS: StapleFood[] = [
   { id: "usda-ndb-20037", fdcId: 169704, name: "Rice, brown, cooked", aliases: ["brown rice", "whole grain rice"], category: "rice", portions: [["1 cup", 202]] },
   { id: "usda-ndb-20137", fdcId: 168917, name: "Quinoa, cooked", aliases: ["quinoa"], category: "grain", portions: [["1 cup", 185]] },
   { id: "usda-ndb-16015", fdcId: 173735, name: "Black beans, cooked", aliases: ["beans", "black beans"], category: "legume", portions: [["½ cup", 86], ["1 cup", 172]] },
-  { id: "usda-ndb-14066", fdcId: 173180, name: "Whey protein powder", aliases: ["whey", "protein powder", "whey protein", "whey powder"], category: "supplement", portions: [["1 scoop", 32.3]] },
+  { id: "usda-ndb-14066", fdcId: 173180, name: "Whey protein powder", aliases: ["protein", "whey", "protein powder", "whey protein", "whey powder"], category: "supplement", portions: [["1 scoop", 32.3]] },
   { id: "usda-ndb-09209", fdcId: 169100, name: "Orange juice", aliases: ["oj", "juice"], category: "drink", portions: [["1 cup", 249], ["1 glass", 249]], density: 1.052 },
   { id: "usda-ndb-14148", fdcId: 174852, name: "Cola", aliases: ["coke", "soda", "pop", "soft drink", "fizzy drink"], category: "drink", portions: [["1 can", 368], ["1 bottle", 614], ["1 cup", 246], ["1 glass", 368]], density: 1.038 },
   { id: "usda-ndb-14411", fdcId: 173647, name: "Water", aliases: ["tap water", "bottled water", "still water"], category: "drink", portions: [["1 cup", 237], ["1 glass", 237], ["1 bottle", 500]], density: 1.001 },

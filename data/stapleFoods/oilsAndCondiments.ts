@@ -41,4 +41,7 @@ export const OILS_AND_CONDIMENTS: StapleFood[] = [
   { id: "usda-ndb-02010", fdcId: 171320, name: "Cinnamon", aliases: [], category: "condiment", portions: [["1 tsp", 2.6], ["1 tbsp", 7.8]] },
   { id: "usda-ndb-02015", fdcId: 170924, name: "Curry powder", aliases: [], category: "condiment", portions: [["1 tsp", 2], ["1 tbsp", 6.3]] },
   { id: "usda-ndb-02009", fdcId: 171319, name: "Chili powder", aliases: [], category: "condiment", portions: [["1 tsp", 2.7], ["1 tbsp", 8]] },
+  { id: "usda-ndb-04506", fdcId: 171025, name: "Sunflower oil", aliases: [], category: "oil", portions: [["1 tbsp", 13.6], ["1 tsp", 4.5], ["1 cup", 218]] },
+  { id: "usda-ndb-04679", fdcId: 171430, name: "Cooking spray", aliases: ["oil spray"], category: "oil", portions: [["1 spray", 0.3]] },
+  { id: "usda-ndb-19918", fdcId: 170679, name: "Stevia", aliases: ["sweetener"], category: "condiment", portions: [["1 packet", 1]] },
 ];

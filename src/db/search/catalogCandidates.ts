@@ -1,46 +1,35 @@
 import { z } from "zod";
 import { foodCategorySchema } from "@/domain/foodCategories";
 import { createLetterMask } from "@/domain/search/letterMask";
-import type { QueryTerm, QueryVariant } from "@/domain/search/queryVariants";
+import type { QueryVariant } from "@/domain/search/queryVariants";
 import { TIER_SCORES, type CatalogCandidate, type Tier } from "@/domain/search/rankCatalogFoods";
 import { isCorrectable, listSpellingProbes, type Vocabulary } from "@/domain/search/spelling";
 import type { SqlExecutor } from "@/services/sql";
+import { createRankQuery } from "./rankQuery";
 
-const CANDIDATE_LIMITS = { generic: 100, branded: 60, loose: 30 };
+const CANDIDATE_LIMITS = { generic: 80, branded: 60, loose: 30 };
 const SIMILAR_WORD_LIMIT = 40;
 
 const tierSchema = z.enum(Object.keys(TIER_SCORES) as Tier[]);
-
-/** Words hold only letters and digits, so quoting them leaves no FTS syntax. */
-function createTermExpression({ forms, prefix }: QueryTerm): string {
-  const otherForms = forms.filter((form) => prefix === null || !form.startsWith(prefix));
-  const phrases = otherForms.map((form) => `"${form}"`);
-  return `(${(prefix === null ? phrases : [`"${prefix}"*`, ...phrases]).join(" OR ")})`;
-}
-
-function createMatchExpression(variants: QueryVariant[]): string {
-  const expressions = variants.map(({ terms }) => terms.map(createTermExpression).join(" AND "));
-  // The empty phrase matches no row.
-  return [...new Set(expressions)].join(" OR ") || '""';
-}
-
-const createRankQuery = (index: string, limit: number) =>
-  `SELECT * FROM (SELECT rowid FROM ${index} WHERE ${index} MATCH ? LIMIT ${limit})`;
 
 /** The first matches in static rank order, with separate limits for generic and branded foods. */
 export async function selectCatalogCandidates(
   catalog: SqlExecutor,
   variants: QueryVariant[],
 ): Promise<CatalogCandidate[]> {
-  const strictExpression = createMatchExpression(variants.filter((variant) => !variant.isLoose));
-  const looseExpression = createMatchExpression(variants.filter((variant) => variant.isLoose));
+  const strictVariants = variants.filter((variant) => !variant.isLoose);
+  const looseVariants = variants.filter((variant) => variant.isLoose);
+  const rankQueries = [
+    createRankQuery("generic_index", strictVariants, CANDIDATE_LIMITS.generic),
+    createRankQuery("branded_index", strictVariants, CANDIDATE_LIMITS.branded),
+    ...(looseVariants.length > 0
+      ? [createRankQuery("generic_index", looseVariants, CANDIDATE_LIMITS.loose)]
+      : []),
+  ];
   const rows = await catalog.queryRows(
     `SELECT food_rank, id, name, aliases, brand, brand_keywords, tier, category, kcal FROM foods
-     WHERE food_rank IN (
-       ${createRankQuery("generic_index", CANDIDATE_LIMITS.generic)} UNION ALL
-       ${createRankQuery("branded_index", CANDIDATE_LIMITS.branded)} UNION ALL
-       ${createRankQuery("generic_index", CANDIDATE_LIMITS.loose)})`,
-    [strictExpression, strictExpression, looseExpression],
+     WHERE food_rank IN (${rankQueries.map(({ sql }) => sql).join(" UNION ALL ")})`,
+    rankQueries.flatMap(({ parameters }) => parameters),
   );
   return rows.map((row) => ({
     rank: Number(row.food_rank),

@@ -3,7 +3,14 @@ import type { QueryTerm, QueryVariant } from "@/domain/search/queryVariants";
 import type { SqlExecutor } from "@/services/sql";
 import { IS_ACTIVE_FOOD } from "../repositories/userFoodRepo";
 
-const TEXT_MATCH_LIMIT = 80;
+const TEXT_MATCH_LIMIT = 50;
+/** A name at most this much longer than the query may be an exact match, so the limit keeps it. */
+const EXACT_NAME_MARGIN = 3;
+
+/** The first test rejects most rows without building a string. */
+const HAS_WORD_PREFIX = "instr(search_text, ?) AND instr(' ' || search_text, ?)";
+/** Cheaper than finding when each of the hundreds of foods that match one letter was logged. */
+const LATEST_FOOD_IDS = "SELECT food_id FROM entries ORDER BY date DESC LIMIT 200";
 
 /** The start that all the forms of `term` share: `berr` for berry and berries. */
 function getSharedPrefix({ forms }: QueryTerm): string {
@@ -23,26 +30,28 @@ export async function selectUserCandidates(
   catalogIds: string[],
 ): Promise<UserCandidate[]> {
   const strictVariants = variants.filter((variant) => !variant.isLoose);
-  const textCondition = strictVariants
-    .map(({ terms }) => terms.map(() => "instr(' ' || search_text, ?)").join(" AND "))
+  const prefixLists = strictVariants.map(({ terms }) => terms.map(getSharedPrefix));
+  const textCondition = prefixLists
+    .map((prefixes) => prefixes.map(() => HAS_WORD_PREFIX).join(" AND "))
     .join(" OR ");
+  const queryLength = prefixLists[0]?.join(" ").length ?? 0;
   const rows = await database.queryRows(
-    `WITH catalog_ids AS (SELECT value FROM json_each(?)),
-     candidates AS NOT MATERIALIZED (
-       SELECT id, name, brand, source, search_text, replaces_food_id, is_favorite,
-         (SELECT max(created_at) FROM entries WHERE food_id = foods.id) AS logged_at
-       FROM foods WHERE ${IS_ACTIVE_FOOD})
-     SELECT id, name, brand, iif(source = 'usda', id, replaces_food_id) AS catalog_id FROM (
-       SELECT * FROM candidates WHERE id IN catalog_ids OR replaces_food_id IN catalog_ids
-       UNION
+    `WITH catalog_ids AS (SELECT value FROM json_each(?))
+     SELECT id, name, brand, iif(source = 'usda', id, replaces_food_id) AS catalog_id,
+       (SELECT max(created_at) FROM entries WHERE food_id = foods.id) AS logged_at
+     FROM foods WHERE rowid IN (
+       SELECT rowid FROM foods WHERE id IN catalog_ids UNION ALL
+       SELECT rowid FROM foods WHERE replaces_food_id IN catalog_ids UNION ALL
        SELECT * FROM (
-         SELECT * FROM candidates WHERE ${textCondition}
-         ORDER BY length(search_text) LIMIT ${TEXT_MATCH_LIMIT}))
-     WHERE source <> 'usda' OR is_favorite OR logged_at IS NOT NULL
+         SELECT rowid FROM foods WHERE (${textCondition}) AND deleted_at IS NULL
+         ORDER BY length(search_text) > ?, source = 'usda', id IN (${LATEST_FOOD_IDS}) DESC, rowid DESC
+         LIMIT ${TEXT_MATCH_LIMIT}))
+     AND ${IS_ACTIVE_FOOD} AND (source <> 'usda' OR is_favorite OR logged_at IS NOT NULL)
      ORDER BY source = 'usda', logged_at DESC`,
     [
       JSON.stringify(catalogIds),
-      ...strictVariants.flatMap(({ terms }) => terms.map((term) => ` ${getSharedPrefix(term)}`)),
+      ...prefixLists.flat().flatMap((prefix) => [prefix, ` ${prefix}`]),
+      queryLength + EXACT_NAME_MARGIN,
     ],
   );
   return rows.map((row) => ({

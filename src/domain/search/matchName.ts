@@ -1,5 +1,5 @@
+import { parseLabel, type Label } from "./labels";
 import type { QueryTerm, QueryVariant } from "./queryVariants";
-import { removeStopWords, splitWords } from "./words";
 
 export interface SearchableFood {
   name: string;
@@ -20,17 +20,20 @@ export interface NameMatch {
   coversSubject: boolean;
   /** The query has all the words of the label that tell it from other foods. */
   coversLabel: boolean;
-  brandMatch: "whole" | "partial" | null;
+  /** How the query names the brand: `oreo` is exact, `oreos` inflected and `ore` partial. */
+  brandMatch: "exact" | "inflected" | "partial" | null;
 }
 
 const WEIGHTS = {
   coversLabel: 12,
   coversSubject: 8,
   coversHeadNoun: 8,
-  sameWordOrder: 3,
+  samePhrase: 6,
+  sameStart: 2,
   exactName: 3,
   partialWord: -18,
-  termOutsideLabel: -8,
+  termOutsideLabel: -16,
+  partOfAlias: -10,
   extraWord: -2,
   extraNeutralWord: -0.5,
   minExtraWordTotal: -12,
@@ -49,43 +52,38 @@ const SPECIALTY_WORDS = new Set([
   "diet", "zero", "free", "light", "reduced", "meatless", "imitation", "flavored", "mix", "powder",
 ]);
 
-/** Ends the part of a name that says what the food is. */
-const SUBJECT_END = /[,(]| (?:with|in|on|from) /i;
+type WordTest = (term: QueryTerm, word: string) => boolean;
 
-interface Label {
-  text: string;
-  words: string[];
-  subjectLength: number;
-}
-
-function parseLabel(text: string): Label {
-  const words = removeStopWords(splitWords(text));
-  const subjectEnd = text.search(SUBJECT_END);
-  const subject = subjectEnd > 0 ? removeStopWords(splitWords(text.slice(0, subjectEnd))) : words;
-  return { text, words, subjectLength: subject.length };
-}
-
-const matchesWholeWord = (term: QueryTerm, word: string) => term.forms.includes(word);
-const matchesWord = (term: QueryTerm, word: string) =>
+const matchesExactly: WordTest = (term, word) => term.forms[0] === word;
+const matchesWholeWord: WordTest = (term, word) => term.forms.includes(word);
+const matchesWord: WordTest = (term, word) =>
   matchesWholeWord(term, word) || (term.prefix !== null && word.startsWith(term.prefix));
 
-/** For each term, the index of the word of `words` that it matches, or -1. */
+/** The index of the first word that passes `test` and is not in `usedIndexes`, or -1. */
+function findWord(words: string[], term: QueryTerm, test: WordTest, usedIndexes: number[] = []) {
+  return words.findIndex((word, index) => test(term, word) && !usedIndexes.includes(index));
+}
+
+/** For each term, the index of the word that it matches, or -1. No word is matched twice. */
 function alignTerms(terms: QueryTerm[], words: string[]): number[] {
   const indexes: number[] = [];
   for (const term of terms) {
-    const findUnused = (matches: typeof matchesWord) =>
-      words.findIndex((word, index) => matches(term, word) && !indexes.includes(index));
-    const wholeWordIndex = findUnused(matchesWholeWord);
-    indexes.push(wholeWordIndex >= 0 ? wholeWordIndex : findUnused(matchesWord));
+    const wholeWordIndex = findWord(words, term, matchesWholeWord, indexes);
+    indexes.push(
+      wholeWordIndex >= 0 ? wholeWordIndex : findWord(words, term, matchesWord, indexes),
+    );
   }
   return indexes;
 }
 
+function hasKeywords(terms: QueryTerm[], keywords: string[], test: WordTest): boolean {
+  return keywords.every((keyword) => terms.some((term) => test(term, keyword)));
+}
+
 function matchBrand(terms: QueryTerm[], keywords: string[] | null): NameMatch["brandMatch"] {
-  const hasKeywords = (matches: typeof matchesWord) =>
-    keywords?.every((keyword) => terms.some((term) => matches(term, keyword)));
-  if (hasKeywords(matchesWholeWord)) return "whole";
-  return hasKeywords(matchesWord) ? "partial" : null;
+  if (!keywords || !hasKeywords(terms, keywords, matchesWord)) return null;
+  if (hasKeywords(terms, keywords, matchesExactly)) return "exact";
+  return hasKeywords(terms, keywords, matchesWholeWord) ? "inflected" : "partial";
 }
 
 function scoreExtraWords(words: string[]): number {
@@ -95,70 +93,87 @@ function scoreExtraWords(words: string[]): number {
   );
   const isSpecialty = words.some((word) => SPECIALTY_WORDS.has(word));
   return (
-    Math.max(total, WEIGHTS.minExtraWordTotal) + Number(isSpecialty) * WEIGHTS.extraSpecialtyWord
+    Math.max(total, WEIGHTS.minExtraWordTotal) + (isSpecialty ? WEIGHTS.extraSpecialtyWord : 0)
   );
 }
 
 interface FoodWords {
+  name: Label;
   brandWords: string[];
+  /** The words of the name, the aliases and the brand. */
   allWords: string[];
 }
 
-/** Null unless each term that `label` lacks is another of the food's words. */
-function matchLabel(variant: QueryVariant, label: Label, { brandWords, allWords }: FoodWords) {
-  const { terms } = variant;
-  const indexes = alignTerms(terms, label.words);
-  const outsideTerms = terms.filter(
-    (term, termIndex) =>
-      indexes[termIndex] === -1 && !brandWords.some((word) => matchesWord(term, word)),
-  );
-  const isElsewhere = (term: QueryTerm) =>
-    allWords.some((word) => matchesWord(term, word) && !label.words.includes(word));
-  if (!outsideTerms.every(isElsewhere)) return null;
-  const partialTerms = terms.filter((term, termIndex) => {
-    const word = label.words[indexes[termIndex] ?? -1];
-    return !(word ? [word, ...brandWords] : allWords).some((other) =>
-      matchesWholeWord(term, other),
-    );
-  });
-  const isMatched = (word: string, index: number) =>
-    indexes.includes(index) || brandWords.includes(word);
-  const isExpected = (word: string, index: number) =>
-    isMatched(word, index) || NEUTRAL_WORDS.has(word);
+/** Counts the terms that match only the start of a word, and those that only another label has. */
+function countWeakTerms(terms: QueryTerm[], indexes: number[], label: Label, food: FoodWords) {
+  const counts = { partial: 0, outside: 0 };
+  for (const [termIndex, term] of terms.entries()) {
+    const labelWord = label.words[indexes[termIndex] ?? -1];
+    let words = labelWord ? [labelWord, ...food.brandWords] : food.brandWords;
+    if (findWord(words, term, matchesWord) < 0) {
+      words = food.allWords.filter((word) => !label.words.includes(word));
+      if (findWord(words, term, matchesWord) < 0) return null;
+      counts.outside++;
+    }
+    if (findWord(words, term, matchesWholeWord) < 0) counts.partial++;
+  }
+  return counts;
+}
 
-  const coversSubject = label.words.slice(0, label.subjectLength).every(isExpected);
-  const coversLabel = label.words.every(isExpected);
-  const isInOrder = indexes.every((index, termIndex) => index === termIndex);
+function matchLabel(variant: QueryVariant, label: Label, food: FoodWords): NameMatch | null {
+  const indexes = alignTerms(variant.terms, label.words);
+  const weakTerms = countWeakTerms(variant.terms, indexes, label, food);
+  if (!weakTerms) return null;
+
+  const extraWords = label.words.filter(
+    (word, index) => !indexes.includes(index) && !food.brandWords.includes(word),
+  );
+  const firstGap = label.words.findIndex(
+    (word) => extraWords.includes(word) && !NEUTRAL_WORDS.has(word),
+  );
+  const coversLabel = firstGap < 0;
+  const coversSubject = coversLabel || firstGap >= label.subjectLength;
+  const isWholeWords = weakTerms.partial === 0;
+  const isPhrase = indexes.every((index, offset) => index >= 0 && index - offset === indexes[0]);
   const score =
     Number(coversLabel) * WEIGHTS.coversLabel +
     Number(coversSubject) * WEIGHTS.coversSubject +
     Number(coversSubject || indexes.includes(label.subjectLength - 1)) * WEIGHTS.coversHeadNoun +
-    Number(isInOrder) * WEIGHTS.sameWordOrder +
-    partialTerms.length * WEIGHTS.partialWord +
-    outsideTerms.length * WEIGHTS.termOutsideLabel +
-    scoreExtraWords(label.words.filter((word, index) => !isMatched(word, index))) -
+    Number(isPhrase && indexes.length > 1) * WEIGHTS.samePhrase +
+    Number(indexes[0] === 0) * WEIGHTS.sameStart +
+    Number(label === food.name && isWholeWords && extraWords.length === 0) * WEIGHTS.exactName +
+    Number(label !== food.name && !coversLabel) * WEIGHTS.partOfAlias +
+    weakTerms.partial * WEIGHTS.partialWord +
+    weakTerms.outside * WEIGHTS.termOutsideLabel +
+    scoreExtraWords(extraWords) -
     variant.penalty;
-  const isWholeWords = partialTerms.length === 0;
-  return { score, label: label.text, variant, isWholeWords, coversSubject, coversLabel };
+  const { text } = label;
+  return {
+    score,
+    label: text,
+    variant,
+    isWholeWords,
+    coversSubject,
+    coversLabel,
+    brandMatch: null,
+  };
 }
 
 /** The best match of any variant with the name or an alias of `food`. Null if none matches. */
 export function matchName(food: SearchableFood, variants: QueryVariant[]): NameMatch | null {
-  const labels = [food.name, ...food.aliases].map(parseLabel);
-  const brandWords = food.brand ? splitWords(food.brand) : [];
-  const allWords = [...labels.flatMap((label) => label.words), ...brandWords];
+  const name = parseLabel(food.name);
+  const labels = [name, ...food.aliases.map(parseLabel)];
+  const brandWords = food.brand ? parseLabel(food.brand).words : [];
+  const allWords = brandWords.concat(...labels.map((label) => label.words));
 
-  let bestMatch: Omit<NameMatch, "brandMatch"> | null = null;
+  let bestMatch: NameMatch | null = null;
   for (const variant of variants) {
     if (alignTerms(variant.terms, allWords).includes(-1)) continue;
     for (const label of labels) {
-      const match = matchLabel(variant, label, { brandWords, allWords });
-      if (!match) continue;
-      const isExactName = label === labels[0] && label.words.length === variant.terms.length;
-      if (isExactName && match.isWholeWords && match.coversLabel) match.score += WEIGHTS.exactName;
-      if (!bestMatch || match.score > bestMatch.score) bestMatch = match;
+      const match = matchLabel(variant, label, { name, brandWords, allWords });
+      if (match && (!bestMatch || match.score > bestMatch.score)) bestMatch = match;
     }
   }
-  if (!bestMatch) return null;
-  return { ...bestMatch, brandMatch: matchBrand(bestMatch.variant.terms, food.brandKeywords) };
+  if (bestMatch) bestMatch.brandMatch = matchBrand(bestMatch.variant.terms, food.brandKeywords);
+  return bestMatch;
 }

@@ -1,8 +1,7 @@
 import { matchName, type NameMatch } from "./matchName";
 import type { QueryVariant } from "./queryVariants";
-import { isExactHit, removeNearDuplicates, type CatalogHit, type Tier } from "./rankCatalogFoods";
+import { isExactHit, MAX_RESULT_COUNT, type CatalogHit, type Tier } from "./rankCatalogFoods";
 
-export const MAX_RESULT_COUNT = 50;
 /** At most this many of the user's foods precede the catalog food that the query names. */
 const MAX_LEADING_USER_FOODS = 5;
 
@@ -32,6 +31,8 @@ function createCatalogSearchHit(hit: CatalogHit): SearchHit {
   return { id, tier, brand, match: hit.match, isExact: isExactHit(hit) };
 }
 
+const getStrength = (hit: SearchHit) => Number(hit.isExact) + Number(hit.match.isWholeWords);
+
 /** Orders by strength of match, and keeps the order of `candidates` within each strength. */
 function matchUserFoods(
   candidates: UserCandidate[],
@@ -40,7 +41,6 @@ function matchUserFoods(
 ): SearchHit[] {
   const catalogHitsById = new Map(catalogHits.map((hit) => [hit.candidate.id, hit]));
   const strictVariants = variants.filter((variant) => !variant.isLoose);
-  const getStrength = (hit: SearchHit) => Number(hit.isExact) + Number(hit.match.isWholeWords);
 
   const hits = candidates.flatMap(({ id, name, brand, catalogId }): SearchHit[] => {
     // The catalog's match counts too, because only the catalog has the aliases.
@@ -68,7 +68,7 @@ export function mergeHits(input: MergeInput, purpose: SearchPurpose): SearchHit[
   const { userCandidates, catalogHits, variants } = input;
   const userHits = matchUserFoods(userCandidates, variants, catalogHits);
   const userIds = new Map(userCandidates.map(({ catalogId, id }) => [catalogId, id]));
-  const rankedHits = removeNearDuplicates(catalogHits).map((hit) => {
+  const rankedHits = catalogHits.map((hit) => {
     const userId = userIds.get(hit.candidate.id);
     return userHits.find(({ id }) => id === userId) ?? createCatalogSearchHit(hit);
   });

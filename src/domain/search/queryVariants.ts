@@ -2,7 +2,7 @@ import { DESCRIPTOR_SUBSTITUTES, SYNONYMS } from "@data/synonyms";
 import { listInflections, removeStopWords, STOP_WORDS } from "./words";
 
 export interface QueryTerm {
-  /** The words that match in full. */
+  /** The words that match in full: the term itself, then its inflections. */
   forms: string[];
   /** The start of the words that match in part. Null for a word that the user did not type. */
   prefix: string | null;
@@ -15,6 +15,7 @@ export interface QueryVariant {
   penalty: number;
   /** True if the variant omits or generalizes a typed descriptor. */
   isLoose: boolean;
+  isCorrected: boolean;
 }
 
 /** The words of a query, as typed or after a correction that costs `penalty`. */
@@ -74,6 +75,7 @@ export function listQueryVariants(spelling: Spelling): QueryVariant[] {
       prefix: words.includes(word) ? word : null,
     })),
     penalty: spelling.penalty + penalty,
+    isCorrected: spelling.penalty > 0,
     isLoose: penalty === PENALTIES.descriptor,
   });
 

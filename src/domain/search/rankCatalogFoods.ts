@@ -1,17 +1,22 @@
 import type { FoodCategory } from "../foodCategories";
+import { parseLabel } from "./labels";
 import { matchName, type NameMatch, type SearchableFood } from "./matchName";
 import type { QueryVariant } from "./queryVariants";
-import { removeStopWords, splitWords } from "./words";
 
-/** A staple's weakest match is below a generic food's best, and a product's best is below both. */
-export const TIER_SCORES = { staple: 62, generic: 44, popular: 10, branded: 0, obscure: -40 };
+/** A name match adds up to about 40, so an exact name can pass a weak match of the tier above. */
+export const TIER_SCORES = { staple: 62, generic: 44, popular: 20, branded: 0, obscure: -40 };
 export type Tier = keyof typeof TIER_SCORES;
 
+export const MAX_RESULT_COUNT = 50;
+
 const NAMED_BRAND_SCORE = 100;
+const BEST_KNOWN_PRODUCT_SCORE = 50;
 /** For each tenfold increase in the static rank. */
 const RANK_PENALTY = 2;
 /** USDA's other names for a row are mostly variants that it stands in for: `goat` for Beef curry. */
 const USDA_ALIAS_PENALTY = 44;
+/** `chard` is a food, so it is less likely to be the start of `chardonnay`. */
+const UNFINISHED_WORD_PENALTY = 22;
 const UNCOOKED_PENALTY = 12;
 const UNCOOKED_WORDS = ["raw", "dry", "uncooked"];
 // prettier-ignore
@@ -34,10 +39,22 @@ export interface CatalogHit {
 
 export const isGenericTier = (tier: Tier) => tier === "staple" || tier === "generic";
 
-/** The query is this food's name or its brand, not only words that occur in them. */
-export function isExactHit({ candidate, match }: CatalogHit): boolean {
-  if (!match.isWholeWords) return false;
-  return match.brandMatch === "whole" || (isGenericTier(candidate.tier) && match.coversSubject);
+/** The query is the name of this generic food, not only words that occur in it. */
+function isGenericNameHit({ candidate, match }: CatalogHit): boolean {
+  return isGenericTier(candidate.tier) && match.isWholeWords && match.coversSubject;
+}
+
+/** Small brands resemble foods (Snappers, Carbonara's), so only their exact name counts. */
+function isBrandHit({ candidate, match }: CatalogHit): boolean {
+  if (candidate.tier === "popular" && match.brandMatch === "inflected") return true;
+  return (
+    match.brandMatch === "exact" && (candidate.tier === "popular" || !match.variant.isCorrected)
+  );
+}
+
+/** The query is this food's name or its brand. */
+export function isExactHit(hit: CatalogHit): boolean {
+  return isGenericNameHit(hit) || (hit.match.isWholeWords && isBrandHit(hit));
 }
 
 function matchCandidate(candidate: CatalogCandidate, variants: QueryVariant[]): NameMatch | null {
@@ -56,51 +73,56 @@ function isUnexpectedlyUncooked({ candidate, match }: CatalogHit): boolean {
   return (
     candidate.tier === "generic" &&
     COOKED_CATEGORIES.includes(candidate.category) &&
-    splitWords(candidate.name).some((word) => UNCOOKED_WORDS.includes(word)) &&
+    parseLabel(candidate.name).words.some((word) => UNCOOKED_WORDS.includes(word)) &&
     !match.variant.terms.some(({ forms }) => UNCOOKED_WORDS.some((word) => forms.includes(word)))
   );
 }
 
-function scoreHit({ candidate, match }: CatalogHit, isStapleName: boolean): number {
-  // Small brands are named after foods (Calamari, Gouda), so a staple's own name is not a brand.
-  const isNamedBrand =
-    match.brandMatch === "whole" && (!isStapleName || candidate.tier === "popular");
-  const tierScore = TIER_SCORES[candidate.tier];
-  const baseScore = isNamedBrand
-    ? NAMED_BRAND_SCORE + Math.min(tierScore, TIER_SCORES.popular)
-    : tierScore;
-  const uncookedPenalty = isUnexpectedlyUncooked({ candidate, match }) ? UNCOOKED_PENALTY : 0;
-  return baseScore + match.score - uncookedPenalty - RANK_PENALTY * Math.log10(candidate.rank + 1);
+function scoreNamedBrand({ candidate, match }: CatalogHit): number {
+  const brandWords = parseLabel(candidate.brand ?? "").words;
+  const isBrandOnly = match.variant.terms.every(({ forms }) =>
+    forms.some((form) => brandWords.includes(form)),
+  );
+  const tierScore = Math.min(TIER_SCORES[candidate.tier], TIER_SCORES.popular);
+  // A brand alone says nothing about the product, so the static rank decides.
+  const hasNameScore = !isBrandOnly || (match.coversLabel && candidate.tier !== "popular");
+  const popularScore = isBrandOnly && candidate.tier === "popular" ? BEST_KNOWN_PRODUCT_SCORE : 0;
+  return NAMED_BRAND_SCORE + tierScore + popularScore + (hasNameScore ? match.score : 0);
 }
 
-/** Matches `candidates` with the query and sorts them, best first. */
-export function rankCatalogFoods(candidates: CatalogCandidate[], variants: QueryVariant[]) {
-  const hits = candidates.flatMap((candidate): CatalogHit[] => {
-    const match = matchCandidate(candidate, variants);
-    return match ? [{ candidate, match }] : [];
-  });
-  const isStapleName = hits.some(
-    ({ candidate, match }) =>
-      candidate.tier === "staple" && match.coversLabel && !match.variant.isLoose,
-  );
-  return hits
-    .map((hit) => ({ hit, score: scoreHit(hit, isStapleName) }))
-    .sort((first, second) => second.score - first.score)
-    .map(({ hit }) => hit);
+/** What the query is for some food among the hits. */
+interface QueryKind {
+  isGenericName: boolean;
+  /** `chick`, which is also a brand. */
+  isStartOfStaple: boolean;
+}
+
+function scoreHit(hit: CatalogHit, { isGenericName, isStartOfStaple }: QueryKind): number {
+  const { candidate, match } = hit;
+  const rankPenalty = RANK_PENALTY * Math.log10(candidate.rank + 1);
+  const isWellKnownBrand = candidate.tier === "popular" && match.brandMatch === "exact";
+  if (isBrandHit(hit) && (isWellKnownBrand || !(isGenericName || isStartOfStaple))) {
+    return scoreNamedBrand(hit) - rankPenalty;
+  }
+  const uncookedPenalty = isUnexpectedlyUncooked(hit) ? UNCOOKED_PENALTY : 0;
+  const unfinishedPenalty = isGenericName && !match.isWholeWords ? UNFINISHED_WORD_PENALTY : 0;
+  const penalty = rankPenalty + uncookedPenalty + unfinishedPenalty;
+  return TIER_SCORES[candidate.tier] + match.score - penalty;
 }
 
 /** Equal for names that differ only in word order, plurals, punctuation, `raw` or `fresh`. */
 function createNameKey({ name, brand }: CatalogCandidate): string {
-  const words = removeStopWords(splitWords(`${brand ?? ""} ${name}`))
+  const words = [...parseLabel(name).words, ...parseLabel(brand ?? "").words]
     .filter((word) => word !== "raw" && word !== "fresh")
     .map((word) => word.replace(/(ies|es|s|e|y)$/, ""));
   return [...new Set(words)].sort().join(" ");
 }
 
 /** Keeps the first of the foods that read the same, or nearly the same with similar energy. */
-export function removeNearDuplicates(hits: CatalogHit[]): CatalogHit[] {
+function removeNearDuplicates(hits: CatalogHit[]): CatalogHit[] {
   const keptByKey = new Map<string, CatalogCandidate[]>();
   return hits.filter(({ candidate }) => {
+    if (keptByKey.size >= MAX_RESULT_COUNT) return false;
     const key = createNameKey(candidate);
     const kept = keptByKey.get(key) ?? [];
     const isDuplicate = kept.some(
@@ -111,4 +133,24 @@ export function removeNearDuplicates(hits: CatalogHit[]): CatalogHit[] {
     if (!isDuplicate) keptByKey.set(key, [...kept, candidate]);
     return !isDuplicate;
   });
+}
+
+/** The distinct `candidates` that match the query, best first. */
+export function rankCatalogFoods(candidates: CatalogCandidate[], variants: QueryVariant[]) {
+  const hits = candidates.flatMap((candidate): CatalogHit[] => {
+    const match = matchCandidate(candidate, variants);
+    return match ? [{ candidate, match }] : [];
+  });
+  const directHits = hits.filter(({ match }) => !match.variant.isLoose);
+  const queryKind = {
+    isGenericName: directHits.some(isGenericNameHit),
+    isStartOfStaple: directHits.some(
+      ({ candidate, match }) => candidate.tier === "staple" && match.coversLabel,
+    ),
+  };
+  const sortedHits = hits
+    .map((hit) => ({ hit, score: scoreHit(hit, queryKind) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ hit }) => hit);
+  return removeNearDuplicates(sortedHits);
 }

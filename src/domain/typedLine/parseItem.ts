@@ -19,7 +19,7 @@ export interface ItemReading {
 
 /** A regular expression source for what follows a number that is part of a name. */
 const NAME_SUFFIX_PATTERN =
-  '(?:\\s*[%"”]|[ -]?(?:percent|per cent|lean|inch|grain|layer|spice|up|hour|island|proof|calorie|pounder|musketeers?)\\b|\\s*(?:and|&|n) half\\b|[ -]\\d\\d (?:ground|beef|turkey|lean))';
+  '(?:\\s*[%"”]|[ -]?(?:percent|per cent|lean|inch|grain|layer|spice|up|hour|island|proof|calorie|pounder|bean (?:salad|chili)|cheese (?:pizza|blend)|musketeers?)\\b|\\s*(?:and|&|n) half\\b|[ -]\\d\\d (?:ground|beef|turkey|lean))';
 
 const QUANTITY = `(${QUANTITY_PATTERN})(?!${NAME_SUFFIX_PATTERN})`;
 const FILLER =
@@ -31,7 +31,7 @@ const LEADING_QUANTITY = new RegExp(
 );
 const LEADING_ARTICLE = /^an? /i;
 const LEADING_UNIT = new RegExp(
-  `^(?:(?:heaping|heaped|level|whole|full) (?=${UNIT_PATTERN}))?(?:(${SIZE_PATTERN})(?:[ -]sized?)? ?)?(?:(${UNIT_PATTERN})\\.? ?( ?and a half)?)? ?(of (?:an? |the )?)?`,
+  `^(?:(?:heaping|heaped|level|whole|full) (?=${UNIT_PATTERN}))?(?:(${SIZE_PATTERN})(?! macs?\\b)(?:[ -]sized?)? ?)?(?:(${UNIT_PATTERN})\\.? ?( ?and a half)?)? ?(of(?: an? | the | |$))?`,
   "iu",
 );
 const TRAILING_AMOUNT = new RegExp(
@@ -86,12 +86,14 @@ function readLeadingAmount(text: string, decimalSeparator: DecimalSeparator): It
   // With no number, `pound cake` is a name and `pound of beef` an amount.
   if (quantity === null && (!name || !(size || (unit && (ofText || !isMeasure))))) return [];
   // `2 c` is on its way to `2 carrots`, and in `2 bars` the unit is the name.
-  if (!name && (!isMeasure || / [a-z]$/i.test(text))) return [createReading(rest, {})];
+  if (!name && ((!isMeasure && !ofText) || / [a-z]$/i.test(text))) return [createReading(rest, {})];
 
   const fields = { unit, size, quantity: (quantity ?? 1) + (halfText ? 0.5 : 0) };
   const readings = [createReading(isMeasure ? removeContainer(name) : name, fields)];
   const [, headName, nounText] = (!unit && TRAILING_UNIT.exec(name)) || [];
   if (headName) readings.push(createReading(headName, { ...fields, unit: findUnit(nounText) }));
+  // In `3 thin mints` the size is part of the name.
+  if (size && !unit && quantity !== null) readings.push(createReading(rest, {}));
   return readings;
 }
 

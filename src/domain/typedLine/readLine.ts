@@ -16,6 +16,10 @@ const MAX_NAME_SEGMENT_COUNT = 3;
 
 const CONNECTOR_PATTERN = "(?:and|with|on|n) ";
 
+/** Dishes that are named after their fillings. */
+const FILLED_DISH =
+  / and \S+ (sandwich|sub|wrap|burrito|taco|quesadilla|omelet|pizza|smoothie)\w*$/i;
+
 export interface LineContext {
   findHits(query: string, purpose: SearchPurpose): Promise<SearchHit[]>;
   decimalSeparator: DecimalSeparator;
@@ -57,7 +61,7 @@ function isNumberInName(literalHit: SearchHit, text: string, { reading, hits }: 
   if (reading.amount?.isAfterName) {
     return isCurated(literalHit) || (literalHit.match.coversLabel && literalHit.isExact);
   }
-  if (literalHit.match.brandMatch === "whole" && literalHit.id === hits[0]?.id) return true;
+  if (literalHit.match.brandMatch === "exact" && literalHit.id === hits[0]?.id) return true;
   return !hits[0]?.isExact && (literalHit.isExact || hasPhrase(literalHit, splitWords(text)));
 }
 
@@ -65,6 +69,8 @@ function isNumberInName(literalHit: SearchHit, text: string, { reading, hits }: 
 async function readItem(text: string, context: LineContext, isInMeal: boolean): Promise<LineItem> {
   const quickAdd = parseQuickAdd(text, context.decimalSeparator);
   if (quickAdd) return { ...createUnmatchedItem(text), quickAdd };
+
+  if (isInMeal && !/\p{L}/u.test(text)) return createUnmatchedItem(text);
 
   async function searchReading(reading: ItemReading): Promise<LineItem> {
     const purpose = isInMeal || reading.amount ? "select" : "browse";
@@ -97,7 +103,8 @@ function isItemBoundary(previous: Segment, next: Segment, decimalSeparator: Deci
   return (
     /[;+]|plus|then/i.test(next.separator) ||
     previousAmount?.isAfterName === true ||
-    (nextAmount !== null && !nextAmount.isAfterName && /\p{L}/u.test(next.text)) ||
+    nextAmount?.isAfterName === false ||
+    /^\d+$/.test(next.text) ||
     [previous, next].some(({ text }) => parseQuickAdd(text, decimalSeparator))
   );
 }
@@ -108,6 +115,9 @@ async function isOneFood(segments: Segment[], hit: SearchHit, context: LineConte
   const hasOnlyCommas = segments.slice(1).every(({ separator }) => separator.trim() === ",");
   const labelSeparator = hasOnlyCommas ? /,/ : /&|\b(?:and|with|on|n)\b/i;
   if (!isProduct(hit) && isDirect(hit) && coversLabel && labelSeparator.test(label)) return true;
+
+  const dish = FILLED_DISH.exec(joinSegments(segments))?.[1]?.toLowerCase();
+  if (dish && !isProduct(hit) && label.toLowerCase().includes(dish)) return true;
 
   const parts = await Promise.all(segments.map(({ text }) => readItem(text, context, true)));
   const partWords = parts.map((part) => splitContentWords(part.reading.name));

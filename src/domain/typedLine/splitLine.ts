@@ -13,8 +13,20 @@ export interface Segment {
 
 const CONNECTOR = "(?:and|with|plus|then|on|w/)";
 const SEPARATOR = `(?: ?(?:[,;+]|\\.(?= )) ?| (?:${CONNECTOR}|&)(?: |$))(?:${CONNECTOR}(?: |$))*`;
+const PAIRED_NAME = [
+  "half and half",
+  "cookies and cre",
+  "(?:sweet|hot) and sour",
+  "salt and vinegar",
+  "cream and onion",
+  "ben and j",
+  "pb and j\\b",
+  "butter and jelly sandwich",
+]
+  .join("|")
+  .replace(/ and /g, " (?:and|&) ");
 /** Numbers, units and names that contain what would otherwise be a separator. */
-const PROTECTED = `half (?:and|&) half|\\b(?:fl|oz|lbs?|tbsp|tsp|dr|mr|mrs|st|approx)\\.|\\b${UNIT_PATTERN} and a half(?! an? )|(?:\\b|^)${QUANTITY_PATTERN}|\\([^()]*\\)`;
+const PROTECTED = `${PAIRED_NAME}|\\b(?:fl|oz|lbs?|tbsp|tsp|dr|mr|mrs|st|approx)\\.|\\b${UNIT_PATTERN} and a half(?! an? )|(?:\\b|^)${QUANTITY_PATTERN}|\\([^()]*\\)`;
 const TOKEN = new RegExp(`(${SEPARATOR})|${PROTECTED}`, "giu");
 const AMOUNT_START = new RegExp(`^(?:an? |${QUANTITY_PATTERN})`, "iu");
 /** The end of an amount that has no name yet. */
@@ -78,9 +90,10 @@ function isContinuation(
     // `burrito, 700 kcal` names a quick add.
     if ("kcal" in nutrients.values) return separator.trim() === "," && !previousReading.amount;
   }
-  const [joinedReading] = parseItem(`food ${text}`, decimalSeparator);
-  const isAmountOnly = joinedReading.name === "food" && /^[x×(]?[\d¼-¾]/i.test(text);
-  return isAmountOnly && !previousReading.amount?.isAfterName;
+  // `chicken breast, 150 g`
+  const [{ name, amount }] = parseItem(`food ${text}`, decimalSeparator);
+  const isAmountOnly = name === "food" && (Boolean(amount?.unit) || /^[x×]/i.test(text));
+  return isAmountOnly && /^[x×(]?[\d¼-¾]/i.test(text) && !previousReading.amount;
 }
 
 /** Splits a line with single spaces at every point where a new item may start. */
