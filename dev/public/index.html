@@ -8,7 +8,7 @@
   <link rel="stylesheet" href="/phone.css" />
   <link rel="stylesheet" href="/panel.css" />
   <div id="root"></div>
-  <div id="splash"><strong>Gramleaf</strong>The first start takes about a minute.</div>
+  <div id="splash"><strong>Gramleaf</strong>The first start can take a minute or two.</div>
   <script>
     // A desktop window gets the control panel, which loads this page again in a phone-size frame.
     const entry =

@@ -105,7 +105,7 @@ body > div[style*="safe-area-inset-top"] {
   box-sizing: border-box;
   width: min(320px, 100% - 40px);
   padding: 20px;
-  border: 0;
+  border: 1px solid light-dark(#ece5d8, #37453c);
   border-radius: 28px;
   color-scheme: light dark;
   background: light-dark(#ffffff, #18201b);
@@ -161,7 +161,7 @@ body > div[style*="safe-area-inset-top"] {
   position: absolute;
   inset: 0;
   background:
-    radial-gradient(ellipse 70% 35% at 50% 45%, #4a463c, transparent),
+    radial-gradient(ellipse 70% 35% at 50% 50%, #4a463c, transparent),
     linear-gradient(160deg, #23261f, #0d0f0c);
 }
 
@@ -171,7 +171,7 @@ body > div[style*="safe-area-inset-top"] {
 
 .camera svg {
   position: absolute;
-  top: 45%;
+  top: 50%;
   left: 50%;
   width: 42%;
   translate: -50% -50%;
@@ -179,19 +179,18 @@ body > div[style*="safe-area-inset-top"] {
   opacity: 0.6;
 }
 
-/* Between the scanner's top controls and its viewfinder. */
+/* Above the scanner's viewfinder, and left of its torch button. */
 .scan-simulator {
   position: fixed;
-  top: calc(var(--inset-top) + 60px);
-  left: 50%;
-  translate: -50%;
+  top: calc(var(--inset-top) + 68px);
+  left: 26px;
   display: flex;
   gap: 4px;
 }
 
 .scan-simulator :is(input, select) {
   box-sizing: border-box;
-  width: 132px;
+  width: 104px;
   height: 28px;
   padding: 0 10px;
   border: 1px dashed #8b9189;

@@ -30,13 +30,13 @@ function ScanSimulator({ onRead }: Pick<BarcodeViewProps, "onRead">) {
   // The portal keeps the controls clickable above the app's viewfinder overlay.
   return createPortal(
     <div className="scan-simulator">
-      <input aria-label="Simulated barcode" placeholder="Barcode, Enter" onKeyDown={scanOnEnter} />
+      <input aria-label="Simulated barcode" placeholder="Barcode ↵" onKeyDown={scanOnEnter} />
       <select
         aria-label="Sample barcodes"
         value=""
         onChange={(event) => scanBarcode(event.target.value)}
       >
-        <option value="">Scan a sample</option>
+        <option value="">Samples</option>
         {Object.entries(SAMPLE_BARCODES).map(([label, data]) => (
           <option key={data} value={data}>
             {label}
