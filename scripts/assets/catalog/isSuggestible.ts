@@ -26,8 +26,12 @@ const EXCLUDED_STAPLES = [
   /^(Lemon|Lime|Arugula|Lettuce|Jalapeño|Green onion|Onion|Seaweed|Daikon|Bell pepper, green)\b/,
   /^(Burger bun|Tortilla,|Pumpkin, canned|Tomatoes, canned|Coconut, dried)/,
   /^(Chia seeds|Flaxseed|Sesame seeds|Hemp seeds|Pine nuts|Tahini)$/,
-  /^(Duck|Lobster|Iced tea)\b/,
+  /^(Duck|Lobster|Iced tea|Sauerkraut)\b/,
 ];
+
+/** The score favors large, fatty servings, so these would head the list on most days. */
+const FAST_FOOD =
+  /^(Fried chicken|Chicken (nuggets|tenders)|Pork ribs|Hot dog)\b|(cheeseburger|(sandwich|Cod|Calamari), fried)$/i;
 
 /** The drinks that count as food. Soft drinks do not. */
 const NOURISHING_DRINK = /\b(juice|smoothie)$/;
@@ -54,7 +58,7 @@ const PRODUCT_CATEGORIES: FoodCategory[] = ["milk", "cheese", "supplement"];
 function isOrdinary({ tier, category, name }: CatalogFood, servingProtein: number): boolean {
   if (tier === "staple") {
     if (category === "drink") return NOURISHING_DRINK.test(name);
-    return !EXCLUDED_STAPLES.some((pattern) => pattern.test(name));
+    return ![...EXCLUDED_STAPLES, FAST_FOOD].some((pattern) => pattern.test(name));
   }
   if (tier === "generic") return EVERYDAY_DISHES.some((pattern) => pattern.test(name));
   // Well-known yogurts, shakes and bars are the protein that needs no cooking.

@@ -29,14 +29,18 @@ export function TemplateCard({ template, note, onPress, action }: TemplateCardPr
         style={styles.main}
       >
         <TemplatePhoto photo={photo} style={action ? styles.widePhoto : styles.photo} />
-        <View style={[styles.texts, { marginRight: actionWidth }]}>
-          <AppText variant="label">{name}</AppText>
-          <NutritionLine nutrients={totals} />
-          {note ? (
-            <AppText variant="caption" color="secondaryText">
-              {note}
-            </AppText>
-          ) : null}
+        <View style={styles.texts}>
+          <AppText variant="label" style={!action && styles.narrowName}>
+            {name}
+          </AppText>
+          <View style={[styles.details, { marginRight: actionWidth }]}>
+            <NutritionLine nutrients={totals} />
+            {note ? (
+              <AppText variant="caption" color="secondaryText">
+                {note}
+              </AppText>
+            ) : null}
+          </View>
         </View>
       </Touchable>
       {/* The action lies over the card, because one control must not contain another. */}
@@ -65,5 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
   photo: { width: "100%", aspectRatio: 4 / 3 },
   widePhoto: { width: "100%", aspectRatio: 5 / 3 },
   texts: { gap: SPACING.xxs, paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  action: { position: "absolute", right: SPACING.md, bottom: SPACING.lg },
+  narrowName: { fontSize: 14 },
+  details: { gap: SPACING.xxs },
+  action: { position: "absolute", right: SPACING.md, bottom: 6 },
 }));

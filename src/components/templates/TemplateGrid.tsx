@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { MealSlot } from "@/domain/meals";
 import { filterTemplates, type TemplateFilter } from "@/domain/templateFilters";
 import { useTemplates } from "@/queries/templates";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";
+import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { Notice } from "../feedback/Notice";
 import { QueryFallback } from "../feedback/QueryFallback";
 import { StateMessage } from "../feedback/StateMessage";
@@ -31,6 +32,7 @@ export function TemplateGrid({ slot }: { slot: MealSlot }) {
   const navigation = useNavigation();
   const bundledCount = useServices().mealTemplates.length;
   const query = useTemplates();
+  const columnCount = useWindowDimensions().fontScale > COMPACT_FONT_SCALE ? 1 : 2;
   const [filter, setFilter] = useState<TemplateFilter>("all");
 
   if (!query.data) {
@@ -67,7 +69,7 @@ export function TemplateGrid({ slot }: { slot: MealSlot }) {
         // A new filter starts at the top.
         key={filter}
         data={filterTemplates(query.data, filter, slot.meal)}
-        numColumns={2}
+        numColumns={columnCount}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -14,7 +14,7 @@ export function TemplatePhoto({ photo, style }: TemplatePhotoProps) {
   return (
     <Image
       source={photo}
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       contentFit="cover"
       recyclingKey={String(photo)}

@@ -4,24 +4,27 @@ import type { Store } from "../store";
 import { createFlagRepo } from "./flagRepo";
 import { createMetadataRepo } from "./metadataRepo";
 
-/** One index lookup for each day of the streak. */
+// Both queries step through Julian day numbers, with one lookup in the date index for each step.
+const IS_PREVIOUS_DAY_LOGGED = "date(day - 1) IN (SELECT date FROM entries)";
+
+/** Steps back from the latest logged day in a range until a day is empty. */
 const CURRENT_STREAK_SQL = `
   WITH RECURSIVE streak (day) AS (
-    SELECT max(date) FROM entries WHERE date BETWEEN ? AND ?
+    SELECT julianday(max(date)) FROM entries WHERE date BETWEEN ? AND ?
     UNION ALL
-    SELECT (SELECT date FROM entries WHERE date = date(day, '-1 day')) FROM streak
-    WHERE day IS NOT NULL)
-  SELECT count(day) AS day_count, max(day) AS last_day FROM streak`;
+    SELECT day - 1 FROM streak WHERE ${IS_PREVIOUS_DAY_LOGGED})
+  SELECT count(day) AS day_count, date(max(day)) AS last_day FROM streak`;
 
-/** One index lookup for each logged day before a date, however many entries the day has. */
+/** Steps back through each run before a date. From an empty day, it jumps to the next run. */
 const LONGEST_RUN_SQL = `
-  WITH RECURSIVE runs (day, later_day, later_length) AS (
-    SELECT (SELECT max(date) FROM entries WHERE date < ?), NULL, 0
+  WITH RECURSIVE runs (day, day_count) AS (
+    SELECT julianday(?), 0
     UNION ALL
-    SELECT (SELECT max(date) FROM entries WHERE date < day), julianday(day),
-      iif(later_day - julianday(day) = 1, later_length + 1, 1)
-    FROM runs WHERE day IS NOT NULL)
-  SELECT max(later_length) AS day_count FROM runs`;
+    SELECT day - 1, iif(${IS_PREVIOUS_DAY_LOGGED}, day_count + 1, 0) FROM runs WHERE day_count > 0
+    UNION ALL
+    SELECT (SELECT julianday(max(date)) FROM entries WHERE date < date(day)), 1 FROM runs
+    WHERE day_count = 0 AND date(day) > (SELECT min(date) FROM entries))
+  SELECT max(day_count) AS day_count FROM runs`;
 
 /** Entries after `today`, which a clock that moved back leaves behind, never count. */
 export function createStreakRepo(store: Store) {

@@ -60,10 +60,14 @@ export function createSuggestionRepo(store: Store, mealTemplates: readonly MealT
         listUserFoods(),
         listCatalogFoods(getServingLimits(needs)),
       ]);
+      const templateSuggestions = selectTemplates(templates, needs);
+      // Some dishes are both a template and a catalog food.
+      const templateNames = templateSuggestions.map(({ template }) => template.name);
+      const otherFoods = (catalogFoods ?? []).filter(({ name }) => !templateNames.includes(name));
       return {
         needs,
-        templates: selectTemplates(templates, needs),
-        foods: selectFoods([...userFoods, ...(catalogFoods ?? [])], needs),
+        templates: templateSuggestions,
+        foods: selectFoods([...userFoods, ...otherFoods], needs),
         isCatalogUnavailable: catalogFoods === null,
       };
     },

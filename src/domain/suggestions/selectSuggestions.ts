@@ -40,10 +40,12 @@ export function selectTemplates(
 }
 
 export function selectFoods(foods: readonly Food[], needs: Needs): FoodSuggestion[] {
+  // Once the goals are reached, anything more is a snack, whatever the time.
+  const meal = needs.status === "goalsReached" ? "snack" : needs.meal;
   const candidates = foods.map((food) => {
     const amount = getServingAmount(food);
     const totals = sumMacros([calculateNutrients(food.referenceNutrients, amount)]);
-    return { food, amount, totals, suitsMeal: isFoodForMeal(food, needs.meal), scoreBonus: 0 };
+    return { food, amount, totals, suitsMeal: isFoodForMeal(food, meal), scoreBonus: 0 };
   });
   return pickVariedFoods(rankCandidates(candidates, needs), FOOD_COUNT).map(
     ({ food, amount, totals }) => ({ food, amount, totals, reason: describeFit(totals, needs) }),

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { TextButton } from "@/components/buttons/TextButton";
 import { TemplatePhoto } from "@/components/templates/TemplatePhoto";
 import { formatCount } from "@/domain/format";
@@ -12,6 +12,9 @@ import { MealForm } from "./components/MealForm";
 import { MissingMeal } from "./components/MissingMeal";
 import { PlateIllustration } from "./components/PlateIllustration";
 
+/** Leaves room for the totals between the photograph and the footer. */
+const PHOTO_HEIGHT_SHARE = 0.27;
+
 interface DetailProps {
   id: string;
   slot: MealSlot;
@@ -23,6 +26,7 @@ export function MealDetailScreen({ route: { params } }: RootScreenProps<"MealDet
 }
 
 function TemplateDetail({ id, slot }: DetailProps) {
+  const height = useWindowDimensions().height * PHOTO_HEIGHT_SHARE;
   const query = useTemplates();
   const template = query.data?.find((candidate) => candidate.id === id);
   if (!template) {
@@ -39,7 +43,7 @@ function TemplateDetail({ id, slot }: DetailProps) {
     <MealForm
       meal={template}
       caption={[...tags, ...(template.isVegetarian ? ["Vegetarian"] : [])].join(" · ")}
-      picture={<TemplatePhoto photo={template.photo} style={styles.photo} />}
+      picture={<TemplatePhoto photo={template.photo} style={[styles.photo, { height }]} />}
       initialSlot={slot}
     />
   );
@@ -72,5 +76,5 @@ function SavedMealDetail({ id, slot }: DetailProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: "100%", aspectRatio: 3 / 2, borderRadius: RADII.card },
+  photo: { width: "100%", borderRadius: RADII.card },
 });

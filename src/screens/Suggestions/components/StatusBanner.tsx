@@ -28,14 +28,14 @@ function describeStatus(
       tone: "primary",
       icon: "check-decagram",
       title: isToday ? "Goals reached today" : "Goals reached",
-      message: `${excess}If you’re still hungry, keep it light.`,
+      message: `${excess}Still hungry? Go light.`,
     };
   }
   return {
     tone: "warning",
     icon: "arm-flex",
     title: kcalBalance > 0 ? "Calories are nearly used up" : "Calories are used up",
-    message: `${excess}You still have ${formatProteinGap(remaining.protein)} of protein to go.`,
+    message: `${excess}${formatProteinGap(remaining.protein)} of protein to go.`,
   };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "@/components/buttons/Chip";
 import { TemplateCard } from "@/components/templates/TemplateCard";
 import { SectionTitle } from "@/components/typography/SectionTitle";
@@ -8,7 +8,8 @@ import type { TemplateSuggestion } from "@/domain/suggestions/selectSuggestions"
 import { SPACING } from "@/theme/tokens";
 import { useSuggestionLogging } from "../hooks/useSuggestionLogging";
 
-const CARD_WIDTH = 280;
+/** Of the window, so that the next card shows at the edge. */
+const CARD_WIDTH_SHARE = 0.78;
 
 const TITLES: Record<Meal, string> = {
   breakfast: "Meals for breakfast",
@@ -24,6 +25,7 @@ interface TemplateSuggestionsProps {
 
 export function TemplateSuggestions({ suggestions, slot }: TemplateSuggestionsProps) {
   const navigation = useNavigation();
+  const cardWidth = useWindowDimensions().width * CARD_WIDTH_SHARE;
   const logSuggestion = useSuggestionLogging();
   return (
     <>
@@ -33,7 +35,7 @@ export function TemplateSuggestions({ suggestions, slot }: TemplateSuggestionsPr
         key={slot.meal}
         horizontal
         showsHorizontalScrollIndicator={false}
-        snapToInterval={CARD_WIDTH + SPACING.md}
+        snapToInterval={cardWidth + SPACING.md}
         decelerationRate="fast"
         style={styles.scroll}
         contentContainerStyle={styles.cards}
@@ -42,7 +44,7 @@ export function TemplateSuggestions({ suggestions, slot }: TemplateSuggestionsPr
           const { id, name, drafts } = template;
           return (
             // Keyed by index for the same reason as the rows of FoodSuggestions.
-            <View key={index} style={styles.card}>
+            <View key={index} style={{ width: cardWidth }}>
               <TemplateCard
                 template={template}
                 note={reason}
@@ -70,5 +72,4 @@ export function TemplateSuggestions({ suggestions, slot }: TemplateSuggestionsPr
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  card: { width: CARD_WIDTH },
 });
