@@ -15,7 +15,7 @@ export const SEGMENTS: Record<Segment, SegmentContent> = {
     noun: "food",
     emptyState: {
       icon: "food-apple-outline",
-      title: "Add what only you eat",
+      title: "Add your own foods",
       message: "Copy a label once, then find it by search or barcode like any other food.",
     },
   },
@@ -43,7 +43,7 @@ export const SEGMENTS: Record<Segment, SegmentContent> = {
     emptyState: {
       icon: "star-outline",
       title: "No favorites yet",
-      message: "Tap the star on any food to keep it close at hand.",
+      message: "Open any food and tap its star to keep it here for next time.",
     },
   },
 };

@@ -12,6 +12,7 @@ import { createCustomFoodFormSchema, createCustomFoodFormValues } from "@/domain
 import type { Food } from "@/domain/food";
 import { useCloseEditorAndDetail } from "@/hooks/useCloseEditorAndDetail";
 import { useCloseForm } from "@/hooks/useCloseForm";
+import { useFormRevalidation } from "@/hooks/useFormRevalidation";
 import type { RootRoutes } from "@/navigation/routes";
 import { useSaveCustomFood } from "@/queries/customFoods";
 import { useServices } from "@/services/ServicesContext";
@@ -35,10 +36,11 @@ export function FoodForm({ params, food }: FoodFormProps) {
   const saveFood = useSaveCustomFood({ runsOnce: true, onSuccess: leaveEditor });
 
   const values = createCustomFoodFormValues(food);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, subscribe, trigger } = useForm({
     resolver: zodResolver(createCustomFoodFormSchema(locale.decimalSeparator, food)),
     defaultValues: { ...values, name: name ?? values.name, barcode: gtin ?? values.barcode },
   });
+  useFormRevalidation({ subscribe, trigger });
   const { isDirty } = useFormState({ control });
   const isCopy = food?.source === "usda";
 

@@ -11,6 +11,7 @@ import { createRecipeFormSchema, createRecipeFormValues } from "@/domain/ingredi
 import type { RecipeWithFood } from "@/domain/recipe";
 import { useCloseEditorAndDetail } from "@/hooks/useCloseEditorAndDetail";
 import { useCloseForm } from "@/hooks/useCloseForm";
+import { useFormRevalidation } from "@/hooks/useFormRevalidation";
 import { useSaveRecipe } from "@/queries/recipes";
 import { useServices } from "@/services/ServicesContext";
 import { YieldFields } from "./YieldFields";
@@ -21,10 +22,11 @@ export function RecipeForm({ recipe }: { recipe?: RecipeWithFood }) {
   const deleteFood = useDeleteFoodWithUndo(useCloseEditorAndDetail());
   const [isPicking, setIsPicking] = useState(false);
 
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe, trigger } = useForm({
     resolver: zodResolver(createRecipeFormSchema(locale.decimalSeparator)),
     defaultValues: createRecipeFormValues(recipe),
   });
+  useFormRevalidation({ subscribe, trigger });
   const { isDirty } = useFormState({ control });
   const {
     field: { value: ingredients, onChange: setIngredients },

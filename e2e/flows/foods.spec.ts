@@ -1,0 +1,39 @@
+import { expect } from "@playwright/test";
+import { fillFields, openFoodsTab, pressButton, searchFoods } from "../support/foodsTab";
+import { answerPermissionPrompt, openPreview, restartApp, scanBarcode } from "../support/preview";
+import { test } from "../support/test";
+
+test("scans a food that was created from its barcode, after a restart", async ({ page }) => {
+  await openPreview(page, { demo: "empty" });
+  await pressButton(page, "Scan barcode");
+  await answerPermissionPrompt(page, "Allow");
+  await scanBarcode(page, "4006381333931");
+  await pressButton(page, "Create custom food");
+  await fillFields(page, { Name: "Oat bar", "Serving size": "40", Calories: "160" });
+  await pressButton(page, "Save food");
+  await pressButton(page, "Log 160 kcal");
+  await expect(page.getByRole("button", { name: /^Oat bar/ })).toBeVisible();
+
+  await restartApp(page);
+  await pressButton(page, "Scan barcode");
+  await scanBarcode(page, "4006381333931");
+
+  await expect(page.getByRole("heading", { name: "Oat bar" })).toBeVisible();
+});
+
+test("creates a recipe and logs one serving", async ({ page }) => {
+  await openPreview(page, { demo: "empty" });
+  await openFoodsTab(page, "Recipes");
+  await pressButton(page, "New recipe");
+  await fillFields(page, { Name: "Egg fried rice", "Number of servings": "2" });
+  await pressButton(page, "Add ingredients");
+  await searchFoods(page, "300 g rice, 2 eggs");
+  await pressButton(page, "Add 2 foods");
+  await pressButton(page, "Done");
+  await pressButton(page, "Save recipe");
+
+  await pressButton(page, /^Egg fried rice/);
+  await pressButton(page, /^Log \d+ kcal/);
+
+  await expect(page.getByRole("button", { name: /^Egg fried rice, 1 serving/ })).toBeVisible();
+});

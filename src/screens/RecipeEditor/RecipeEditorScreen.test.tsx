@@ -1,0 +1,129 @@
+import { screen } from "@testing-library/react-native";
+import { createTestFood } from "@test/helpers/foods";
+import { fillFields, listOwnFoods, openFoodsTab, saveCustomFood } from "@test/helpers/foodsTab";
+import { press, typeInto } from "@test/helpers/renderApp";
+import { createEntryRepo } from "@/db/repositories/entryRepo";
+import { createNutrients } from "@/domain/nutrients";
+
+async function openIngredientPicker(options) {
+  const app = await openFoodsTab("Recipes", options);
+  await press("New recipe");
+  await typeInto("Name", "Pancakes");
+  await press("Add ingredients");
+  return app;
+}
+
+/** 200 g of oats and 2 eggs, which have 901 kcal. */
+async function fillIngredients(options) {
+  const app = await openIngredientPicker(options);
+  await typeInto("Search foods", "200 g oats");
+  await press("Add Oats, whole grain");
+  await typeInto("Search foods", "egg");
+  await press(/^Egg, 72 kcal/);
+  await typeInto("Quantity", "2");
+  await press("Add");
+  await press("Done");
+  return app;
+}
+
+async function saveAndLogFourServings() {
+  const app = await fillIngredients();
+  await typeInto("Number of servings", "4");
+  await press("Save recipe");
+  await press(/^Pancakes/);
+  await press("Log 225 kcal");
+  return app;
+}
+
+const listEntries = (store) => createEntryRepo(store).listEntries("2027-01-08");
+
+test("a recipe with servings logs as one food", async () => {
+  const { store } = await saveAndLogFourServings();
+
+  expect(await listEntries(store)).toMatchObject([{ name: "Pancakes", nutrients: { kcal: 225 } }]);
+});
+
+test("a recipe with a cooked weight is logged in grams", async () => {
+  await fillIngredients();
+
+  await press("Cooked weight", "radio");
+  await typeInto("Weight without the pot", "500");
+  await press("Save recipe");
+
+  expect(screen.getByLabelText(/^Pancakes, 180 kcal .*, 100 g$/)).toBeOnTheScreen();
+});
+
+test("editing a recipe leaves its entries unchanged", async () => {
+  const { store } = await saveAndLogFourServings();
+  const entries = await listEntries(store);
+  await press("Foods", "tab");
+  await press("Options for Pancakes");
+  await press("Edit");
+
+  await press("Remove Egg");
+  await fillFields({ Name: "Porridge", "Number of servings": "2" });
+  await press("Save recipe");
+
+  expect(await listOwnFoods(store)).toMatchObject([{ referenceNutrients: { kcal: 379 } }]);
+  expect(await listEntries(store)).toEqual(entries);
+});
+
+test("a cooked weight below the weight of the macros is refused", async () => {
+  await fillIngredients();
+
+  await press("Cooked weight", "radio");
+  await typeInto("Weight without the pot", "50");
+  await press("Save recipe");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/weigh more than this/);
+});
+
+test("a recipe needs an ingredient", async () => {
+  await openIngredientPicker();
+  await press("Done");
+
+  await typeInto("Number of servings", "4");
+  await press("Save recipe");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Add at least one ingredient");
+});
+
+test("a macro that an ingredient lacks is shown as unknown", async () => {
+  const referenceNutrients = createNutrients({ kcal: 50, carb: 10, fat: 1 });
+  await fillIngredients({
+    seed: (store) => saveCustomFood(store, createTestFood({ name: "Sauce", referenceNutrients })),
+  });
+
+  await press("Add ingredients");
+  await typeInto("Search foods", "sauce");
+  await press("Add Sauce");
+  await press("Done");
+
+  expect(screen.getByLabelText(/^951 kcal, Protein unknown/)).toBeOnTheScreen();
+});
+
+test("one typed line adds several ingredients", async () => {
+  await openIngredientPicker();
+
+  await typeInto("Search foods", "200 g oats, 2 eggs");
+  await press("Add 2 foods");
+  await press("Done");
+
+  expect(screen.getByLabelText(/^901 kcal/)).toBeOnTheScreen();
+});
+
+test("an item of a typed line that matches nothing is named", async () => {
+  await openIngredientPicker();
+
+  await typeInto("Search foods", "200 g oats, 2 zzyzx");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("No match for “2 zzyzx”");
+});
+
+test("going back from the picker returns to the form with its input", async () => {
+  await openIngredientPicker();
+
+  await press("Back");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pancakes");
+});

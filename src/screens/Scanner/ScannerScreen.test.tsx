@@ -1,0 +1,314 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { addMilliseconds } from "date-fns";
+import { createTestCatalog } from "@test/helpers/createTestCatalog";
+import { COLA, createTestFood, OATS } from "@test/helpers/foods";
+import { fillFields, listOwnFoods, saveCustomFood } from "@test/helpers/foodsTab";
+import { flushUpdates, press, renderApp, resumeAt, typeInto } from "@test/helpers/renderApp";
+import { scanBarcode, UNKNOWN_BARCODE } from "@test/helpers/scanner";
+import { createEntryRepo } from "@/db/repositories/entryRepo";
+import { LATCH_TIMEOUT_MS } from "@/domain/scanLatch";
+
+const CEREAL = createTestFood({ id: "cereal", name: "Cereal", brand: "O", gtin: "0016000275287" });
+const openCatalog = createTestCatalog([OATS, COLA, CEREAL]);
+
+async function openScanner({ permission, ...options } = {}) {
+  const app = await renderApp({ openCatalog, ...options });
+  Object.assign(app.services.camera.permission, permission);
+  await press("Scan barcode");
+  return app;
+}
+
+function exceedLatchTimeout({ clock }) {
+  clock.setNow(addMilliseconds(clock.getNow(), LATCH_TIMEOUT_MS));
+}
+
+const listEntries = (store) => createEntryRepo(store).listEntries("2027-01-08");
+const queryHeading = (name) => screen.queryByRole("heading", { name });
+
+describe("a match", () => {
+  test.each([
+    ["UPC-A", "049000006346", "upc_a"],
+    ["UPC-A that iOS reports as EAN-13", "049000006346", "ean13"],
+    ["UPC-E", "04963406", "upc_e"],
+  ])("a %s read opens Food Detail", async (_, data, symbology) => {
+    await openScanner();
+
+    await scanBarcode(data, symbology);
+
+    expect(queryHeading("Cola")).toBeOnTheScreen();
+  });
+
+  test("Food Detail opens with the amount focused", async () => {
+    await openScanner();
+
+    await scanBarcode(COLA.gtin);
+
+    expect(screen.getByLabelText("Quantity")).toHaveProp("autoFocus", true);
+  });
+
+  test("several frames of one barcode play one haptic", async () => {
+    const { services } = await openScanner();
+
+    await scanBarcode(COLA.gtin);
+
+    expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test("the camera stops while another screen is open", async () => {
+    await openScanner();
+
+    await scanBarcode(COLA.gtin);
+
+    expect(screen.queryByLabelText("Camera", { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("going back does not reopen the product that is still in view", async () => {
+    const { services } = await openScanner();
+    await scanBarcode(COLA.gtin);
+    exceedLatchTimeout(services);
+
+    await press("Back");
+    await scanBarcode(COLA.gtin);
+
+    expect(queryHeading("Cola")).toBeNull();
+  });
+
+  test("a product opens again after it has left the view", async () => {
+    const { services } = await openScanner();
+    await scanBarcode(COLA.gtin);
+    await press("Back");
+
+    exceedLatchTimeout(services);
+    await scanBarcode(COLA.gtin);
+
+    expect(queryHeading("Cola")).toBeOnTheScreen();
+  });
+
+  test("a custom food wins over the catalog", async () => {
+    await openScanner({
+      seed: (store) => saveCustomFood(store, { ...COLA, id: "own", name: "My cola" }),
+    });
+
+    await scanBarcode(COLA.gtin);
+
+    expect(queryHeading("My cola")).toBeOnTheScreen();
+  });
+});
+
+describe("no match", () => {
+  test("a read with a wrong check digit is ignored", async () => {
+    await openScanner();
+
+    await scanBarcode("4006381333932");
+
+    expect(queryHeading("Product not found")).toBeNull();
+  });
+
+  test("a dismissed message stays closed while the barcode is in view", async () => {
+    await openScanner();
+    await scanBarcode(UNKNOWN_BARCODE);
+
+    await press("Dismiss");
+    await scanBarcode(UNKNOWN_BARCODE);
+
+    expect(queryHeading("Product not found")).toBeNull();
+  });
+
+  test("a catalog that cannot open is named as the cause", async () => {
+    await openScanner({ openCatalog: undefined });
+
+    await scanBarcode(COLA.gtin);
+
+    expect(queryHeading("Food database unavailable")).toBeOnTheScreen();
+  });
+
+  test("a catalog that fails after opening is named as the cause", async () => {
+    const connection = await openCatalog();
+    await openScanner({ openCatalog: async () => connection });
+    jest.spyOn(connection, "queryRows").mockRejectedValue(new Error("disk image is malformed"));
+
+    await scanBarcode(COLA.gtin);
+
+    expect(queryHeading("Food database unavailable")).toBeOnTheScreen();
+  });
+
+  test("Search instead replaces the scanner with Add Food", async () => {
+    await openScanner();
+    await scanBarcode(UNKNOWN_BARCODE);
+
+    await press("Search instead");
+    expect(screen.getByLabelText("Search foods")).toBeOnTheScreen();
+
+    await press("Close");
+    expect(screen.getByRole("tab", { name: "Today" })).toBeOnTheScreen();
+  });
+
+  test("Search instead returns to the Add Food that opened the scanner", async () => {
+    await renderApp({ openCatalog });
+    await press("Add food");
+    await typeInto("Search foods", "oats");
+    await press("Scan barcode");
+    await scanBarcode(UNKNOWN_BARCODE);
+
+    await press("Search instead");
+
+    expect(screen.getByLabelText("Search foods")).toHaveDisplayValue("oats");
+  });
+
+  test("the barcode can be added to a copy of an existing food", async () => {
+    const { store } = await openScanner();
+    await scanBarcode(UNKNOWN_BARCODE);
+
+    await press("Add barcode to an existing food");
+    await typeInto("Search foods", "oats");
+    await press(/^Oats, whole grain/);
+    await press("Save food");
+
+    expect(await listOwnFoods(store)).toMatchObject([
+      { gtin: UNKNOWN_BARCODE, replacesFoodId: OATS.id },
+    ]);
+  });
+});
+
+describe("the camera", () => {
+  test("the flashlight button turns on the torch", async () => {
+    await openScanner();
+
+    await press("Flashlight", "switch");
+
+    expect(screen.getByLabelText("Camera")).toHaveProp("isTorchOn", true);
+  });
+
+  test("a denied permission can be requested again", async () => {
+    await openScanner({ permission: { state: "denied" } });
+
+    await press("Allow camera");
+
+    expect(screen.getByLabelText("Camera")).toBeOnTheScreen();
+  });
+
+  test("a permission granted in the settings starts the camera on return", async () => {
+    const { services } = await openScanner({ permission: { state: "blocked" } });
+
+    services.camera.permission.state = "granted";
+    await resumeAt(services, "2027-01-08T12:45");
+
+    expect(screen.getByLabelText("Camera")).toBeOnTheScreen();
+  });
+
+  test("a camera that failed to start can be tried again", async () => {
+    await openScanner();
+    fireEvent(screen.getByLabelText("Camera"), "error");
+    await flushUpdates();
+    expect(queryHeading("The camera didn't start")).toBeOnTheScreen();
+
+    await press("Try again");
+
+    expect(screen.getByLabelText("Camera")).toBeOnTheScreen();
+  });
+});
+
+describe("typed digits", () => {
+  async function typeBarcode(text) {
+    await press("Type barcode");
+    await typeInto("Barcode digits", text);
+    await press("Look up");
+  }
+
+  test("they find a product while the camera is blocked", async () => {
+    await openScanner({ permission: { state: "blocked" } });
+
+    await typeBarcode("0 49000 00634 6");
+
+    expect(queryHeading("Cola")).toBeOnTheScreen();
+  });
+
+  test("a wrong digit gets an inline message", async () => {
+    await openScanner();
+
+    await typeBarcode("049000006347");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/isn't a valid barcode/);
+  });
+});
+
+describe("Keep scanning", () => {
+  async function scanTwoProducts() {
+    const app = await openScanner();
+    await press("Keep scanning", "radio");
+    await scanBarcode(COLA.gtin);
+    await scanBarcode(CEREAL.gtin);
+    return app;
+  }
+
+  test("each product is logged to the meal at its default amount", async () => {
+    const { store } = await scanTwoProducts();
+
+    expect(await listEntries(store)).toMatchObject([
+      { name: "Cola", meal: "lunch", amount: { quantity: 1, unit: { label: "1 can" } } },
+      { name: "Cereal", meal: "lunch", amount: { quantity: 100, unit: { label: "g" } } },
+    ]);
+  });
+
+  test("the running total sums the products", async () => {
+    await scanTwoProducts();
+
+    expect(screen.getByText("2 added · 238 kcal · 10 g protein")).toBeOnTheScreen();
+  });
+
+  test("a product that is read again after a pause is not logged twice", async () => {
+    const { store, services } = await scanTwoProducts();
+
+    exceedLatchTimeout(services);
+    await scanBarcode(COLA.gtin);
+
+    expect(await listEntries(store)).toHaveLength(2);
+  });
+
+  test("an undone product that is still in view is not logged again", async () => {
+    const { store } = await scanTwoProducts();
+
+    await press("Undo");
+    await scanBarcode(CEREAL.gtin);
+
+    expect(await listEntries(store)).toMatchObject([{ name: "Cola" }]);
+  });
+
+  test("an earlier product can be removed", async () => {
+    const { store } = await scanTwoProducts();
+
+    await press("Remove Cola");
+
+    expect(await listEntries(store)).toMatchObject([{ name: "Cereal" }]);
+  });
+
+  test("a changed amount updates the entry", async () => {
+    const { store } = await scanTwoProducts();
+
+    await press(/^Cereal, O, 100 kcal/);
+    await typeInto("Quantity", "30");
+    await press("Save");
+
+    expect((await listEntries(store))[1].nutrients.kcal).toBe(30);
+  });
+
+  test("a food created for an unknown barcode is logged by the next read", async () => {
+    const { store } = await scanTwoProducts();
+    await scanBarcode(UNKNOWN_BARCODE);
+    await press("Create custom food");
+    await fillFields({ Name: "Oat bar", "Serving size": "40", Calories: "160" });
+    await press("Save food");
+
+    await scanBarcode(UNKNOWN_BARCODE);
+
+    expect((await listEntries(store))[2].name).toBe("Oat bar");
+  });
+
+  test("Done returns to Today", async () => {
+    await scanTwoProducts();
+
+    await press("Done");
+
+    expect(screen.getByRole("tab", { name: "Today" })).toBeSelected();
+  });
+});
