@@ -10,6 +10,7 @@ import { showErrorToast } from "@/components/feedback/toasts";
 import { TodayProvider } from "@/hooks/useToday";
 import { Navigation } from "@/navigation/Navigation";
 import { useFlags } from "@/queries/flags";
+import { useGoalHistory } from "@/queries/goals";
 import { openSession, type Session } from "@/queries/openSession";
 import { StoreContext } from "@/queries/StoreContext";
 import { RecoveryScreen } from "@/screens/Recovery/RecoveryScreen";
@@ -73,6 +74,8 @@ function Startup() {
 }
 
 function Diary() {
+  // Keeps the goals current during onboarding too, so that Today opens with the saved ones.
+  useGoalHistory();
   return (
     <ThemeProvider choice={useFlags().theme}>
       <ErrorBoundary

@@ -27,6 +27,7 @@ function toPickedFile(file: File): PickedFile {
     name: file.name,
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readText: () => file.text(),
   };
 }
 

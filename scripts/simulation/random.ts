@@ -13,8 +13,10 @@ export function createRandom(seed: number) {
   return {
     drawUniform: (min: number, max: number) => min + drawFraction() * (max - min),
     /** A standard normal value, by the Box–Muller transform. */
-    drawNormal: () => Math.sqrt(-2 * Math.log(drawFraction())) * Math.cos(2 * Math.PI * drawFraction()),
+    drawNormal: () =>
+      Math.sqrt(-2 * Math.log(drawFraction())) * Math.cos(2 * Math.PI * drawFraction()),
     isDrawn: (probability: number) => drawFraction() < probability,
-    pick: <Item>(items: readonly [Item, ...Item[]]) => items[Math.floor(drawFraction() * items.length)] ?? items[0],
+    pick: <Item>(items: readonly [Item, ...Item[]]) =>
+      items[Math.floor(drawFraction() * items.length)] ?? items[0],
   };
 }

@@ -41,12 +41,18 @@ function simulateDiary(user: ReturnType<typeof createUser>, random: Random) {
     const date = shiftDay(FIRST_DAY, dayIndex);
     if (random.isDrawn(PROBABILITIES.weighIn)) {
       const typingError = random.isDrawn(PROBABILITIES.mistypedWeight) ? random.pick([-10, 10]) : 0;
-      weights.push({ date, kg: trueKg + random.drawNormal() * WEIGHT_NOISE_KG + typingError, importId: null });
+      weights.push({
+        date,
+        kg: trueKg + random.drawNormal() * WEIGHT_NOISE_KG + typingError,
+        importId: null,
+      });
     }
     const eatenKcal = user.kcalGoal * (1 + random.drawNormal() * DAILY_INTAKE_VARIATION);
     trueKg += (eatenKcal - user.trueKcal) / KCAL_PER_KG;
     if (random.isDrawn(PROBABILITIES.unlogged)) continue;
-    const loggedShare = random.isDrawn(PROBABILITIES.partlyLogged) ? random.drawUniform(0.2, 0.7) : 1;
+    const loggedShare = random.isDrawn(PROBABILITIES.partlyLogged)
+      ? random.drawUniform(0.2, 0.7)
+      : 1;
     dayTotals.push({ date, kcal: eatenKcal * loggedShare, protein: 0, carb: 0, fat: 0 });
   }
   return { dayTotals, weights };
@@ -57,7 +63,11 @@ export function simulateUsers(userCount: number, seed: number) {
   const random = createRandom(seed);
   const results = Array.from({ length: userCount }, () => {
     const user = createUser(random);
-    const { estimate } = estimateExpenditure({ ...user, ...simulateDiary(user, random), today: shiftDay(FIRST_DAY, DAY_COUNT) });
+    const { estimate } = estimateExpenditure({
+      ...user,
+      ...simulateDiary(user, random),
+      today: shiftDay(FIRST_DAY, DAY_COUNT),
+    });
     return {
       hasEstimate: estimate !== null,
       formulaError: Math.abs(user.formulaKcal - user.trueKcal),

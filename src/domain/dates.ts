@@ -60,3 +60,17 @@ export function formatRelativeDay(day: DayKey, today: DayKey): string {
   const isSameYear = day.slice(0, 4) === today.slice(0, 4);
   return formatDay(day, isSameYear ? "EEE, MMM d" : "MMM d, yyyy");
 }
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/**
+ * The number of calendar days since 1970-01-01, for arithmetic on long series. `Date.parse` reads
+ * a date without a time as UTC, where every day has 24 hours, so the time zone has no effect.
+ */
+export function toDayNumber(day: DayKey): number {
+  return Date.parse(day) / MILLISECONDS_PER_DAY;
+}
+
+export function isDayInRange(day: DayKey, { firstDay, lastDay }: DayRange): boolean {
+  return day >= firstDay && day <= lastDay;
+}

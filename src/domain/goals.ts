@@ -37,7 +37,7 @@ const ACTIVITY_FACTORS: Record<Activity, number> = {
   moderate: 1.55,
   active: 1.725,
 };
-const KCAL_ADJUSTMENTS: Record<GoalType, number> = { lose: -500, maintain: 0, gain: 300 };
+export const KCAL_ADJUSTMENTS: Record<GoalType, number> = { lose: -500, maintain: 0, gain: 300 };
 const PROTEIN_PER_KG: Record<GoalType, number> = { lose: 1.6, maintain: 1.6, gain: 2 };
 
 /** Daily energy expenditure in kcal: the Mifflin–St Jeor basal rate times the activity factor. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 /** A named value that the app keeps about the diary. */
 export const metadataItemSchema = z.object({
-  name: z.enum(["lastExportAt", "lastCelebratedDay"]),
+  name: z.enum(["lastExportAt", "lastCelebratedDay", "targetStartKg"]),
   value: z.string(),
 });
 export type MetadataItem = z.infer<typeof metadataItemSchema>;

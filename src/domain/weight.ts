@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { dayKeySchema } from "./dates";
 import { formatFixed } from "./format";
-import type { NumberRange } from "./numbers";
+import { createNumberField } from "./numberField";
+import { roundHalfUp, type DecimalSeparator, type NumberRange } from "./numbers";
 
 export const WEIGHT_KG_RANGE: NumberRange = { min: 20, max: 400 };
 const KG_PER_POUND = 0.45359237;
@@ -37,4 +38,22 @@ export function getWeightRange(unit: WeightUnit): NumberRange {
 /** `79.4 kg`. */
 export function formatWeight(kg: number, unit: WeightUnit): string {
   return `${formatFixed(convertFromKg(kg, unit), 1)} ${unit}`;
+}
+
+/** `−0.7`, `+1.2` or `0.0` in `unit`, without the unit's name. */
+export function formatWeightChange(kg: number, unit: WeightUnit, decimalCount = 1): string {
+  const text = formatFixed(convertFromKg(kg, unit), decimalCount);
+  return kg > 0 && Number(text) !== 0 ? `+${text}` : text;
+}
+
+/** The Zod schema of a weight field in `unit`. Its output is in kg. */
+export function createWeightKgField(unit: WeightUnit, decimalSeparator: DecimalSeparator) {
+  return createNumberField({ range: getWeightRange(unit), unit }, decimalSeparator)
+    .refine((value) => roundHalfUp(value, 1) === value, "Use at most one decimal, such as 79.4")
+    .transform((value) => convertToKg(value, unit));
+}
+
+/** The initial text of a weight field. */
+export function formatWeightInput(kg: number | null, unit: WeightUnit): string {
+  return kg === null ? "" : formatFixed(convertFromKg(kg, unit), 1);
 }

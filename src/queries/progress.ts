@@ -1,12 +1,14 @@
 import { createProgressRepo, type CheckInAnswer } from "@/db/repositories/progressRepo";
 import type { DayKey } from "@/domain/dates";
+import { WEEKS_PER_PAGE } from "@/domain/progress/progressReport";
 import type { WeightTarget } from "@/domain/progress/trendWeight";
 import { useStoreMutation, type WriteOptions } from "./useStoreMutation";
 import { useStoreQuery } from "./useStoreQuery";
 
-export const WEEKS_PER_PAGE = 26;
-
-export function useProgressReport(today: DayKey, { weekCount = WEEKS_PER_PAGE, subscribed = true } = {}) {
+export function useProgressReport(
+  today: DayKey,
+  { weekCount = WEEKS_PER_PAGE, subscribed = true } = {},
+) {
   return useStoreQuery({
     key: ["progressReport", today, weekCount],
     topics: ["entries", "weights", "goals", "profile", "checkIns"],

@@ -21,7 +21,8 @@ interface WeightChange {
 export function useSaveWeight(options?: WriteOptions<void, WeightChange>) {
   return useStoreMutation({
     topics: ["weights"],
-    write: (store, { weight, previousDate }: WeightChange) => createWeightRepo(store).saveWeight(weight, previousDate),
+    write: (store, { weight, previousDate }: WeightChange) =>
+      createWeightRepo(store).saveWeight(weight, previousDate),
     ...options,
   });
 }

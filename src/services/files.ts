@@ -5,6 +5,8 @@ export interface PickedFile {
   name: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
+  /** Decodes the file as UTF-8. */
+  readText(): Promise<string>;
 }
 
 export interface FileService {

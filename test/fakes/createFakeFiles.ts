@@ -16,7 +16,12 @@ export function createFakeFiles() {
     /** `content` is text or bytes. */
     setNextPickedFile(name, content) {
       const bytes = new Uint8Array(Buffer.from(content));
-      nextPickedFile = { name, byteCount: bytes.length, readBytes: async () => bytes };
+      nextPickedFile = {
+        name,
+        byteCount: bytes.length,
+        readBytes: async () => bytes,
+        readText: async () => Buffer.from(bytes).toString(),
+      };
     },
   };
 }

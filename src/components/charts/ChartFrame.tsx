@@ -32,14 +32,22 @@ interface ChartFrameProps {
 }
 
 /** The grid, axis labels and touch handling around an SVG plot. */
-export function ChartFrame({ label, height, yTicks, xLabels, onTouch, renderPlot }: ChartFrameProps) {
+export function ChartFrame({
+  label,
+  height,
+  yTicks,
+  xLabels,
+  onTouch,
+  renderPlot,
+}: ChartFrameProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [min = 0, max = 1] = [yTicks[0], yTicks.at(-1)];
   const plotWidth = Math.max(1, width - 2 * INSET);
   const toX = (fraction: number) => INSET + fraction * plotWidth;
   const toY = (value: number) => INSET + ((max - value) / (max - min)) * (height - 2 * INSET);
-  const reportTouch = ({ nativeEvent }: GestureResponderEvent) => onTouch((nativeEvent.locationX - INSET) / plotWidth);
+  const reportTouch = ({ nativeEvent }: GestureResponderEvent) =>
+    onTouch((nativeEvent.locationX - INSET) / plotWidth);
 
   return (
     <View accessible role="img" aria-label={label}>
@@ -52,19 +60,39 @@ export function ChartFrame({ label, height, yTicks, xLabels, onTouch, renderPlot
       >
         <Svg width={width} height={height}>
           {yTicks.map((tick) => (
-            <Line key={tick} x1={0} x2={width} y1={toY(tick)} y2={toY(tick)} stroke={colors.border} />
+            <Line
+              key={tick}
+              x1={0}
+              x2={width}
+              y1={toY(tick)}
+              y2={toY(tick)}
+              stroke={colors.border}
+            />
           ))}
           {width > 0 && renderPlot({ toX, toY, plotWidth })}
         </Svg>
       </View>
       {yTicks.map((tick) => (
-        <AppText key={tick} variant="micro" weight="medium" color="secondaryText" maxFontSizeMultiplier={LABEL_FONT_SCALE} style={[styles.yLabel, { top: toY(tick) - 8 }]}>
+        <AppText
+          key={tick}
+          variant="micro"
+          weight="medium"
+          color="secondaryText"
+          maxFontSizeMultiplier={LABEL_FONT_SCALE}
+          style={[styles.yLabel, { top: toY(tick) - 8 }]}
+        >
           {formatNumber(tick, 1)}
         </AppText>
       ))}
       <View style={styles.xLabels}>
         {xLabels.map((text, index) => (
-          <AppText key={index} variant="micro" weight="medium" color="secondaryText" maxFontSizeMultiplier={LABEL_FONT_SCALE}>
+          <AppText
+            key={index}
+            variant="micro"
+            weight="medium"
+            color="secondaryText"
+            maxFontSizeMultiplier={LABEL_FONT_SCALE}
+          >
             {text}
           </AppText>
         ))}
@@ -77,5 +105,10 @@ const styles = StyleSheet.create({
   // With box-only, `locationX` is relative to this view and never to a shape in it.
   plot: { marginRight: Y_AXIS_WIDTH, pointerEvents: "box-only" },
   yLabel: { position: "absolute", right: 0 },
-  xLabels: { flexDirection: "row", justifyContent: "space-between", marginTop: SPACING.xs, marginRight: Y_AXIS_WIDTH },
+  xLabels: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    marginTop: SPACING.xs,
+    marginRight: Y_AXIS_WIDTH,
+  },
 });

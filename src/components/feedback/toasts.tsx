@@ -50,4 +50,9 @@ export function showErrorToast(error: unknown) {
   });
 }
 
+/** Call this when all data is replaced, because a pending Undo would bring old records back. */
+export function dismissToasts() {
+  toast.dismiss();
+}
+
 const styles = StyleSheet.create({ margin: { paddingHorizontal: SPACING.lg } });

@@ -17,7 +17,9 @@ export function CheckInCard({ proposal }: { proposal: GoalProposal }) {
   const answerCheckIn = useAnswerCheckIn({
     runsOnce: true,
     onSuccess: (_result, { decision }) =>
-      showToast(decision === "accepted" ? "Your new goals apply from today" : "Your goals stay as they are"),
+      showToast(
+        decision === "accepted" ? "Your new goals apply from today" : "Your goals stay as they are",
+      ),
   });
   return (
     <Card style={styles.card}>
@@ -28,8 +30,17 @@ export function CheckInCard({ proposal }: { proposal: GoalProposal }) {
       />
       <MacroColumns values={proposedGoals} />
       <Row wraps style={styles.actions}>
-        <Button label="Not now" variant="neutral" onPress={() => answerCheckIn.run({ proposal, decision: "dismissed" })} style={styles.action} />
-        <Button label="Use new goals" onPress={() => answerCheckIn.run({ proposal, decision: "accepted" })} style={styles.action} />
+        <Button
+          label="Not now"
+          variant="neutral"
+          onPress={() => answerCheckIn.run({ proposal, decision: "dismissed" })}
+          style={styles.action}
+        />
+        <Button
+          label="Use new goals"
+          onPress={() => answerCheckIn.run({ proposal, decision: "accepted" })}
+          style={styles.action}
+        />
       </Row>
     </Card>
   );

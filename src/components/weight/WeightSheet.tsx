@@ -3,7 +3,12 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
-import { createWeightKgField, formatWeight, formatWeightInput, type WeightLog } from "@/domain/weight";
+import {
+  createWeightKgField,
+  formatWeight,
+  formatWeightInput,
+  type WeightLog,
+} from "@/domain/weight";
 import { useToday } from "@/hooks/useToday";
 import { useFlags } from "@/queries/flags";
 import { useSaveWeight, useWeights } from "@/queries/weights";
@@ -41,7 +46,9 @@ function WeightForm({ weight, onClose }: WeightSheetProps) {
   const initialText = formatWeightInput(weight?.kg ?? null, weightUnit);
   const { control, handleSubmit, getValues } = useForm({
     defaultValues: { kg: initialText },
-    resolver: zodResolver(z.object({ kg: createWeightKgField(weightUnit, locale.decimalSeparator) })),
+    resolver: zodResolver(
+      z.object({ kg: createWeightKgField(weightUnit, locale.decimalSeparator) }),
+    ),
   });
   const removeWeight = useWeightRemoval(onClose);
   const saveWeight = useSaveWeight({
@@ -81,7 +88,14 @@ function WeightForm({ weight, onClose }: WeightSheetProps) {
         <DateButton date={date} onChange={setDate} />
         <Button label="Save weight" onPress={submit} style={styles.submit} />
       </Row>
-      {weight && <TextButton label="Delete weight" color="destructive" ignoresDoubleTap onPress={() => removeWeight(weight)} />}
+      {weight && (
+        <TextButton
+          label="Delete weight"
+          color="destructive"
+          ignoresDoubleTap
+          onPress={() => removeWeight(weight)}
+        />
+      )}
     </>
   );
 }

@@ -9,7 +9,9 @@ export function useWeightRemoval(onRemoved?: () => void) {
   const restoreWeight = useSaveWeight();
   return useDeleteWeight({
     onSuccess(_result, weight) {
-      showUndoToast(`Deleted ${formatWeight(weight.kg, weightUnit)}`, () => restoreWeight.run({ weight }));
+      showUndoToast(`Deleted ${formatWeight(weight.kg, weightUnit)}`, () =>
+        restoreWeight.run({ weight }),
+      );
       onRemoved?.();
     },
   }).run;

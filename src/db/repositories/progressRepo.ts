@@ -4,7 +4,11 @@ import { findGoalsOnDay } from "@/domain/goals";
 import { estimateExpenditure, EXPENDITURE_WINDOW_DAY_COUNT } from "@/domain/progress/expenditure";
 import { getNextCheckInDay, proposeGoals, type GoalProposal } from "@/domain/progress/goalProposal";
 import type { ProgressReport } from "@/domain/progress/progressReport";
-import { calculateTrend, calculateWeeklyRate, type WeightTarget } from "@/domain/progress/trendWeight";
+import {
+  calculateTrend,
+  calculateWeeklyRate,
+  type WeightTarget,
+} from "@/domain/progress/trendWeight";
 import { summarizeWeeks } from "@/domain/progress/weeklySummary";
 import { checkInsTable, metadataTable } from "../schemas/tables";
 import type { Store } from "../store";
@@ -51,22 +55,39 @@ export function createProgressRepo(store: Store) {
     async getReport(today: DayKey, weekCount: number): Promise<ProgressReport | null> {
       const profile = await createProfileRepo(store).findProfile();
       if (!profile) return null;
-      const weights = (await createWeightRepo(store).listWeights()).filter(({ date }) => date <= today);
+      const weights = (await createWeightRepo(store).listWeights()).filter(
+        ({ date }) => date <= today,
+      );
       const goalHistory = await createGoalsRepo(store).listGoalHistory();
       const { range, dayTotals, hasEarlierWeeks } = await readWeeks(today, weekCount);
-      const [lastCheckIn = null] = await selectRecords(database, checkInsTable, "WHERE date <= ? ORDER BY date DESC LIMIT 1", [today]);
+      const [lastCheckIn = null] = await selectRecords(
+        database,
+        checkInsTable,
+        "WHERE date <= ? ORDER BY date DESC LIMIT 1",
+        [today],
+      );
       const startKg = Number(await createMetadataRepo(store).findValue("targetStartKg"));
 
       const goals = findGoalsOnDay(goalHistory, today);
-      const expenditure = estimateExpenditure({ dayTotals, weights, profile, kcalGoal: goals.kcal, today });
+      const expenditure = estimateExpenditure({
+        dayTotals,
+        weights,
+        profile,
+        kcalGoal: goals.kcal,
+        today,
+      });
       const isCheckInDue = !lastCheckIn || getNextCheckInDay(lastCheckIn) <= today;
       return {
         trend: calculateTrend(weights),
         weeklyRate: calculateWeeklyRate(weights, today),
-        target: profile.targetWeightKg && startKg ? { targetKg: profile.targetWeightKg, startKg } : null,
+        target:
+          profile.targetWeightKg && startKg ? { targetKg: profile.targetWeightKg, startKg } : null,
         dayTotals,
         expenditure,
-        proposal: isCheckInDue && expenditure.estimate ? proposeGoals(expenditure.estimate, goals, profile.goalType) : null,
+        proposal:
+          isCheckInDue && expenditure.estimate
+            ? proposeGoals(expenditure.estimate, goals, profile.goalType)
+            : null,
         lastCheckIn,
         weeks: range ? summarizeWeeks({ range, dayTotals, weights, goalHistory }) : [],
         hasEarlierWeeks,
@@ -76,10 +97,14 @@ export function createProgressRepo(store: Store) {
     /** Null removes the target. */
     saveTarget: (target: WeightTarget | null) =>
       database.runTransaction(async (transaction) => {
-        await transaction.execute("UPDATE profile SET target_weight_kg = ?", [target?.targetKg ?? null]);
+        await transaction.execute("UPDATE profile SET target_weight_kg = ?", [
+          target?.targetKg ?? null,
+        ]);
         await transaction.execute("DELETE FROM metadata WHERE name = 'targetStartKg'");
         if (target) {
-          await insertRecords(transaction, metadataTable, [{ name: "targetStartKg", value: String(target.startKg) }]);
+          await insertRecords(transaction, metadataTable, [
+            { name: "targetStartKg", value: String(target.startKg) },
+          ]);
         }
       }),
 
@@ -87,7 +112,13 @@ export function createProgressRepo(store: Store) {
       database.runTransaction(async (transaction) => {
         const date = toDayKey(clock.getNow());
         const { expenditureKcal, currentGoals, proposedGoals } = proposal;
-        const checkIn = { date, decision, expenditureKcal, previousKcal: currentGoals.kcal, proposedKcal: proposedGoals.kcal };
+        const checkIn = {
+          date,
+          decision,
+          expenditureKcal,
+          previousKcal: currentGoals.kcal,
+          proposedKcal: proposedGoals.kcal,
+        };
         await insertRecords(transaction, checkInsTable, [checkIn], "update");
         if (decision === "accepted") await writeCurrentGoals(transaction, proposedGoals, date);
       }),

@@ -14,8 +14,12 @@ export function createWeightRepo({ database }: Store) {
       return weight ?? null;
     },
 
-    /** Replaces the weight of the same date. */
-    saveWeight: (weight: WeightLog) => insertRecords(database, weightLogsTable, [weight], "update"),
+    /** Replaces the weight of the same date. With `previousDate`, the weight moves from that day. */
+    saveWeight: (weight: WeightLog, previousDate: DayKey = weight.date) =>
+      database.runTransaction(async (transaction) => {
+        await transaction.execute("DELETE FROM weight_logs WHERE date = ?", [previousDate]);
+        await insertRecords(transaction, weightLogsTable, [weight], "update");
+      }),
 
     deleteWeight: (date: DayKey) =>
       database.execute("DELETE FROM weight_logs WHERE date = ?", [date]),

@@ -57,7 +57,11 @@ export interface Expenditure extends ExpenditureEvidence {
   estimate: ExpenditureEstimate | null;
 }
 
-function blendEstimate(intakes: number[], slope: WeightSlope, { profile, kcalGoal }: ExpenditureInput): ExpenditureEstimate {
+function blendEstimate(
+  intakes: number[],
+  slope: WeightSlope,
+  { profile, kcalGoal }: ExpenditureInput,
+): ExpenditureEstimate {
   const meanIntakeKcal = calculateMean(intakes);
   const measuredKcal = meanIntakeKcal - KCAL_PER_KG * slope.kgPerDay;
   // The mean is uncertain only for the days of the window that it lacks.
@@ -89,15 +93,21 @@ function blendEstimate(intakes: number[], slope: WeightSlope, { profile, kcalGoa
 export function estimateExpenditure(input: ExpenditureInput): Expenditure {
   const { dayTotals, weights, today } = input;
   const firstDay = shiftDay(today, -EXPENDITURE_WINDOW_DAY_COUNT);
-  const loggedIntakes = dayTotals.filter(({ date }) => date >= firstDay && date < today).map(({ kcal }) => kcal);
+  const loggedIntakes = dayTotals
+    .filter(({ date }) => date >= firstDay && date < today)
+    .map(({ kcal }) => kcal);
   const plausibleIntakes = loggedIntakes.filter((kcal) => kcal >= PARTIAL_DAY_FLOOR_KCAL);
   const minCompleteKcal = PARTIAL_DAY_SHARE * calculateMedian(plausibleIntakes);
   const intakes = plausibleIntakes.filter((kcal) => kcal >= minCompleteKcal);
 
   // This morning's weight is the result of yesterday's intake.
-  const slope = fitWeightSlope(weights.filter(({ date }) => isDayInRange(date, { firstDay, lastDay: today })));
+  const slope = fitWeightSlope(
+    weights.filter(({ date }) => isDayInRange(date, { firstDay, lastDay: today })),
+  );
   const hasEvidence =
-    slope !== null && slope.spanDayCount >= MIN_WEIGHT_SPAN_DAY_COUNT && intakes.length >= MIN_COMPLETE_DAY_COUNT;
+    slope !== null &&
+    slope.spanDayCount >= MIN_WEIGHT_SPAN_DAY_COUNT &&
+    intakes.length >= MIN_COMPLETE_DAY_COUNT;
   return {
     completeDayCount: intakes.length,
     partialDayCount: loggedIntakes.length - intakes.length,

@@ -31,7 +31,11 @@ export function proposeGoals(
     min: currentGoals.kcal - MAX_WEEKLY_KCAL_CHANGE,
     max: currentGoals.kcal + MAX_WEEKLY_KCAL_CHANGE,
   });
-  if (kcal < MIN_SUGGESTED_KCAL || Math.abs(kcal - currentGoals.kcal) < MIN_KCAL_CHANGE) return null;
-  const proposedGoals = { ...currentGoals, ...splitKcalGoal(kcal, estimate.meanWeightKg, goalType) };
+  if (kcal < MIN_SUGGESTED_KCAL || Math.abs(kcal - currentGoals.kcal) < MIN_KCAL_CHANGE)
+    return null;
+  const proposedGoals = {
+    ...currentGoals,
+    ...splitKcalGoal(kcal, estimate.meanWeightKg, goalType),
+  };
   return { expenditureKcal: estimate.kcal, currentGoals, proposedGoals };
 }

@@ -5,6 +5,8 @@ import type { GoalProposal } from "./goalProposal";
 import type { TrendPoint, WeightTarget } from "./trendWeight";
 import type { WeeklySummary } from "./weeklySummary";
 
+export const WEEKS_PER_PAGE = 26;
+
 /** All that the Progress tab shows. */
 export interface ProgressReport {
   trend: TrendPoint[];
@@ -19,4 +21,3 @@ export interface ProgressReport {
   weeks: WeeklySummary[];
   hasEarlierWeeks: boolean;
 }
-

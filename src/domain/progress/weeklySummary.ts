@@ -1,4 +1,11 @@
-import { getWeekRange, isDayInRange, listDays, shiftDay, type DayKey, type DayRange } from "../dates";
+import {
+  getWeekRange,
+  isDayInRange,
+  listDays,
+  shiftDay,
+  type DayKey,
+  type DayRange,
+} from "../dates";
 import type { DayTotals } from "../dayTotals";
 import { findGoalsOnDay, isOnTarget, type DatedGoals } from "../goals";
 import type { WeightLog } from "../weight";
@@ -29,13 +36,20 @@ function calculateMeanOrNull(values: number[]): number | null {
 }
 
 /** The newest week first. */
-export function summarizeWeeks({ range, dayTotals, weights, goalHistory }: WeeklySummaryInput): WeeklySummary[] {
+export function summarizeWeeks({
+  range,
+  dayTotals,
+  weights,
+  goalHistory,
+}: WeeklySummaryInput): WeeklySummary[] {
   const totalsByDay = new Map(dayTotals.map((totals) => [totals.date, totals]));
   const firstMonday = getWeekRange(range.firstDay).firstDay;
   const firstWeightDay = shiftDay(firstMonday, -7);
   const relevantWeights = weights.filter(({ date }) => date >= firstWeightDay);
   const averageWeights = (week: DayRange) =>
-    calculateMeanOrNull(relevantWeights.filter(({ date }) => isDayInRange(date, week)).map(({ kg }) => kg));
+    calculateMeanOrNull(
+      relevantWeights.filter(({ date }) => isDayInRange(date, week)).map(({ kg }) => kg),
+    );
 
   function isDayOnTarget(day: DayKey): boolean {
     const totals = totalsByDay.get(day);

@@ -30,7 +30,9 @@ function dropOutliers(points: Point[]): Point[] {
   const slope = calculateMedian(pairSlopes);
   const boundedSlope = Math.abs(slope) <= MAX_KG_PER_DAY ? slope : 0;
   const intercept = calculateMedian(points.map(({ day, kg }) => kg - boundedSlope * day));
-  return points.filter(({ day, kg }) => Math.abs(kg - intercept - boundedSlope * day) <= MAX_RESIDUAL_KG);
+  return points.filter(
+    ({ day, kg }) => Math.abs(kg - intercept - boundedSlope * day) <= MAX_RESIDUAL_KG,
+  );
 }
 
 /**
@@ -45,9 +47,15 @@ export function fitWeightSlope(weights: readonly WeightLog[]): WeightSlope | nul
   const meanDay = calculateMean(days);
   const meanKg = calculateMean(points.map(({ kg }) => kg));
   const daySpread = sumSquaredDeviations(days);
-  const kgPerDay = points.reduce((sum, { day, kg }) => sum + (day - meanDay) * (kg - meanKg), 0) / daySpread;
-  const residualSpread = sumSquaredDeviations(points.map(({ day, kg }) => kg - kgPerDay * (day - meanDay)));
-  const noiseKg = Math.max(MIN_WEIGHT_NOISE_KG, Math.sqrt(residualSpread / Math.max(1, points.length - 2)));
+  const kgPerDay =
+    points.reduce((sum, { day, kg }) => sum + (day - meanDay) * (kg - meanKg), 0) / daySpread;
+  const residualSpread = sumSquaredDeviations(
+    points.map(({ day, kg }) => kg - kgPerDay * (day - meanDay)),
+  );
+  const noiseKg = Math.max(
+    MIN_WEIGHT_NOISE_KG,
+    Math.sqrt(residualSpread / Math.max(1, points.length - 2)),
+  );
   return {
     kgPerDay,
     standardError: noiseKg / Math.sqrt(daySpread),

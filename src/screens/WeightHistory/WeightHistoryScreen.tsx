@@ -1,6 +1,79 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/buttons/Button";
+import { QueryFallback } from "@/components/feedback/QueryFallback";
+import { StateMessage } from "@/components/feedback/StateMessage";
+import { Divider } from "@/components/layout/Divider";
+import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { SwipeRow } from "@/components/layout/SwipeRow";
+import { useWeightRemoval } from "@/components/weight/useWeightRemoval";
+import { WeightSheet } from "@/components/weight/WeightSheet";
+import { formatRelativeDay } from "@/domain/dates";
+import { formatWeight, formatWeightChange, type WeightLog } from "@/domain/weight";
+import { useToday } from "@/hooks/useToday";
+import { useFlags } from "@/queries/flags";
+import { useWeights } from "@/queries/weights";
+import { createThemedStyles } from "@/theme/ThemeContext";
+import { SPACING } from "@/theme/tokens";
 
 export function WeightHistoryScreen() {
-  return <Screen header={<ScreenHeader title="WeightHistory" />}>{null}</Screen>;
+  const styles = useStyles();
+  const today = useToday();
+  const { weightUnit } = useFlags();
+  const query = useWeights();
+  const removeWeight = useWeightRemoval();
+  const [sheet, setSheet] = useState<{ weight?: WeightLog } | null>(null);
+  const weights = [...(query.data ?? [])].reverse();
+
+  function renderWeight(weight: WeightLog, previousWeight: WeightLog | undefined) {
+    return (
+      <SwipeRow key={weight.date} onDelete={() => removeWeight(weight)}>
+        <View style={styles.row}>
+          <ListRow
+            title={formatWeight(weight.kg, weightUnit)}
+            subtitle={formatRelativeDay(weight.date, today)}
+            value={previousWeight && formatWeightChange(weight.kg - previousWeight.kg, weightUnit)}
+            onPress={() => setSheet({ weight })}
+          />
+          <Divider />
+        </View>
+      </SwipeRow>
+    );
+  }
+
+  return (
+    <Screen
+      hasOwnScroll
+      header={<ScreenHeader title="All weights" />}
+      footer={<Button label="Log weight" icon="plus" onPress={() => setSheet({})} />}
+    >
+      <FlashList
+        data={weights}
+        keyExtractor={(weight) => weight.date}
+        renderItem={({ item, index }) => renderWeight(item, weights[index + 1])}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <View style={styles.row}>
+            {query.data ? (
+              <StateMessage
+                icon="scale-bathroom"
+                title="No weights yet"
+                message="Each weight you log is listed here."
+              />
+            ) : (
+              <QueryFallback query={query} />
+            )}
+          </View>
+        }
+      />
+      {sheet && <WeightSheet weight={sheet.weight} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.background },
+}));

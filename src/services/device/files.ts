@@ -45,6 +45,11 @@ export const files: FileService = {
     const [asset] = assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      byteCount: file.size,
+      readBytes: () => file.bytes(),
+      readText: () => file.text(),
+    };
   },
 };

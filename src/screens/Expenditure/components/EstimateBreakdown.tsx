@@ -23,7 +23,8 @@ export function EstimateBreakdown({ estimate, evidence }: EstimateBreakdownProps
   const { weightUnit } = useFlags();
   const intakeKcal = Math.round(estimate.meanIntakeKcal);
   const measuredKcal = Math.round(estimate.measuredKcal);
-  const partialText = evidence.partialDayCount > 0 ? `, without ${evidence.partialDayCount} partly logged` : "";
+  const partialText =
+    evidence.partialDayCount > 0 ? `, without ${evidence.partialDayCount} partly logged` : "";
   const rows = [
     {
       title: "What you ate",
@@ -55,4 +56,6 @@ export function EstimateBreakdown({ estimate, evidence }: EstimateBreakdownProps
   );
 }
 
-const styles = StyleSheet.create({ hero: { alignItems: "center", gap: SPACING.xxs, paddingVertical: SPACING.lg } });
+const styles = StyleSheet.create({
+  hero: { alignItems: "center", gap: SPACING.xxs, paddingVertical: SPACING.lg },
+});

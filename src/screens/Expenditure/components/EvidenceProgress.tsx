@@ -8,19 +8,42 @@ import { Strong } from "@/components/typography/Strong";
 import { formatCount } from "@/domain/format";
 import { calculateProgress } from "@/domain/goals";
 import { describeMissingEvidence } from "@/domain/progress/describeMissingEvidence";
-import { MIN_COMPLETE_DAY_COUNT, MIN_WEIGHT_SPAN_DAY_COUNT, type ExpenditureEvidence } from "@/domain/progress/expenditure";
+import {
+  MIN_COMPLETE_DAY_COUNT,
+  MIN_WEIGHT_SPAN_DAY_COUNT,
+  type ExpenditureEvidence,
+} from "@/domain/progress/expenditure";
 import { SPACING } from "@/theme/tokens";
 
 export function EvidenceProgress({ evidence }: { evidence: ExpenditureEvidence }) {
   const requirements = [
-    { title: "Fully logged days", count: evidence.completeDayCount, minCount: MIN_COMPLETE_DAY_COUNT },
-    { title: "Days between weights", count: evidence.weightSpanDayCount, minCount: MIN_WEIGHT_SPAN_DAY_COUNT },
+    {
+      title: "Fully logged days",
+      count: evidence.completeDayCount,
+      minCount: MIN_COMPLETE_DAY_COUNT,
+    },
+    {
+      title: "Days between weights",
+      count: evidence.weightSpanDayCount,
+      minCount: MIN_WEIGHT_SPAN_DAY_COUNT,
+    },
   ];
   return (
     <Card style={styles.card}>
-      <ListRow icon="fire" tone="warning" title="Learning what you burn" subtitle={describeMissingEvidence(evidence)} />
+      <ListRow
+        icon="fire"
+        tone="warning"
+        title="Learning what you burn"
+        subtitle={describeMissingEvidence(evidence)}
+      />
       {requirements.map(({ title, count, minCount }) => (
-        <View key={title} accessible role="img" aria-label={`${title}: ${count} of ${minCount}`} style={styles.requirement}>
+        <View
+          key={title}
+          accessible
+          role="img"
+          aria-label={`${title}: ${count} of ${minCount}`}
+          style={styles.requirement}
+        >
           <Row spreads wraps>
             <AppText variant="label">{title}</AppText>
             <AppText variant="caption" color="secondaryText">
@@ -39,4 +62,7 @@ export function EvidenceProgress({ evidence }: { evidence: ExpenditureEvidence }
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: SPACING.xs }, requirement: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs },
+  requirement: { gap: SPACING.xs },
+});

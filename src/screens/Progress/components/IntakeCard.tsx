@@ -47,7 +47,9 @@ export function IntakeCard({ dayTotals }: { dayTotals: DayTotals[] }) {
 
   const renderPlot = ({ toX, toY, plotWidth }: ChartScale) => {
     const barWidth = (plotWidth / DAY_COUNT) * BAR_WIDTH_SHARE;
-    const goalSteps = days.map(({ goal }, index) => `${toX(index / DAY_COUNT)} ${toY(goal)}H${toX((index + 1) / DAY_COUNT)}`);
+    const goalSteps = days.map(
+      ({ goal }, index) => `${toX(index / DAY_COUNT)} ${toY(goal)}H${toX((index + 1) / DAY_COUNT)}`,
+    );
     return (
       <>
         {days.map(({ date, value, goal }, index) => (
@@ -58,11 +60,19 @@ export function IntakeCard({ dayTotals }: { dayTotals: DayTotals[] }) {
             width={barWidth}
             height={toY(0) - toY(value ?? 0)}
             rx={barWidth / 2}
-            fill={nutrient === "kcal" && (value ?? 0) > goal * 1.1 ? colors.warning : colors.primary}
+            fill={
+              nutrient === "kcal" && (value ?? 0) > goal * 1.1 ? colors.warning : colors.primary
+            }
             opacity={selectedDay && selectedDay.date !== date ? 0.35 : 1}
           />
         ))}
-        <Path d={`M${goalSteps.join("L")}`} fill="none" stroke={colors.text} strokeWidth={1.2} strokeDasharray={[4, 4]} />
+        <Path
+          d={`M${goalSteps.join("L")}`}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={1.2}
+          strokeDasharray={[4, 4]}
+        />
       </>
     );
   };
@@ -83,7 +93,11 @@ export function IntakeCard({ dayTotals }: { dayTotals: DayTotals[] }) {
         height={120}
         yTicks={createAxisTicks({ min: 0, max }, 10)}
         xLabels={[0, 9, 18, 27].map((offset) => formatDay(shiftDay(firstDay, offset), "MMM d"))}
-        onTouch={(fraction) => setSelectedIndex(clampToRange(Math.floor(fraction * DAY_COUNT), { min: 0, max: DAY_COUNT - 1 }))}
+        onTouch={(fraction) =>
+          setSelectedIndex(
+            clampToRange(Math.floor(fraction * DAY_COUNT), { min: 0, max: DAY_COUNT - 1 }),
+          )
+        }
         renderPlot={renderPlot}
       />
       <SegmentedControl

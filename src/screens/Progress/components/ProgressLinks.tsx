@@ -21,11 +21,24 @@ export function ProgressLinks({ report }: { report: ProgressReport }) {
       <ListRow
         icon="fire"
         tone="warning"
-        title={estimate ? `You burn about ${formatNumber(estimate.kcal)} kcal a day` : "Learning what you burn"}
-        subtitle={estimate ? "From your last 4 weeks of food and weight" : describeMissingEvidence(report.expenditure)}
+        title={
+          estimate
+            ? `You burn about ${formatNumber(estimate.kcal)} kcal a day`
+            : "Learning what you burn"
+        }
+        subtitle={
+          estimate
+            ? "From your last 4 weeks of food and weight"
+            : describeMissingEvidence(report.expenditure)
+        }
         onPress={() => navigation.navigate("Expenditure")}
       />
-      {latestPoint && <TargetRow target={report.target} trend={{ kg: latestPoint.trendKg, weeklyRate: report.weeklyRate }} />}
+      {latestPoint && (
+        <TargetRow
+          target={report.target}
+          trend={{ kg: latestPoint.trendKg, weeklyRate: report.weeklyRate }}
+        />
+      )}
       {latestPoint && (
         <ListRow
           icon="scale-bathroom"

@@ -6,8 +6,17 @@ import { SingleNumberForm } from "@/components/forms/SingleNumberForm";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
 import { formatDay } from "@/domain/dates";
-import { calculateTargetProgress, type TargetProgress, type WeightTarget } from "@/domain/progress/trendWeight";
-import { createWeightKgField, formatWeight, formatWeightInput, type WeightUnit } from "@/domain/weight";
+import {
+  calculateTargetProgress,
+  type TargetProgress,
+  type WeightTarget,
+} from "@/domain/progress/trendWeight";
+import {
+  createWeightKgField,
+  formatWeight,
+  formatWeightInput,
+  type WeightUnit,
+} from "@/domain/weight";
 import { useToday } from "@/hooks/useToday";
 import { useFlags } from "@/queries/flags";
 import { useSaveTarget } from "@/queries/progress";
@@ -19,10 +28,15 @@ interface TargetRowProps {
   trend: { kg: number; weeklyRate: number | null };
 }
 
-function describeProgress({ fraction, remainingKg, projectedDate }: TargetProgress, unit: WeightUnit): string {
+function describeProgress(
+  { fraction, remainingKg, projectedDate }: TargetProgress,
+  unit: WeightUnit,
+): string {
   if (fraction === 1) return "You’ve reached it";
   const remainder = `${formatWeight(remainingKg, unit)} to go`;
-  return projectedDate ? `${remainder} · around ${formatDay(projectedDate, "MMM d, yyyy")}` : remainder;
+  return projectedDate
+    ? `${remainder} · around ${formatDay(projectedDate, "MMM d, yyyy")}`
+    : remainder;
 }
 
 export function TargetRow({ target, trend }: TargetRowProps) {
@@ -35,7 +49,8 @@ export function TargetRow({ target, trend }: TargetRowProps) {
   const progress = target && calculateTargetProgress(target, trend, today);
 
   function submitTarget(targetKg: number) {
-    const isUnchanged = target && formatWeight(targetKg, weightUnit) === formatWeight(target.targetKg, weightUnit);
+    const isUnchanged =
+      target && formatWeight(targetKg, weightUnit) === formatWeight(target.targetKg, weightUnit);
     if (isUnchanged) closeSheet();
     else saveTarget.run({ targetKg, startKg: trend.kg });
   }
@@ -44,7 +59,9 @@ export function TargetRow({ target, trend }: TargetRowProps) {
     <View>
       <ListRow
         icon="flag-checkered"
-        title={target ? `Target ${formatWeight(target.targetKg, weightUnit)}` : "Set a target weight"}
+        title={
+          target ? `Target ${formatWeight(target.targetKg, weightUnit)}` : "Set a target weight"
+        }
         subtitle={progress ? describeProgress(progress, weightUnit) : "See when you could reach it"}
         onPress={() => setIsEditing(true)}
       />
@@ -64,7 +81,13 @@ export function TargetRow({ target, trend }: TargetRowProps) {
             submitLabel="Save target"
             onSubmit={submitTarget}
           />
-          {target && <TextButton label="Remove target" color="destructive" onPress={() => saveTarget.run(null)} />}
+          {target && (
+            <TextButton
+              label="Remove target"
+              color="destructive"
+              onPress={() => saveTarget.run(null)}
+            />
+          )}
         </Sheet>
       )}
     </View>

@@ -26,8 +26,10 @@ export function WeekCard({ week }: { week: WeeklySummary }) {
   const { weightUnit } = useFlags();
   const goalDirection = GOAL_DIRECTIONS[useProfile()?.goalType ?? "maintain"];
   const title = formatWeekTitle(week, useToday());
-  const average = week.averageKg === null ? UNKNOWN_VALUE : formatWeight(week.averageKg, weightUnit);
-  const change = week.changeKg === null ? UNKNOWN_VALUE : formatWeightChange(week.changeKg, weightUnit);
+  const average =
+    week.averageKg === null ? UNKNOWN_VALUE : formatWeight(week.averageKg, weightUnit);
+  const change =
+    week.changeKg === null ? UNKNOWN_VALUE : formatWeightChange(week.changeKg, weightUnit);
   const isTowardGoal = (week.changeKg ?? 0) * goalDirection > 0;
   const [kcal, protein] = [formatNumber(week.averageKcal), formatNumber(week.averageProtein)];
   const onTargetCount = week.onTargetDays.filter(Boolean).length;
@@ -40,7 +42,11 @@ export function WeekCard({ week }: { week: WeeklySummary }) {
         <Row>
           {week.averageKg !== null && <AppText weight="bold">{average}</AppText>}
           <View style={[styles.badge, isTowardGoal && styles.towardGoal]}>
-            <AppText variant="caption" weight="bold" color={isTowardGoal ? "primary" : "secondaryText"}>
+            <AppText
+              variant="caption"
+              weight="bold"
+              color={isTowardGoal ? "primary" : "secondaryText"}
+            >
               {change}
             </AppText>
           </View>
@@ -71,7 +77,14 @@ export function WeekCard({ week }: { week: WeeklySummary }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, paddingVertical: 14, marginBottom: SPACING.md },
-  badge: { minWidth: 46, alignItems: "center", paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADII.pill, backgroundColor: colors.fill },
+  badge: {
+    minWidth: 46,
+    alignItems: "center",
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.fill,
+  },
   towardGoal: { backgroundColor: colors.primaryTint },
   dot: { width: 7, height: 7, borderRadius: RADII.pill, backgroundColor: colors.fieldBorder },
   onTarget: { backgroundColor: colors.primary },

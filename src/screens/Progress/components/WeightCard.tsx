@@ -58,15 +58,29 @@ export function WeightCard({ report: { trend, weeklyRate }, latestPoint }: Weigh
           </AppText>
         </View>
         <View accessible style={styles.change}>
-          {!selectedPoint && firstPoint && points.length > 1 && <TrendChange changeKg={latestPoint.trendKg - firstPoint.trendKg} />}
+          {!selectedPoint && firstPoint && points.length > 1 && (
+            <TrendChange changeKg={latestPoint.trendKg - firstPoint.trendKg} />
+          )}
           <AppText variant="caption" color="secondaryText">
             {selectedPoint && `Trend ${formatWeight(selectedPoint.trendKg, weightUnit)}`}
-            {!selectedPoint && weeklyRate !== null && `${formatWeightChange(weeklyRate, weightUnit, 2)} ${weightUnit} a week`}
+            {!selectedPoint &&
+              weeklyRate !== null &&
+              `${formatWeightChange(weeklyRate, weightUnit, 2)} ${weightUnit} a week`}
           </AppText>
         </View>
       </Row>
-      <WeightChart points={points} range={{ firstDay, lastDay: today }} selectedPoint={selectedPoint} onSelect={setSelectedDate} />
-      <SegmentedControl label="Chart range" options={RANGE_OPTIONS} value={dayCount} onChange={changeRange} />
+      <WeightChart
+        points={points}
+        range={{ firstDay, lastDay: today }}
+        selectedPoint={selectedPoint}
+        onSelect={setSelectedDate}
+      />
+      <SegmentedControl
+        label="Chart range"
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={changeRange}
+      />
     </Card>
   );
 }

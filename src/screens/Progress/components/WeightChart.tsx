@@ -2,7 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { Circle, Line, Path } from "react-native-svg";
 import { ChartFrame, type ChartScale } from "@/components/charts/ChartFrame";
 import { AppText } from "@/components/typography/AppText";
-import { countDaysBetween, formatDay, shiftDay, toDayNumber, type DayKey, type DayRange } from "@/domain/dates";
+import {
+  countDaysBetween,
+  formatDay,
+  shiftDay,
+  toDayNumber,
+  type DayKey,
+  type DayRange,
+} from "@/domain/dates";
 import { formatCount } from "@/domain/format";
 import { createAxisTicks } from "@/domain/progress/axisTicks";
 import type { TrendPoint } from "@/domain/progress/trendWeight";
@@ -38,21 +45,37 @@ export function WeightChart({ points, range, selectedPoint, onSelect }: WeightCh
   const dayCount = countDaysBetween(range.firstDay, range.lastDay);
   const firstDayNumber = toDayNumber(range.firstDay);
   const toFraction = (point: TrendPoint) => (point.dayNumber - firstDayNumber) / dayCount;
-  const values = points.flatMap(({ kg, trendKg }) => [kg, trendKg]).map((kg) => convertFromKg(kg, weightUnit));
-  const yTicks = createAxisTicks({ min: Math.min(...values) - 0.1, max: Math.max(...values) + 0.1 }, 0.5);
+  const values = points
+    .flatMap(({ kg, trendKg }) => [kg, trendKg])
+    .map((kg) => convertFromKg(kg, weightUnit));
+  const yTicks = createAxisTicks(
+    { min: Math.min(...values) - 0.1, max: Math.max(...values) + 0.1 },
+    0.5,
+  );
   const xLabels = [0, 1, 2, 3].map((index) =>
-    formatDay(shiftDay(range.firstDay, Math.round((dayCount * index) / 3)), dayCount > 365 ? "MMM ’yy" : "MMM d"),
+    formatDay(
+      shiftDay(range.firstDay, Math.round((dayCount * index) / 3)),
+      dayCount > 365 ? "MMM ’yy" : "MMM d",
+    ),
   );
 
   function selectNearest(fraction: number) {
     const getDistance = (point: TrendPoint) => Math.abs(toFraction(point) - fraction);
-    onSelect(points.reduce((best, point) => (getDistance(point) < getDistance(best) ? point : best)).date);
+    onSelect(
+      points.reduce((best, point) => (getDistance(point) < getDistance(best) ? point : best)).date,
+    );
   }
 
   const renderPlot = ({ toX, toY }: ChartScale) => {
-    const locate = (point: TrendPoint, kg: number) => ({ cx: toX(toFraction(point)), cy: toY(convertFromKg(kg, weightUnit)) });
-    const formatPosition = ({ cx, cy }: { cx: number; cy: number }) => `${cx.toFixed(1)} ${cy.toFixed(1)}`;
-    const marker = selectedPoint ? locate(selectedPoint, selectedPoint.kg) : locate(lastPoint, lastPoint.trendKg);
+    const locate = (point: TrendPoint, kg: number) => ({
+      cx: toX(toFraction(point)),
+      cy: toY(convertFromKg(kg, weightUnit)),
+    });
+    const formatPosition = ({ cx, cy }: { cx: number; cy: number }) =>
+      `${cx.toFixed(1)} ${cy.toFixed(1)}`;
+    const marker = selectedPoint
+      ? locate(selectedPoint, selectedPoint.kg)
+      : locate(lastPoint, lastPoint.trendKg);
     return (
       <>
         {/* All dots are one path of short round strokes, so thousands of them stay cheap. */}
@@ -71,14 +94,40 @@ export function WeightChart({ points, range, selectedPoint, onSelect }: WeightCh
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        {selectedPoint && <Line x1={marker.cx} x2={marker.cx} y1={0} y2={CHART_HEIGHT} stroke={colors.secondaryText} strokeDasharray={[3, 3]} />}
-        <Circle {...marker} r={5.5} fill={selectedPoint ? colors.text : colors.primary} stroke={colors.card} strokeWidth={2} />
+        {selectedPoint && (
+          <Line
+            x1={marker.cx}
+            x2={marker.cx}
+            y1={0}
+            y2={CHART_HEIGHT}
+            stroke={colors.secondaryText}
+            strokeDasharray={[3, 3]}
+          />
+        )}
+        <Circle
+          {...marker}
+          r={5.5}
+          fill={selectedPoint ? colors.text : colors.primary}
+          stroke={colors.card}
+          strokeWidth={2}
+        />
       </>
     );
   };
 
   const label = `Weight chart, ${formatCount(points.length, "weight")}, from ${formatWeight(firstPoint.kg, weightUnit)} on ${formatDay(firstPoint.date, "MMMM d, yyyy")} to ${formatWeight(lastPoint.kg, weightUnit)} on ${formatDay(lastPoint.date, "MMMM d, yyyy")}`;
-  return <ChartFrame label={label} height={CHART_HEIGHT} yTicks={yTicks} xLabels={xLabels} onTouch={selectNearest} renderPlot={renderPlot} />;
+  return (
+    <ChartFrame
+      label={label}
+      height={CHART_HEIGHT}
+      yTicks={yTicks}
+      xLabels={xLabels}
+      onTouch={selectNearest}
+      renderPlot={renderPlot}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ empty: { height: CHART_HEIGHT + 19, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  empty: { height: CHART_HEIGHT + 19, justifyContent: "center" },
+});
