@@ -1,0 +1,72 @@
+import { defineScreenshot } from "../support/defineScreenshot";
+import { setPreviewOptions } from "../support/preview";
+
+const DEMO = { demo: "1" };
+const press = (page, name) => page.getByRole("button", { name }).first().click();
+const openProgress = (page) => page.getByRole("tab", { name: "Progress" }).click();
+
+async function logWeight(page, text) {
+  await press(page, "Log weight");
+  await page.getByLabel("Weight", { exact: true }).fill(text);
+  await press(page, "Save weight");
+}
+
+function defineProgress(name, options, steps) {
+  defineScreenshot(name, options, async (page) => {
+    await openProgress(page);
+    await steps(page);
+  });
+}
+
+defineProgress("progress", DEMO, (page) => page.getByText("Trend weight").waitFor());
+
+defineProgress("progress-touch", DEMO, (page) => page.getByLabel(/^Weight chart/).click());
+
+defineProgress("progress-weeks", DEMO, async (page) => {
+  await page.getByText("Trend weight").hover();
+  await page.mouse.wheel(0, 720);
+  await page.getByText("This week").waitFor();
+});
+
+defineProgress("progress-empty", { demo: "empty" }, (page) =>
+  page.getByText("Log your first weight").waitFor(),
+);
+
+defineProgress("progress-one-weight", { demo: "empty" }, async (page) => {
+  await logWeight(page, "80");
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
+});
+
+defineProgress("progress-weight-invalid", DEMO, (page) => logWeight(page, "8"));
+
+defineProgress("progress-target", DEMO, async (page) => {
+  await press(page, /target weight|^Target/);
+  await page.getByLabel("Target weight", { exact: true }).fill("75");
+  await press(page, "Save target");
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
+});
+
+defineProgress("weight-history", DEMO, (page) => press(page, /^All weights/));
+
+defineProgress("weight-edit", DEMO, async (page) => {
+  await press(page, /^All weights/);
+  await press(page, /^\d+\.\d kg/);
+  await page.getByRole("dialog").waitFor();
+});
+
+defineProgress("expenditure", DEMO, (page) => press(page, /^You burn about/));
+
+defineProgress("expenditure-learning", { demo: "empty" }, (page) =>
+  press(page, /^Learning what you burn/),
+);
+
+for (const [name, reads, text] of [
+  ["loading", "slow", "Log weight"],
+  ["error", "fail", "Try again"],
+]) {
+  defineScreenshot(`progress-${name}`, DEMO, async (page) => {
+    await setPreviewOptions(page, { reads });
+    await openProgress(page);
+    await page.getByRole("button", { name: text }).first().waitFor();
+  });
+}

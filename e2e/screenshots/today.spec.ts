@@ -1,0 +1,120 @@
+import { defineScreenshot } from "../support/defineScreenshot";
+import { setPreviewOptions } from "../support/preview";
+
+const DEMO = { demo: "1" };
+const press = (page, name) => page.getByRole("button", { name }).first().click();
+const waitForSheet = (page, name) => page.getByRole("dialog", { name }).waitFor();
+
+async function scrollDown(page, distance) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+defineScreenshot("today-filled", DEMO, (page) => page.getByText("kcal left").waitFor());
+
+defineScreenshot("today-empty", { demo: "empty" }, (page) =>
+  page.getByText("Nothing logged yet").waitFor(),
+);
+
+defineScreenshot("today-over", { demo: "over" }, (page) =>
+  page.getByText("over", { exact: true }).waitFor(),
+);
+
+defineScreenshot("today-meals", DEMO, async (page) => {
+  await page.getByText("kcal left").waitFor();
+  await scrollDown(page, 2000);
+  await page
+    .getByText(/^Same as yesterday/)
+    .first()
+    .waitFor();
+});
+
+defineScreenshot("today-past-day", DEMO, async (page) => {
+  await press(page, /^Tuesday, January 5/);
+  await page.getByText("Tue, Jan 5").waitFor();
+});
+
+defineScreenshot("today-loading", { ...DEMO, reads: "slow" }, (page) =>
+  page.getByLabel("Loading").first().waitFor(),
+);
+
+defineScreenshot("today-error", { ...DEMO, reads: "fail" }, (page) =>
+  page.getByText("This couldn't be loaded").first().waitFor(),
+);
+
+defineScreenshot("today-calendar", DEMO, async (page) => {
+  await press(page, "Today, open calendar");
+  await waitForSheet(page, "Go to a day");
+});
+
+defineScreenshot("today-meal-menu", DEMO, async (page) => {
+  await press(page, "Breakfast options");
+  await waitForSheet(page, "Breakfast");
+});
+
+for (const [name, action, title] of [
+  ["copy", "Copy to…", "Copy Breakfast to"],
+  ["copy-day", "Copy the whole day to…", "Copy the whole day to"],
+  ["save", "Save as a meal", "Save as a meal"],
+]) {
+  defineScreenshot(`today-meal-${name}`, DEMO, async (page) => {
+    await press(page, "Breakfast options");
+    await press(page, action);
+    await waitForSheet(page, title);
+  });
+}
+
+defineScreenshot("today-undo", DEMO, async (page) => {
+  await press(page, "Breakfast options");
+  await press(page, "Clear Breakfast");
+  await page.getByRole("button", { name: "Undo" }).waitFor();
+});
+
+defineScreenshot("day-detail", DEMO, async (page) => {
+  await press(page, /Show day details/);
+  await page.getByText("Protein by meal").waitFor();
+});
+
+defineScreenshot("day-detail-empty", { demo: "empty" }, async (page) => {
+  await press(page, /Show day details/);
+  await page.getByText(/^Log a food to see/).waitFor();
+});
+
+defineScreenshot("entry-edit", DEMO, async (page) => {
+  await press(page, /kcal, .* protein$/);
+  await page.getByText("Edit entry").waitFor();
+});
+
+defineScreenshot("entry-edit-discard", DEMO, async (page) => {
+  await press(page, /kcal, .* protein$/);
+  await press(page, "Increase quantity");
+  await press(page, "Back");
+  await waitForSheet(page, "Discard your changes?");
+});
+
+async function openFood(page, query, name) {
+  await press(page, "Add food");
+  await page.getByRole("searchbox").fill(query);
+  await press(page, name);
+  await page.getByLabel("Quantity", { exact: true }).waitFor();
+}
+
+defineScreenshot("food-detail", DEMO, (page) => openFood(page, "oats", /^Oats, dry/));
+
+defineScreenshot("food-detail-invalid", DEMO, async (page) => {
+  await openFood(page, "cheerios", /^Cheerios/);
+  await page.getByLabel("Quantity", { exact: true }).fill("9000");
+});
+
+defineScreenshot("food-detail-full-disk", DEMO, async (page) => {
+  await openFood(page, "milk", /^Milk/);
+  await setPreviewOptions(page, { writes: "full" });
+  await press(page, /^Log \d/);
+  await page.getByText(/storage is full/).waitFor();
+});
+
+for (const userDatabase of ["corrupt", "newer"]) {
+  defineScreenshot(`recovery-${userDatabase}`, { userDatabase }, (page) =>
+    page.getByText("Share diary file").waitFor(),
+  );
+}
