@@ -13,7 +13,8 @@ import { useStoreMutation, type WriteOptions } from "./useStoreMutation";
 import { useStoreQuery } from "./useStoreQuery";
 
 const IMPORT_TOPICS = ["imports", "entries", "weights"] as const;
-const READING_FRACTION = 0.6;
+/** The progress of a preview at the end of each step. */
+const PROGRESS = { read: 0.6, converted: 0.9 };
 
 export interface ImportPreview {
   source: ImportSource;
@@ -35,13 +36,14 @@ async function createPreview(store: Store, request: PreviewRequest): Promise<Imp
   const source =
     "tables" in input
       ? input
-      : await readImportFile(input, scaleProgress(reportProgress, 0, READING_FRACTION));
+      : await readImportFile(input, scaleProgress(reportProgress, 0, PROGRESS.read));
   const { requiredOptions, ...records } = await convertSource(
     source,
     { ...options, today: toDayKey(store.clock.getNow()) },
-    scaleProgress(reportProgress, READING_FRACTION, 1),
+    scaleProgress(reportProgress, PROGRESS.read, PROGRESS.converted),
   );
   const plan = await createImportRepo(store).previewImport(records);
+  await reportProgress(1);
   return { source, requiredOptions, records, plan };
 }
 

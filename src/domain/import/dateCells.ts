@@ -1,5 +1,5 @@
 import { addDays, isValid, parse } from "date-fns";
-import { parseDayKey, toDayKey, type DayKey } from "../dates";
+import { dayKeySchema, parseDayKey, toDayKey, type DayKey } from "../dates";
 
 export const DATE_ORDERS = ["day-first", "month-first"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -41,6 +41,7 @@ function getDatePattern(words: string, order: DateOrder): string {
 
 /** Returns null for text that is not a date. `today` gives a two-digit year its century. */
 export function parseDateText(dateText: string, order: DateOrder, today: DayKey): DayKey | null {
+  if (dayKeySchema.safeParse(dateText).success) return dateText;
   const serial = SERIAL_DATE.exec(dateText);
   if (serial) return toDayKey(addDays(SERIAL_EPOCH, Number(serial[1])));
 

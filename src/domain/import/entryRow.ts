@@ -28,7 +28,8 @@ const TOTAL_MEAL = /^(daily )?totals?$/i;
 const EXERCISE_MEAL = /^exercises?$/i;
 const INVISIBLE_CHARACTERS = /[\0-\x1f\x7f\xa0]+/g;
 
-function readText(text = ""): string {
+function readText(text: string | undefined): string {
+  if (!text) return "";
   if (text.length > MAX_TEXT_LENGTH) {
     throw new SkippedRowError(`${quoteCell(text)} is over ${MAX_TEXT_LENGTH} characters long.`);
   }

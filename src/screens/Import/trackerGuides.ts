@@ -26,7 +26,7 @@ export const TRACKER_GUIDES: TrackerGuide[] = [
   },
   {
     name: "Cronometer",
-    contents: "Foods or daily totals, and weights",
+    contents: "Foods, totals and weights",
     icon: "chart-donut",
     tone: "warning",
     steps: [

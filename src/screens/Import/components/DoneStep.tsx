@@ -25,8 +25,8 @@ export function DoneStep({ batch, lastEntryDay, onRestart }: DoneStepProps) {
     >
       <StateMessage
         icon="check-bold"
-        title={`Added ${formatImportCounts(batch)}`}
-        message="You can undo this at any time, under Past imports."
+        title="Import complete"
+        message={`Added ${formatImportCounts(batch)}. You can undo this later, under Past imports.`}
       >
         <TextButton label="Back to imports" onPress={onRestart} />
       </StateMessage>

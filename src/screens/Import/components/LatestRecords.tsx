@@ -1,3 +1,4 @@
+import { MEAL_ICONS } from "@/components/food/foodIcons";
 import { ListCard } from "@/components/layout/ListCard";
 import { ListRow } from "@/components/layout/ListRow";
 import { SectionTitle } from "@/components/typography/SectionTitle";
@@ -30,15 +31,16 @@ export function LatestRecords({ plan }: { plan: ImportPlan }) {
           <ListRow
             key={id}
             title={draft.name}
-            subtitle={`${formatRelativeDay(date, today)} · ${MEAL_LABELS[meal]}`}
-            value={`${formatNumber(draft.referenceNutrients.kcal)} kcal`}
+            subtitle={`${formatNumber(draft.referenceNutrients.kcal)} kcal · ${MEAL_LABELS[meal]} · ${formatRelativeDay(date, today)}`}
+            icon={MEAL_ICONS[meal]}
           />
         ))}
         {weight && (
           <ListRow
-            title="Weight"
-            subtitle={formatRelativeDay(weight.date, today)}
-            value={formatWeight(weight.kg, weightUnit)}
+            title={formatWeight(weight.kg, weightUnit)}
+            subtitle={`Weight · ${formatRelativeDay(weight.date, today)}`}
+            icon="scale-bathroom"
+            tone="water"
           />
         )}
       </ListCard>

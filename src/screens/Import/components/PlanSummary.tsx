@@ -6,13 +6,14 @@ import { Row } from "@/components/layout/Row";
 import { IconTile } from "@/components/media/IconTile";
 import { AppText } from "@/components/typography/AppText";
 import { formatDay, type DayRange } from "@/domain/dates";
-import { formatNumber } from "@/domain/format";
+import { formatCount, formatNumber } from "@/domain/format";
 import { getDayRange, type ImportPlan } from "@/domain/import/importPlan";
 import { SPACING } from "@/theme/tokens";
 
 function formatDayRange({ firstDay, lastDay }: DayRange): string {
   const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
-  return days.map((day) => formatDay(day, "MMM d, yyyy")).join(" – ");
+  // No-break spaces keep each date on one line.
+  return days.map((day) => formatDay(day, "MMM\u00a0d,\u00a0yyyy")).join(" – ");
 }
 
 function Count({ value, label }: { value: number; label: string }) {
@@ -57,7 +58,7 @@ export function PlanSummary({ fileName, plan }: { fileName: string; plan: Import
         <Notice
           tone="primary"
           icon="check-circle-outline"
-          message={`${formatNumber(existingCount)} already in your diary and left unchanged.`}
+          message={`${formatCount(existingCount, "row is", "rows are")} already in your diary.`}
         />
       )}
     </Card>
