@@ -65,6 +65,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       // An unmounted sheet also reports a dismissal when its exit animation ends.
       onDismiss={() => sheet.current && onClose()}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.sm}
