@@ -1,8 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import type { FoodAmount } from "@/domain/amount";
+import { describeIgnoredAmount } from "@/domain/foodListItems";
 import { formatCount } from "@/domain/format";
-import type { FoodChoice, FoodChoices } from "@/queries/foodChoices";
+import type { FoodChoices } from "@/queries/foodChoices";
 import { SPACING } from "@/theme/tokens";
 import { Button } from "../buttons/Button";
 import { IconButton } from "../buttons/IconButton";
@@ -12,15 +13,15 @@ import { FoodRow } from "../food/FoodRow";
 import { Divider } from "../layout/Divider";
 import { SectionTitle } from "../typography/SectionTitle";
 
-interface FoodChoiceListProps extends FoodChoices {
-  onSelect: (choice: FoodAmount) => void;
-  onAdd?: (choices: FoodAmount[]) => void;
+export interface FoodSelection {
+  choice: FoodAmount;
+  /** `choice` alone, or with the other foods of the typed list that it belongs to. */
+  group: FoodAmount[];
 }
 
-function describeIgnoredAmount({ missingUnit, outOfRangeAmount }: FoodChoice): string | undefined {
-  if (missingUnit) return `No “${missingUnit}” for this food, so this is its usual amount`;
-  if (outOfRangeAmount) return `${outOfRangeAmount} is out of range, so this is its usual amount`;
-  return undefined;
+interface FoodChoiceListProps extends FoodChoices {
+  onSelect: (selection: FoodSelection) => void;
+  onAdd?: (choices: FoodAmount[]) => void;
 }
 
 export function FoodChoiceList({
@@ -45,7 +46,7 @@ export function FoodChoiceList({
           food={item.food}
           amount={item.amount}
           note={describeIgnoredAmount(item)}
-          onPress={() => onSelect(item)}
+          onPress={() => onSelect({ choice: item, group: kind === "list" ? choices : [item] })}
           action={
             onAdd &&
             kind !== "list" && (
@@ -81,6 +82,7 @@ export function FoodChoiceList({
             label={`Add ${formatCount(choices.length, "food")}`}
             ignoresDoubleTap
             onPress={() => onAdd(choices)}
+            style={styles.addButton}
           />
         ) : null
       }
@@ -102,5 +104,6 @@ export function FoodChoiceList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  addButton: { marginTop: SPACING.md },
   header: { gap: SPACING.sm },
 });

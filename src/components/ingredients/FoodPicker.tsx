@@ -9,7 +9,7 @@ import { QueryFallback } from "../feedback/QueryFallback";
 import { SearchField } from "../forms/SearchField";
 import { Screen } from "../layout/Screen";
 import { ScreenHeader } from "../layout/ScreenHeader";
-import { FoodChoiceList } from "./FoodChoiceList";
+import { FoodChoiceList, type FoodSelection } from "./FoodChoiceList";
 
 interface FoodPickerProps {
   title: string;
@@ -17,7 +17,7 @@ interface FoodPickerProps {
   text: string;
   onChangeText: (text: string) => void;
   isEligible?: (food: Food) => boolean;
-  onSelect: (choice: FoodAmount) => void;
+  onSelect: (selection: FoodSelection) => void;
   /** Shows a "+" on each row. */
   onAdd?: (choices: FoodAmount[]) => void;
   onClose: () => void;

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import type { FoodAmount } from "@/domain/amount";
+import type { Amount, FoodAmount } from "@/domain/amount";
 import { createFoodDraft, type EntryDraft } from "@/domain/entry";
 import { TextButton } from "../buttons/TextButton";
 import { MessageBar } from "../feedback/MessageBar";
 import { AmountSheet } from "../food/AmountSheet";
+import type { FoodSelection } from "./FoodChoiceList";
 import { FoodPicker } from "./FoodPicker";
 
 interface IngredientPickerProps {
@@ -17,14 +18,18 @@ interface IngredientPickerProps {
 export function IngredientPicker({ title, drafts, onChange, onClose }: IngredientPickerProps) {
   const [text, setText] = useState("");
   const [initialCount] = useState(drafts.length);
-  const [selected, setSelected] = useState<FoodAmount | null>(null);
+  const [selection, setSelection] = useState<FoodSelection | null>(null);
   const addedDrafts = drafts.slice(initialCount);
   const newestDraft = addedDrafts.at(-1);
 
   function addFoods(choices: FoodAmount[]) {
     onChange([...drafts, ...choices.map(createFoodDraft)]);
-    setSelected(null);
+    setSelection(null);
     setText("");
+  }
+
+  function addSelection({ choice, group }: FoodSelection, amount: Amount) {
+    addFoods(group.map((member) => (member === choice ? { ...member, amount } : member)));
   }
 
   return (
@@ -34,7 +39,7 @@ export function IngredientPicker({ title, drafts, onChange, onClose }: Ingredien
         placeholder="Search, or type “200 g rice”"
         text={text}
         onChangeText={setText}
-        onSelect={setSelected}
+        onSelect={setSelection}
         onAdd={addFoods}
         onClose={onClose}
         headerAction={<TextButton label="Done" onPress={onClose} />}
@@ -48,12 +53,12 @@ export function IngredientPicker({ title, drafts, onChange, onClose }: Ingredien
           )
         }
       />
-      {selected && (
+      {selection && (
         <AmountSheet
-          draft={createFoodDraft(selected)}
-          submitLabel="Add"
-          onSubmit={(amount) => addFoods([{ food: selected.food, amount }])}
-          onClose={() => setSelected(null)}
+          draft={createFoodDraft(selection.choice)}
+          submitLabel={selection.group.length > 1 ? `Add all ${selection.group.length}` : "Add"}
+          onSubmit={(amount) => addSelection(selection, amount)}
+          onClose={() => setSelection(null)}
         />
       )}
     </>

@@ -112,6 +112,18 @@ test("one typed line adds several ingredients", async () => {
   expect(screen.getByLabelText(/^901 kcal/)).toBeOnTheScreen();
 });
 
+test("adjusting one food of a typed line keeps the others", async () => {
+  await openIngredientPicker();
+  await typeInto("Search foods", "200 g oats, 1 egg");
+
+  await press(/^Egg, 72 kcal/);
+  await typeInto("Quantity", "2");
+  await press("Add all 2");
+  await press("Done");
+
+  expect(screen.getByLabelText(/^901 kcal/)).toBeOnTheScreen();
+});
+
 test("an item of a typed line that matches nothing is named", async () => {
   await openIngredientPicker();
 

@@ -20,7 +20,7 @@ async function openSavedMeal() {
   const app = await openFoodsTab("Meals", {
     seed: (store) => createSavedMealRepo(store).saveMeal(MEAL),
   });
-  await press("Options for Eggs");
+  await press(/^Eggs, 72 kcal/);
   await press("Edit");
   return app;
 }
@@ -91,10 +91,19 @@ test("going back after removing a food asks first", async () => {
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
 });
 
-test("a meal can be deleted from its editor", async () => {
+test("the meal's detail screen shows the saved change", async () => {
+  await openSavedMeal();
+
+  await saveQuantity("2");
+
+  expect(screen.getByRole("button", { name: "Log 143 kcal" })).toBeOnTheScreen();
+});
+
+test("deleting a meal also closes its detail screen", async () => {
   const { store } = await openSavedMeal();
 
   await press("Delete meal");
 
   expect(await listMeals(store)).toEqual([]);
+  expect(screen.getByRole("button", { name: "Create a meal" })).toBeOnTheScreen();
 });

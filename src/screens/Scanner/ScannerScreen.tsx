@@ -71,7 +71,7 @@ export function ScannerScreen({ navigation, route }: RootScreenProps<"Scanner">)
         text={overlay.text}
         onChangeText={(text) => setOverlay({ ...overlay, text })}
         isEligible={(food) => food.source !== "recipe"}
-        onSelect={({ food }) => openFoodEditor(overlay.gtin, food)}
+        onSelect={({ choice }) => openFoodEditor(overlay.gtin, choice.food)}
         onClose={closeOverlay}
       />
     );

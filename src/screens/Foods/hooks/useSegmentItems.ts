@@ -71,7 +71,7 @@ export function useSegmentItems(segment: Segment) {
 
   const createMealItem = (meal: SavedMeal): SegmentItem => ({
     id: meal.id,
-    icon: "silverware-fork-knife",
+    icon: "bookmark-outline",
     name: meal.name,
     nutrients: sumDrafts(meal.items),
     detail: formatCount(meal.items.length, "food"),
