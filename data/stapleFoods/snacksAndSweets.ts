@@ -16,7 +16,7 @@ export const SNACKS_AND_SWEETS: StapleFood[] = [
   { id: "usda-ndb-18228", fdcId: 172746, name: "Saltine crackers", aliases: ["saltines"], category: "snack", portions: [["5 crackers", 15], ["1 cracker", 3]] },
   { id: "usda-ndb-18235", fdcId: 172749, name: "Crackers, whole wheat", aliases: ["wheat crackers"], category: "snack", portions: [["6 crackers", 27.6], ["1 cracker", 4.6]] },
   { id: "usda-ndb-18214", fdcId: 174975, name: "Cheese crackers", aliases: [], category: "snack", portions: [["½ cup", 31], ["1 cup", 62]] },
-  { id: "usda-ndb-19015", fdcId: 167542, name: "Granola bar", aliases: ["cereal bar", "muesli bar"], category: "snack", portions: [["1 bar", 21]] },
+  { id: "usda-ndb-19015", fdcId: 167542, name: "Granola bar", aliases: ["cereal bar"], category: "snack", portions: [["1 bar", 21]] },
   { id: "usda-ndb-19008", fdcId: 167949, name: "Cheese puffs", aliases: [], category: "snack", portions: [["1 oz", 28.35]] },
   { id: "usda-ndb-19120", fdcId: 167587, name: "Milk chocolate", aliases: ["chocolate", "chocolate bar"], category: "candy", portions: [["1 bar", 44], ["1 mini bar", 7]] },
   { id: "usda-ndb-19904", fdcId: 170273, name: "Dark chocolate, 70–85%", aliases: ["dark chocolate"], category: "candy", portions: [["1 oz", 28.35], ["1 bar", 101]] },

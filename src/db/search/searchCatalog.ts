@@ -1,8 +1,10 @@
 import { listQueryVariants, type QueryVariant } from "@/domain/search/queryVariants";
-import { isGenericTier, rankCatalogFoods, type CatalogHit } from "@/domain/search/rankCatalogFoods";
+import { rankCatalogFoods, type CatalogHit } from "@/domain/search/rankCatalogFoods";
 import { listCorrectedSpellings } from "@/domain/search/spelling";
 import type { SqlExecutor } from "@/services/sql";
 import { selectCatalogCandidates, selectSimilarWords } from "./catalogCandidates";
+
+const LONG_WORD_LENGTH = 8;
 
 export interface CatalogSearchResult {
   catalogHits: CatalogHit[];
@@ -10,9 +12,14 @@ export interface CatalogSearchResult {
   variants: QueryVariant[];
 }
 
-/** Product labels contain most misspellings, so a match there does not prove the spelling. */
-const confirmsSpelling = ({ candidate, match }: CatalogHit) =>
-  isGenericTier(candidate.tier) || match.brandMatch !== null;
+/** Product labels contain most misspellings, and USDA's names and aliases contain a few. */
+function isSpellingConfirmed(hits: CatalogHit[], words: string[]): boolean {
+  if (hits.some(({ candidate, match }) => candidate.tier === "staple" || match.brandMatch))
+    return true;
+  const genericCount = hits.filter(({ candidate }) => candidate.tier === "generic").length;
+  // A short rare name is often one letter from a common one (okara, okra); a long one is not.
+  return genericCount >= (words.some((word) => word.length >= LONG_WORD_LENGTH) ? 3 : 1);
+}
 
 /** One SQL call for a query that is spelled correctly, and up to three for one that is not. */
 export async function searchCatalog(
@@ -22,7 +29,7 @@ export async function searchCatalog(
 ): Promise<CatalogSearchResult> {
   const typedCandidates = await selectCatalogCandidates(catalog, typedVariants);
   const catalogHits = rankCatalogFoods(typedCandidates, typedVariants);
-  if (catalogHits.some(confirmsSpelling)) return { catalogHits, variants: typedVariants };
+  if (isSpellingConfirmed(catalogHits, words)) return { catalogHits, variants: typedVariants };
 
   const spellings = listCorrectedSpellings(words, await selectSimilarWords(catalog, words));
   if (spellings.length === 0) return { catalogHits, variants: typedVariants };

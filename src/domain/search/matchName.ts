@@ -28,11 +28,14 @@ const WEIGHTS = {
   coversLabel: 12,
   coversSubject: 8,
   coversHeadNoun: 8,
+  /** `fudge` for "Candy, fudge". */
+  coversQualifier: 12,
   samePhrase: 6,
   sameStart: 2,
   exactName: 3,
   partialWord: -18,
   termOutsideLabel: -16,
+  missesSubject: -12,
   partOfAlias: -10,
   extraWord: -2,
   extraNeutralWord: -0.5,
@@ -134,11 +137,16 @@ function matchLabel(variant: QueryVariant, label: Label, food: FoodWords): NameM
   const coversLabel = firstGap < 0;
   const coversSubject = coversLabel || firstGap >= label.subjectLength;
   const isWholeWords = weakTerms.partial === 0;
+  const coversQualifier = firstGap === 0 && label.subjectLength === 1 && extraWords.length === 1;
+  const missesSubject =
+    !coversSubject && !coversQualifier && indexes.every((index) => index >= label.subjectLength);
   const isPhrase = indexes.every((index, offset) => index >= 0 && index - offset === indexes[0]);
   const score =
     Number(coversLabel) * WEIGHTS.coversLabel +
     Number(coversSubject) * WEIGHTS.coversSubject +
     Number(coversSubject || indexes.includes(label.subjectLength - 1)) * WEIGHTS.coversHeadNoun +
+    Number(coversQualifier) * WEIGHTS.coversQualifier +
+    Number(missesSubject) * WEIGHTS.missesSubject +
     Number(isPhrase && indexes.length > 1) * WEIGHTS.samePhrase +
     Number(indexes[0] === 0) * WEIGHTS.sameStart +
     Number(label === food.name && isWholeWords && extraWords.length === 0) * WEIGHTS.exactName +

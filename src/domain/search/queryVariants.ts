@@ -31,6 +31,11 @@ const DESCRIPTOR_TABLE: PhraseTable = new Map(Object.entries(DESCRIPTOR_SUBSTITU
 const PENALTIES = { synonym: 2, compound: 2, descriptor: 24 };
 const MAX_REWRITE_COUNT = 6;
 
+function findSubstitutes(phrase: string, table: PhraseTable): string[] {
+  const keys = [phrase, phrase.replace(/s$/, ""), phrase.replace(/oes$/, "o")];
+  return keys.map((key) => table.get(key)).find(Boolean) ?? [];
+}
+
 /** Every way to replace phrases of one or two words. The first result is `words` unchanged. */
 function listRewrites(words: string[], table: PhraseTable): string[][] {
   if (words.length === 0) return [[]];
@@ -38,7 +43,7 @@ function listRewrites(words: string[], table: PhraseTable): string[][] {
   const rewrites = tails.map((tail) => [...words.slice(0, 1), ...tail]);
   for (const length of words.length > 1 ? [2, 1] : [1]) {
     const phrase = words.slice(0, length).join(" ");
-    for (const substitute of table.get(phrase) ?? table.get(phrase.replace(/s$/, "")) ?? []) {
+    for (const substitute of findSubstitutes(phrase, table)) {
       const head = substitute.split(" ").filter(Boolean);
       const remainders = length === 1 ? tails : [words.slice(length)];
       rewrites.push(...remainders.map((tail) => [...head, ...tail]));

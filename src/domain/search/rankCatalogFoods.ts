@@ -37,7 +37,7 @@ export interface CatalogHit {
   match: NameMatch;
 }
 
-export const isGenericTier = (tier: Tier) => tier === "staple" || tier === "generic";
+const isGenericTier = (tier: Tier) => tier === "staple" || tier === "generic";
 
 /** The query is the name of this generic food, not only words that occur in it. */
 function isGenericNameHit({ candidate, match }: CatalogHit): boolean {
@@ -84,10 +84,10 @@ function scoreNamedBrand({ candidate, match }: CatalogHit): number {
     forms.some((form) => brandWords.includes(form)),
   );
   const tierScore = Math.min(TIER_SCORES[candidate.tier], TIER_SCORES.popular);
-  // A brand alone says nothing about the product, so the static rank decides.
-  const hasNameScore = !isBrandOnly || (match.coversLabel && candidate.tier !== "popular");
-  const popularScore = isBrandOnly && candidate.tier === "popular" ? BEST_KNOWN_PRODUCT_SCORE : 0;
-  return NAMED_BRAND_SCORE + tierScore + popularScore + (hasNameScore ? match.score : 0);
+  if (!isBrandOnly) return NAMED_BRAND_SCORE + tierScore + match.score;
+  // A brand alone says little about the product, so the static rank counts for more.
+  const productScore = candidate.tier === "popular" ? BEST_KNOWN_PRODUCT_SCORE : match.score / 2;
+  return NAMED_BRAND_SCORE + tierScore + productScore;
 }
 
 /** What the query is for some food among the hits. */

@@ -8,12 +8,15 @@ const KCAL_RANGE: NumberRange = { min: 0, max: 10000 };
 const MACRO_RANGE: NumberRange = { min: 0, max: 1000 };
 
 const NUMBER = "(\\d+(?:[.,]\\d+)*)";
+const NEGATIVE_NUMBER = /(?:^|\s)[-−]\d/;
 /** In `100 calorie pack`, the singular is part of a product's name. */
 const NUTRIENT =
   "(k?cals?|(?:kilo)?calories|calorie(?! [a-z])|proteins?|prot|carbohydrates?|carbs?|fats?|[pcf])";
 const GRAMS = "(?: ?(?:g|grams?))?";
-const NUMBER_FIRST = new RegExp(`\\b${NUMBER}${GRAMS} ?(?:of )?${NUTRIENT}(?![a-z])`, "gi");
-const NUTRIENT_FIRST = new RegExp(`\\b${NUTRIENT}[:= ]*${NUMBER}${GRAMS}(?![a-z])`, "gi");
+const NUMBER_FIRST = `${NUMBER}${GRAMS} ?(?:of )?${NUTRIENT}(?![a-z])`;
+/** In `whey protein 120 kcal`, the number belongs to the energy. */
+const NUTRIENT_FIRST = `${NUTRIENT}[:= ]*${NUMBER}${GRAMS}(?![a-z\\d]|[.,]\\d| ?k?cal)`;
+const NUTRIENT_VALUE = new RegExp(`\\b(?:${NUMBER_FIRST}|${NUTRIENT_FIRST})`, "gi");
 const NAME_PADDING = /^(?:[\s,;:+&/().-]|(?:and|with|for|of|about|quick add|add)\b)+/i;
 const NAME_END_PADDING = /(?:[\s,;:+&/().-]|\b(?:and|with|for|about|at))+$/i;
 
@@ -24,32 +27,18 @@ function getKey(word: string): Key {
 
 /** The nutrient values in `text`, and the text around them. Null if a value is invalid. */
 export function extractNutrients(text: string, decimalSeparator: DecimalSeparator) {
-  const entries: [Key, number | null][] = [];
-  const collect = (word: string, digits: string) => {
-    entries.push([getKey(word), parseNumber(digits, decimalSeparator)]);
-    return " ";
-  };
-  const removeNumberFirst = (input: string) =>
-    input.replace(NUMBER_FIRST, (_, digits, word) => collect(word, digits));
-  const removeNutrientFirst = (input: string) =>
-    input.replace(NUTRIENT_FIRST, (_, word, digits) => collect(word, digits));
-
-  // `450 cal protein 30 fat 10` is ambiguous locally. The order that leaves no number wins.
-  const attempts = [
-    () => removeNutrientFirst(removeNumberFirst(text)),
-    () => removeNumberFirst(removeNutrientFirst(text)),
-  ].map((removeAll) => ({ rest: removeAll(), entries: entries.splice(0) }));
-  const best = attempts.reduce((first, second) =>
-    second.entries.length > first.entries.length ? second : first,
-  );
-
   const values: Partial<Record<Key, number>> = {};
-  for (const [key, value] of best.entries) {
+  for (const match of text.matchAll(NUTRIENT_VALUE)) {
+    const key = getKey(match[2] ?? match[3] ?? "");
+    const value = parseNumber(match[1] ?? match[4] ?? "", decimalSeparator);
     const range = key === "kcal" ? KCAL_RANGE : MACRO_RANGE;
     if (value === null || key in values || !isInRange(value, range)) return null;
     values[key] = value;
   }
-  const name = best.rest.replace(NAME_PADDING, "").replace(NAME_END_PADDING, "");
+  const name = text
+    .replace(NUTRIENT_VALUE, " ")
+    .replace(NAME_PADDING, "")
+    .replace(NAME_END_PADDING, "");
   return { values, name: name.replace(/ +/g, " ") };
 }
 
@@ -59,6 +48,6 @@ export function parseQuickAdd(text: string, decimalSeparator: DecimalSeparator):
   const { protein, carb, fat } = values ?? {};
   const hasAllMacros = protein !== undefined && carb !== undefined && fat !== undefined;
   const kcal = values?.kcal ?? (hasAllMacros ? calculateMacroKcal({ protein, carb, fat }) : null);
-  if (kcal === null) return null;
+  if (kcal === null || NEGATIVE_NUMBER.test(text)) return null;
   return { name: name || null, nutrients: createNutrients({ ...values, kcal }) };
 }

@@ -65,6 +65,12 @@ function isNumberInName(literalHit: SearchHit, text: string, { reading, hits }: 
   return !hits[0]?.isExact && (literalHit.isExact || hasPhrase(literalHit, splitWords(text)));
 }
 
+/** Whether `hit`, found for `name`, beats the hit of another split into amount and name. */
+function isBetterName(hit: SearchHit, name: string, otherHit: SearchHit | undefined): boolean {
+  if (otherHit?.isExact) return hit.isExact && isCurated(hit);
+  return hit.isExact || hasPhrase(hit, splitWords(name));
+}
+
 /** Chooses among the readings of one item by what each one finds. */
 async function readItem(text: string, context: LineContext, isInMeal: boolean): Promise<LineItem> {
   const quickAdd = parseQuickAdd(text, context.decimalSeparator);
@@ -87,7 +93,7 @@ async function readItem(text: string, context: LineContext, isInMeal: boolean): 
     const [alternativeHit] = alternative.hits;
     if (!alternativeHit) continue;
     const isBetter = reading.amount
-      ? alternativeHit.isExact && (isCurated(alternativeHit) || !hit?.isExact)
+      ? isBetterName(alternativeHit, reading.name, hit)
       : isNumberInName(alternativeHit, reading.name, item);
     if (isBetter || !hit) item = alternative;
   }

@@ -15,6 +15,7 @@ const CONNECTOR = "(?:and|with|plus|then|on|w/)";
 const SEPARATOR = `(?: ?(?:[,;+]|\\.(?= )) ?| (?:${CONNECTOR}|&)(?: |$))(?:${CONNECTOR}(?: |$))*`;
 const PAIRED_NAME = [
   "half and half",
+  "mac(?:aroni)? and cheese",
   "cookies and cre",
   "(?:sweet|hot) and sour",
   "salt and vinegar",

@@ -1,0 +1,64 @@
+import { CHICKEN, COLA, createTestFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import { formatAmount, getServingAmount } from "../amount";
+import { parseItem } from "./parseItem";
+import { resolveAmount } from "./resolveAmount";
+
+const createFood = (portions, fields) =>
+  createTestFood({
+    portions: Object.entries(portions).map(([label, baseAmount]) => ({ label, baseAmount })),
+    ...fields,
+  });
+const COOKIES = createFood({ "3 cookies": 34 });
+const ALMONDS = createFood({ "23 almonds": 27.6 });
+const BANANA = createFood({ "1 cup": 150, "1 medium": 118, "1 extra large": 152, "1 large": 136 });
+const BACON = createFood({ "2 slices": 23, "1 slice": 11.5 });
+const WHOLE_MILK = createFood({ "1 cup": 236.7 }, { id: "usda-ndb-01077", baseUnit: "ml" });
+
+function resolve(text, food) {
+  return resolveAmount({ food, amount: getServingAmount(food) }, parseItem(text, ".")[0]);
+}
+
+test.each([
+  ["2 eggs", "2 large", EGG],
+  ["2 oreos", "2 cookies", COOKIES],
+  ["1 almond", "1.2 g", ALMONDS],
+  ["30 almonds", "30 almonds", ALMONDS],
+  ["a banana", "1 medium", BANANA],
+  ["a large banana", "1 large", BANANA],
+  ["3 rashers of bacon", "3 slices", BACON],
+  ["chicken 150", "150 g", CHICKEN],
+  ["0.2 kg chicken", "200 g", CHICKEN],
+  ["1 lb chicken", "16 oz", CHICKEN],
+  ["1 cup oats", "1 cup", OATS],
+  ["2 tbsp oats", "10 g", OATS],
+  ["2 servings of oats", "1 cup", OATS],
+  ["12 oz cola", "12 fl oz", COLA],
+  ["1 cup cola", "236.59 ml", COLA],
+  ["a glass of milk", "1 cup", WHOLE_MILK],
+  ["103.1 g milk", "100 ml", WHOLE_MILK],
+  ["2 homemade bars", "2 bars", WEIGHTLESS_BAR],
+])("%s logs %s", (text, expectedAmount, food) => {
+  const { amount, missingUnit } = resolve(text, food);
+  expect([formatAmount(amount), missingUnit]).toEqual([expectedAmount, null]);
+});
+
+test.each([
+  ["1 cup chicken", "cup", CHICKEN],
+  ["100 ml chicken", "ml", CHICKEN],
+  ["100 g cola", "g", COLA],
+  ["a handful of almonds", "handful", ALMONDS],
+  ["2 small eggs", "small", EGG],
+  ["5 oats", "piece", OATS],
+  ["50 g homemade bar", "g", WEIGHTLESS_BAR],
+])("%s keeps the default amount and reports the missing %s", (text, missingUnit, food) => {
+  expect(resolve(text, food)).toMatchObject({ amount: getServingAmount(food), missingUnit });
+});
+
+test.each([
+  ["9000 g oats", "9,000 g"],
+  ["6 kg oats", "6 kg"],
+  ["0 g oats", "0 g"],
+  ["0.01 cup oats", "0.01 cup"],
+])("%s keeps the default amount and reports %s as out of range", (text, outOfRangeAmount) => {
+  expect(resolve(text, OATS)).toMatchObject({ amount: getServingAmount(OATS), outOfRangeAmount });
+});
