@@ -28,6 +28,7 @@ export function MealLineFooter({ drafts, unmatchedCount, onLog }: MealLineFooter
       <Button
         label={formatLogLabel(drafts.length, unmatchedCount)}
         disabled={drafts.length === 0}
+        ignoresDoubleTap
         onPress={onLog}
         style={styles.button}
       />

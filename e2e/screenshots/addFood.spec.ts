@@ -1,0 +1,121 @@
+import type { Page } from "@playwright/test";
+import { defineScreenshot } from "../support/defineScreenshot";
+import { setPreviewOptions } from "../support/preview";
+
+const MEAL_LINE = "2 eggs, 1 toast and 250 ml milk";
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).first().click();
+}
+
+async function searchFoods(page: Page, text: string) {
+  await pressButton(page, "Add food");
+  await page.getByLabel("Search foods").fill(text);
+}
+
+async function openSegment(page: Page, name: string) {
+  await pressButton(page, "Add food");
+  await page.getByRole("radio", { name }).click();
+}
+
+defineScreenshot("add-food-first-use", { demo: "empty" }, async (page) => {
+  await pressButton(page, "Add food");
+  await page.getByText("A whole meal in one line").waitFor();
+});
+
+defineScreenshot("add-food-recent", { demo: "1" }, async (page) => {
+  await pressButton(page, "Add food");
+  await page.getByText("Usual for lunch").waitFor();
+});
+
+defineScreenshot("add-food-loading", { demo: "1" }, async (page) => {
+  await setPreviewOptions(page, { reads: "slow" });
+  await pressButton(page, "Add food");
+  await page.getByRole("button", { name: "Quick add" }).waitFor();
+});
+
+defineScreenshot("add-food-error", { demo: "1" }, async (page) => {
+  await pressButton(page, "Add food");
+  await page.getByText("Usual for lunch").waitFor();
+  await setPreviewOptions(page, { reads: "fail" });
+  await page.getByLabel("Search foods").fill("egg");
+  await page.getByRole("button", { name: "Try again" }).waitFor();
+});
+
+defineScreenshot("add-food-saved", { demo: "1" }, async (page) => {
+  await openSegment(page, "Saved");
+  await page.getByText("My foods").waitFor();
+});
+
+defineScreenshot("add-food-saved-empty", { demo: "empty" }, async (page) => {
+  await openSegment(page, "Saved");
+  await page.getByText("Nothing saved yet").waitFor();
+});
+
+defineScreenshot("add-food-results", { demo: "empty" }, async (page) => {
+  await searchFoods(page, "150g chicken br");
+  await pressButton(page, "Add Chicken breast, cooked");
+  await page.getByRole("button", { name: "Undo" }).waitFor();
+});
+
+defineScreenshot("add-food-results-with-templates", { demo: "1" }, async (page) => {
+  await searchFoods(page, "egg");
+  await page.getByText("Template").first().waitFor();
+});
+
+defineScreenshot("add-food-missing-unit", { demo: "empty" }, async (page) => {
+  await searchFoods(page, "2 slices chicken");
+  await page.getByText("Check the amount").first().waitFor();
+});
+
+defineScreenshot("add-food-no-matches", { demo: "empty" }, async (page) => {
+  await searchFoods(page, "zzyzx");
+  await page.getByText("No matches").waitFor();
+});
+
+defineScreenshot("add-food-catalog-opening", { demo: "empty", catalog: "slow" }, async (page) => {
+  await searchFoods(page, "oats");
+  await page.getByText("Getting the food database ready").waitFor();
+});
+
+defineScreenshot("add-food-no-catalog", { demo: "empty", catalog: "unavailable" }, async (page) => {
+  await searchFoods(page, "oats");
+  await page.getByText("Food database unavailable").waitFor();
+});
+
+defineScreenshot("add-food-meal", { demo: "empty" }, async (page) => {
+  await searchFoods(page, MEAL_LINE);
+  await page.getByRole("button", { name: "Log all 3" }).waitFor();
+});
+
+defineScreenshot("add-food-meal-unmatched", { demo: "empty" }, async (page) => {
+  await searchFoods(page, "2 eggs, 1 zzyzx, 3 cans banana, 1 apple and 120 kcal");
+  await pressButton(page, /^Remove Apple/);
+  await page.getByRole("button", { name: "Log 3 of 4" }).waitFor();
+});
+
+defineScreenshot("add-food-meal-swap", { demo: "empty" }, async (page) => {
+  await searchFoods(page, MEAL_LINE);
+  await pressButton(page, /^Swap Milk/);
+  await page.getByRole("dialog").getByText("250 ml").first().waitFor();
+});
+
+defineScreenshot("add-food-meal-amount", { demo: "empty" }, async (page) => {
+  await searchFoods(page, MEAL_LINE);
+  await pressButton(page, /^Egg, /);
+  await page.getByRole("button", { name: "Use this amount" }).waitFor();
+});
+
+defineScreenshot("add-food-quick-row", { demo: "empty" }, async (page) => {
+  await searchFoods(page, "450 cal 30g protein");
+  await page.getByText("Tap the row").waitFor();
+});
+
+defineScreenshot("add-food-quick-form", { demo: "empty" }, async (page) => {
+  await pressButton(page, "Add food");
+  await pressButton(page, "Quick add");
+  await page.getByLabel("Calories").fill("450");
+  await page.getByRole("textbox", { name: "Fat" }).fill("lots");
+  await pressButton(page, "Add");
+  await page.getByText("Enter a number from").waitFor();
+});
