@@ -3,7 +3,8 @@ import { IconTile } from "../media/IconTile";
 import { CATEGORY_ICONS } from "./foodIcons";
 import { NutritionRow, type NutritionRowProps } from "./NutritionRow";
 
-type FoodRowProps = FoodAmount & Pick<NutritionRowProps, "note" | "onPress" | "action">;
+type FoodRowProps = FoodAmount &
+  Pick<NutritionRowProps, "note" | "isNoteWarning" | "onPress" | "action">;
 
 export function FoodRow({ food, amount, ...props }: FoodRowProps) {
   return (

@@ -16,6 +16,7 @@ export interface NutritionRowProps {
   detail?: string;
   /** A third line, such as the reason for a suggestion. */
   note?: string;
+  isNoteWarning?: boolean;
   onPress: () => void;
   /** A separate control at the end of the row. */
   action?: ReactNode;
@@ -29,6 +30,7 @@ export function NutritionRow({
   nutrients,
   detail,
   note,
+  isNoteWarning,
   onPress,
   action,
 }: NutritionRowProps) {
@@ -50,7 +52,7 @@ export function NutritionRow({
           ) : null}
           <NutritionLine nutrients={nutrients} detail={detail} />
           {note ? (
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="caption" color={isNoteWarning ? "warning" : "secondaryText"}>
               {note}
             </AppText>
           ) : null}
