@@ -65,7 +65,7 @@ defineScreenshot("add-food-results-with-templates", { demo: "1" }, async (page) 
 
 defineScreenshot("add-food-missing-unit", { demo: "empty" }, async (page) => {
   await searchFoods(page, "2 slices chicken");
-  await page.getByText("Check the amount").first().waitFor();
+  await page.getByText("size for this food").first().waitFor();
 });
 
 defineScreenshot("add-food-no-matches", { demo: "empty" }, async (page) => {

@@ -121,7 +121,7 @@ export function countItemLoggings(item: LoggableItem, entries: readonly Entry[])
 
 /** Says why a row does not have the typed amount. */
 export function describeIgnoredAmount(match: Partial<FoodMatch>): string | undefined {
-  if (match.missingUnit) return `No “${match.missingUnit}” size for this food. Check the amount.`;
-  if (match.outOfRangeAmount) return `${match.outOfRangeAmount} is out of range. Check the amount.`;
+  if (match.missingUnit) return `No “${match.missingUnit}” size for this food`;
+  if (match.outOfRangeAmount) return `${match.outOfRangeAmount} is out of range`;
   return undefined;
 }

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { listEntries } from "@test/helpers/logFood";
 import { press, renderApp, restartApp, typeInto } from "@test/helpers/renderApp";
 import { loadStarterAssets } from "@test/helpers/starterAssets";
 
@@ -17,12 +18,12 @@ async function logOatsAtBreakfast() {
 }
 
 test("50 g of USDA oats found by search appears as a breakfast entry", async () => {
-  await renderApp(loadStarterAssets());
+  const { store } = await renderApp(loadStarterAssets());
 
   await logOatsAtBreakfast();
 
   expect(screen.getByRole("button", { name: OATS_ENTRY })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Breakfast options" })).toBeOnTheScreen();
+  expect(await listEntries(store)).toMatchObject([{ meal: "breakfast", foodId: "usda-ndb-08120" }]);
 });
 
 test("the ring and the macro bars increase by the entry's values", async () => {

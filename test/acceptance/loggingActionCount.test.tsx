@@ -3,10 +3,10 @@ import { createEntryRepo } from "@/db/repositories/entryRepo";
 import { createFoodRepo } from "@/db/repositories/foodRepo";
 import { formatAmount } from "@/domain/amount";
 import { createFoodDraft } from "@/domain/entry";
+import { listEntries } from "@test/helpers/logFood";
 import { flushUpdates, press, renderApp, typeInto } from "@test/helpers/renderApp";
 import { loadStarterAssets } from "@test/helpers/starterAssets";
 
-const TODAY = "2027-01-08";
 const YESTERDAY = "2027-01-07";
 const CHEERIOS_BARCODE = "016000275287";
 
@@ -36,7 +36,7 @@ function createCountingUser() {
 }
 
 async function listSavedEntries(store) {
-  const entries = await createEntryRepo(store).listEntries(TODAY);
+  const entries = await listEntries(store);
   return entries.map(({ meal, name, amount, nutrients }) => [
     meal,
     name,

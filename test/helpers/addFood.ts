@@ -3,9 +3,8 @@ import { createEntryRepo } from "@/db/repositories/entryRepo";
 import { formatAmount, getServingAmount } from "@/domain/amount";
 import { createFoodDraft } from "@/domain/entry";
 import { createTestCatalog } from "./createTestCatalog";
+import { listEntries } from "./logFood";
 import { flushUpdates, press, renderApp, typeInto } from "./renderApp";
-
-const TODAY = "2027-01-08";
 
 /** Opens Add Food on the test catalog, and types `text` if it is given. */
 export async function openAddFood({ text, ...options } = {}) {
@@ -34,8 +33,6 @@ export function listRowNames() {
 
 export const getSearchField = () => screen.getByLabelText("Search foods");
 
-export const listEntries = (store, date = TODAY) => createEntryRepo(store).listEntries(date);
-
 /** The entries of today as `Egg: 2 large`. */
 export async function listLoggedFoods(store) {
   return (await listEntries(store)).map(({ name, amount }) => `${name}: ${formatAmount(amount)}`);
@@ -44,10 +41,12 @@ export async function listLoggedFoods(store) {
 /** Presses twice with the timer stopped, so that a slow machine still makes a double tap. */
 export async function pressTwice(name) {
   const button = await screen.findByRole("button", { name });
-  const timer = jest.spyOn(performance, "now").mockReturnValue(performance.now());
+  const { now } = performance;
+  const time = performance.now();
+  performance.now = () => time;
   fireEvent.press(button);
   fireEvent.press(button);
-  timer.mockRestore();
+  performance.now = now;
   await flushUpdates();
 }
 

@@ -4,13 +4,13 @@ import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
 import {
   createDrafts,
   logFoods,
-  listEntries,
   listLoggedFoods,
   listRowNames,
   openAddFood,
 } from "@test/helpers/addFood";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
 import { CHICKEN, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import { listEntries } from "@test/helpers/logFood";
 import { flushUpdates, press, typeInto } from "@test/helpers/renderApp";
 
 const EGG_BOWL = {

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import {
   getSearchField,
-  listEntries,
   listLoggedFoods,
   listRowNames,
   logFoods,
@@ -10,6 +9,7 @@ import {
   pressWhileLoading,
 } from "@test/helpers/addFood";
 import { EGG, OATS } from "@test/helpers/foods";
+import { listEntries } from "@test/helpers/logFood";
 import { press, typeInto } from "@test/helpers/renderApp";
 
 describe("the + of a row", () => {

@@ -3,13 +3,13 @@ import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
 import {
   createDrafts,
   getSearchField,
-  listEntries,
   listLoggedFoods,
   openAddFood,
   pressTwice,
   pressWhileLoading,
 } from "@test/helpers/addFood";
 import { CHICKEN } from "@test/helpers/foods";
+import { listEntries } from "@test/helpers/logFood";
 import { press, typeInto } from "@test/helpers/renderApp";
 
 describe("a meal in one line", () => {

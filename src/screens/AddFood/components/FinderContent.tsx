@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef } from "react";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
 import { listSearchItems } from "@/domain/foodListItems";
@@ -25,6 +26,12 @@ export function FinderContent({ text, target, onChangeText }: FinderContentProps
     templates: useTemplates().data ?? [],
   };
 
+  // A ref, so that the rows do not render again each time a keystroke makes them stale.
+  const isStaleRef = useRef(isStale);
+  useLayoutEffect(() => {
+    isStaleRef.current = isStale;
+  }, [isStale]);
+
   const segments = <BrowseSegments target={target} onChangeText={onChangeText} />;
   if (text.trim() === "") return segments;
   if (isError) {
@@ -50,7 +57,7 @@ export function FinderContent({ text, target, onChangeText }: FinderContentProps
   const lineTarget: LoggingTarget = {
     ...target,
     addItem(item) {
-      if (!isStale) target.addItem(item);
+      if (!isStaleRef.current) target.addItem(item);
     },
   };
   if (line.kind === "meal") {

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
 import { IconButton } from "@/components/buttons/IconButton";
 import { SearchField } from "@/components/forms/SearchField";
 import type { Entry } from "@/domain/entry";
@@ -11,6 +11,9 @@ import { SPACING } from "@/theme/tokens";
 import { useSearchText } from "../hooks/useSearchText";
 import { FinderContent } from "./FinderContent";
 
+/** In a narrower window, the placeholder's example would be cut off. */
+const MIN_WIDTH_FOR_EXAMPLE = 375;
+
 interface FoodFinderProps {
   slot: MealSlot;
   addedEntries: Entry[];
@@ -20,6 +23,8 @@ interface FoodFinderProps {
 /** The search field and what it finds. It holds the text, so a keystroke renders nothing above it. */
 export function FoodFinder({ slot, addedEntries, onLogged }: FoodFinderProps) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_EXAMPLE;
   const input = useRef<TextInput>(null);
   const { text, changeText, selectText, selection, releaseSelection } = useSearchText();
   const { run: logEntries } = useLogEntries({ onSuccess: onLogged });
@@ -39,7 +44,7 @@ export function FoodFinder({ slot, addedEntries, onLogged }: FoodFinderProps) {
         <SearchField
           ref={input}
           label="Search foods"
-          placeholder="Search, or type “2 eggs, 1 toast”"
+          placeholder={isCompact ? "Search foods" : "Search, or type “2 eggs, 1 toast”"}
           autoFocus
           value={text}
           onChangeText={changeText}

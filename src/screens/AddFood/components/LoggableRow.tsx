@@ -35,6 +35,7 @@ export function LoggableRow({ item, target }: LoggableRowProps) {
           food={food}
           amount={amount}
           note={describeIgnoredAmount(item.match)}
+          isNoteWarning
           action={action}
           onPress={() => navigation.navigate("FoodDetail", { food, amount, slot })}
         />

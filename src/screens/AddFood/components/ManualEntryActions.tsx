@@ -25,7 +25,6 @@ export function ManualEntryActions({ target, prefill, isProminent }: ManualEntry
     onPress: () => setIsSheetOpen(true),
   } as const;
   const customFoodProps = {
-    label: "Create custom food",
     icon: "pencil-outline",
     onPress: () => navigation.navigate("FoodEditor", { ...prefill, slot: target.slot }),
   } as const;
@@ -34,13 +33,13 @@ export function ManualEntryActions({ target, prefill, isProminent }: ManualEntry
     <>
       {isProminent ? (
         <>
-          <Button {...customFoodProps} />
+          <Button {...customFoodProps} label="Create custom food" />
           <Button {...quickAddProps} variant="primary" />
         </>
       ) : (
         <Row wraps>
           <Chip {...quickAddProps} style={styles.chip} />
-          <Chip {...customFoodProps} style={styles.chip} />
+          <Chip {...customFoodProps} label="Custom food" style={styles.chip} />
         </Row>
       )}
       {isSheetOpen && <QuickAddSheet target={target} onClose={() => setIsSheetOpen(false)} />}

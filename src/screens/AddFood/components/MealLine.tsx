@@ -1,5 +1,7 @@
-import { useState } from "react";
-import { ListCard } from "@/components/layout/ListCard";
+import { Fragment, useState } from "react";
+import { View } from "react-native";
+import { Divider } from "@/components/layout/Divider";
+import { AppText } from "@/components/typography/AppText";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import type { LoggableItem } from "@/domain/foodListItems";
 import { listMealRows, splitMealRows, type MealChoice } from "@/domain/mealLine";
@@ -51,24 +53,27 @@ export function MealLine({ line, isStale, namedMeals, target, onChangeText }: Me
     <>
       <ScrollArea>
         {line.isCatalogUnavailable && <CatalogNotice />}
-        <ListCard>
+        <View>
           {rows.map((row) => (
-            <MealLineRow
-              key={row.key}
-              row={row}
-              onChange={(choice) => setEdits({ ...edits, [row.key]: choice })}
-            />
+            <Fragment key={row.key}>
+              <MealLineRow
+                row={row}
+                onChange={(choice) => setEdits({ ...edits, [row.key]: choice })}
+              />
+              <Divider />
+            </Fragment>
           ))}
-        </ListCard>
+        </View>
+        <AppText variant="caption" color="secondaryText" align="center">
+          Tap a food to change its amount.
+        </AppText>
         {namedMeals.length > 0 && (
-          <>
+          <View>
             <SectionTitle>Matching meals</SectionTitle>
-            <ListCard>
-              {namedMeals.map((item) => (
-                <LoggableRow key={item.id} item={item} target={target} />
-              ))}
-            </ListCard>
-          </>
+            {namedMeals.map((item) => (
+              <LoggableRow key={item.id} item={item} target={target} />
+            ))}
+          </View>
         )}
       </ScrollArea>
       <MealLineFooter drafts={drafts} unmatchedCount={unmatchedTexts.length} onLog={logMeal} />

@@ -91,12 +91,13 @@ function RowContent({ row, onChange, onOpenSheet }: RowContentProps) {
   return (
     <View style={styles.row}>
       <NutritionRow
-        leading={<IconTile icon={icon} tone={note ? "warning" : "muted"} size={36} />}
+        leading={<IconTile icon={icon} tone="muted" size={36} />}
         name={name}
         brand={draft.brand}
         nutrients={calculateNutrients(draft.referenceNutrients, draft.amount)}
         detail={formatAmount(draft.amount)}
         note={note}
+        isNoteWarning
         onPress={() => onOpenSheet("amount")}
         action={
           <View style={styles.actions}>
@@ -117,7 +118,7 @@ function RowContent({ row, onChange, onOpenSheet }: RowContentProps) {
 }
 
 const styles = StyleSheet.create({
-  // The icon buttons have padding of their own, which overlaps the card's.
+  // The icon buttons have padding of their own, which overlaps the screen margin.
   row: { marginRight: -10 },
   main: { flex: 1 },
   actions: { flexDirection: "row" },

@@ -32,6 +32,10 @@ function SwapSearch({ text: initialText, onChoose }: Omit<SwapSheetProps, "onClo
   const query = useInterpretedLine(text);
   const matches = query.data?.kind === "search" ? query.data.matches : [];
 
+  function chooseMatch(match: FoodMatch) {
+    if (!query.isPlaceholderData) onChoose(match);
+  }
+
   return (
     <>
       <SearchField label="Search for this item" value={text} onChangeText={setText} />
@@ -42,7 +46,8 @@ function SwapSearch({ text: initialText, onChoose }: Omit<SwapSheetProps, "onClo
             food={match.food}
             amount={match.amount}
             note={describeIgnoredAmount(match)}
-            onPress={() => query.isPlaceholderData || onChoose(match)}
+            isNoteWarning
+            onPress={() => chooseMatch(match)}
           />
         ))}
         {query.data === undefined && <QueryFallback query={query} />}

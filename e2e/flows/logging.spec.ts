@@ -1,0 +1,81 @@
+import { expect, type Page } from "@playwright/test";
+import { openPreview, restartApp } from "../support/preview";
+import { test } from "../support/test";
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+const chooseOption = (page: Page, name: string | RegExp) =>
+  page.getByRole("radio", { name, exact: true }).click();
+
+async function finishOnboarding(page: Page) {
+  await chooseOption(page, /^Lose weight/);
+  await getButton(page, "Continue").click();
+  await chooseOption(page, "Male");
+  await page.getByRole("textbox", { name: "Age" }).fill("30");
+  await page.getByRole("textbox", { name: "Height" }).fill("180");
+  await page.getByRole("textbox", { name: "Weight" }).fill("80");
+  await chooseOption(page, /^Moderate/);
+  await getButton(page, "Continue").click();
+  await getButton(page, "Save and start").click();
+}
+
+async function openAddFood(page: Page) {
+  await getButton(page, "Add food").click();
+  await expect(page.getByLabel("Search foods")).toBeFocused();
+}
+
+test("logs 50 g of oats after onboarding, and keeps them after a restart", async ({ page }) => {
+  await openPreview(page);
+  await finishOnboarding(page);
+  await expect(getButton(page, /^0 of 2,259 kcal/)).toBeVisible();
+
+  await openAddFood(page);
+  await page.keyboard.type("oats");
+  await getButton(page, /^Oats, dry, /).click();
+  await page.getByRole("textbox", { name: "Quantity" }).fill("50");
+  await chooseOption(page, "g");
+  await chooseOption(page, "Breakfast");
+  await getButton(page, "Log 190 kcal").click();
+  await expect(getButton(page, /^190 of 2,259 kcal/)).toBeVisible();
+
+  await restartApp(page);
+  await expect(getButton(page, /^190 of 2,259 kcal/)).toBeVisible();
+  await expect(getButton(page, /^Oats, dry, 50 g, 190 kcal/)).toBeVisible();
+});
+
+test("typing after a double tap on + starts the next search", async ({ page }) => {
+  await openPreview(page, { demo: "empty" });
+  await openAddFood(page);
+  await page.getByLabel("Search foods").fill("2 eggs");
+  await getButton(page, "Add Egg").dblclick();
+  await expect(page.getByText("1 added · 143 kcal")).toBeVisible();
+
+  await page.keyboard.type("banana");
+
+  await expect(page.getByLabel("Search foods")).toHaveValue("banana");
+});
+
+test("a new search starts at the top of the list", async ({ page }) => {
+  await openPreview(page, { demo: "empty" });
+  await openAddFood(page);
+  await page.getByLabel("Search foods").fill("chicken");
+  const firstResult = getButton(page, "Add Chicken breast, cooked");
+  await firstResult.hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(firstResult).not.toBeInViewport();
+
+  await page.getByLabel("Search foods").fill("egg");
+
+  await expect(getButton(page, "Add Egg")).toBeInViewport();
+});
+
+test("logs a meal typed in one line", async ({ page }) => {
+  await openPreview(page, { demo: "empty" });
+  await openAddFood(page);
+  await page.getByLabel("Search foods").fill("150g chicken breast and 200g rice");
+
+  await getButton(page, "Log all 2").click();
+
+  await expect(getButton(page, /^508 of 2,259 kcal/)).toBeVisible();
+});
