@@ -23,6 +23,19 @@ test("keeps the goals from onboarding after a restart", async ({ page }) => {
   await expect(page.getByRole("group", { name: /^2,259 kcal, Protein 128 g/ })).toBeVisible();
 });
 
+test("clears the form's errors as the fields are corrected", async ({ page }) => {
+  await openPreview(page, { reset: "1" });
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByText("About you").waitFor();
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByText("Check the fields marked in red").waitFor();
+
+  await enterBody(page);
+
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await expect(page.getByText("Check the fields marked in red")).toBeHidden();
+});
+
 test("cancels today's reminders when the water goal is reached", async ({ page }) => {
   const getPendingCount = async () => (await listPendingNotifications(page)).length;
   await openPreview(page, { demo: "empty" });

@@ -44,8 +44,7 @@ export function reconcileReminders(
 
     for (const reminder of expected.filter(({ id }) => !pendingIds.includes(id))) {
       if (signal?.aborted) return;
-      // iOS rejects an instant that has passed since the data was read.
-      if (reminder.fireAt > store.clock.getNow()) await notifications.schedule(reminder);
+      await notifications.schedule(reminder);
     }
   });
 }

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { Touchable } from "../buttons/Touchable";
@@ -19,6 +19,9 @@ interface ChoiceCardsProps<Value> extends SingleChoiceProps<Value> {
 
 export function ChoiceCards<Value>({ label, options, value, onChange }: ChoiceCardsProps<Value>) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // Large text widens a half card past 50%, which gives it a row of its own.
+  const halfStyle = [styles.half, { width: `${40 * fontScale}%` as const }];
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ icon, ...option }) => {
@@ -31,7 +34,7 @@ export function ChoiceCards<Value>({ label, options, value, onChange }: ChoiceCa
             accessibilityHint={option.description}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.card, icon ? styles.wide : styles.half, isSelected && styles.selected]}
+            style={[styles.card, icon ? styles.wide : halfStyle, isSelected && styles.selected]}
           >
             {icon && <IconTile icon={icon} tone={isSelected ? "solid" : "primary"} size={48} />}
             <View style={styles.texts}>
@@ -64,7 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
   wide: { width: "100%", padding: SPACING.lg, borderRadius: RADII.card },
   half: {
     flexGrow: 1,
-    minWidth: "47%",
     maxWidth: "100%",
     padding: SPACING.md,
     borderRadius: RADII.control,

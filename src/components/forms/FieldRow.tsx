@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "@/theme/tokens";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
@@ -11,6 +11,7 @@ interface FieldRowProps {
   /** An icon tile or a color dot. */
   leading?: ReactNode;
   error?: string;
+  /** At the default text size. */
   controlWidth?: number;
   /** The control, which has its own spoken name. */
   children: ReactNode;
@@ -18,7 +19,8 @@ interface FieldRowProps {
 
 /** A `ListCard` row with a control at its end. The control wraps to its own line when needed. */
 export function FieldRow(props: FieldRowProps) {
-  const { title, subtitle, leading, error, controlWidth = 132, children } = props;
+  const { title, subtitle, leading, error, controlWidth = 124, children } = props;
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <Row wraps style={styles.row}>
@@ -33,7 +35,7 @@ export function FieldRow(props: FieldRowProps) {
             ) : null}
           </View>
         </Row>
-        <View style={[styles.control, { minWidth: controlWidth }]}>{children}</View>
+        <View style={[styles.control, { width: controlWidth * Math.max(1, fontScale) }]}>{children}</View>
       </Row>
       <FieldError message={error} />
     </View>

@@ -4,6 +4,7 @@ import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { showToast } from "@/components/feedback/toasts";
 import { ListCard } from "@/components/layout/ListCard";
 import { ListRow } from "@/components/layout/ListRow";
+import { Icon } from "@/components/media/Icon";
 import { GOAL_TYPE_LABELS } from "@/components/profile/profileOptions";
 import { suggestGoals } from "@/domain/goals";
 import type { MacroTotals } from "@/domain/nutrients";
@@ -48,6 +49,7 @@ export function RecalculateCard({ onSuggest }: { onSuggest: (suggestion: MacroTo
             : "Add a few details about you first"
         }
         icon="calculator-variant-outline"
+        accessory={body ? <Icon name="refresh" color="primary" /> : undefined}
         onPress={body ? () => recalculate(body, profile.goalType) : askForProfile}
       />
     </ListCard>

@@ -5,16 +5,16 @@ import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 
 /** The photographs shrink on a short screen, to leave room for the choices. */
-const WINDOW_HEIGHT_SHARE = 0.2;
+const SHORT_WINDOW_HEIGHT = 700;
 
 /** The first three template photographs, fanned out. Decorative. */
 export function MealPhotos() {
   const styles = useStyles();
   const [left, center, right] = useServices().mealTemplates;
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const height = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 92 : 168;
   if (!left || !center || !right) return null;
   return (
-    <View aria-hidden style={[styles.photos, { height, marginVertical: height * 0.08 }]}>
+    <View aria-hidden style={[styles.photos, { height }]}>
       <Image source={left.photo} alt="" style={[styles.side, styles.left]} />
       <View style={styles.centerFrame}>
         <Image source={center.photo} alt="" style={styles.center} />
@@ -25,7 +25,7 @@ export function MealPhotos() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  photos: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  photos: { flexDirection: "row", alignItems: "center", justifyContent: "center", marginVertical: "auto" },
   side: { height: "72%", aspectRatio: 0.85, borderRadius: RADII.card },
   left: { transform: [{ rotate: "-7deg" }] },
   right: { transform: [{ rotate: "7deg" }] },
