@@ -1,5 +1,5 @@
 import { defineScreenshot } from "../support/defineScreenshot";
-import { pickDateTime, setPreviewOptions } from "../support/preview";
+import { pickDateTime, resumeApp, setPreviewOptions } from "../support/preview";
 import { openSetting, turnOnReminders } from "../support/settingsSteps";
 
 defineScreenshot("settings", { demo: "1" }, (page) =>
@@ -67,6 +67,18 @@ defineScreenshot(
     await page.getByRole("button", { name: /^End/ }).click();
     await pickDateTime(page, "07:00");
     await page.getByText("The end can’t be before the start").waitFor();
+  },
+);
+
+defineScreenshot(
+  "settings-reminders-not-asked",
+  { demo: "empty", notifications: "granted" },
+  async (page) => {
+    await turnOnReminders(page);
+    await page.getByText("Next reminder").waitFor();
+    await setPreviewOptions(page, { notifications: "undetermined" });
+    await resumeApp(page);
+    await page.getByRole("button", { name: "Allow notifications" }).waitFor();
   },
 );
 

@@ -34,5 +34,7 @@ defineScreenshot("water-goal-reached-fl-oz", { demo: "1" }, async (page) => {
   await page.getByRole("radio", { name: "fl oz" }).click();
   await page.getByRole("tab", { name: "Today" }).click();
   await page.getByRole("button", { name: "Add 16 fl oz" }).click({ clickCount: 3 });
-  await page.getByRole("img", { name: /^Water.*goal reached/ }).waitFor();
+  await page
+    .getByRole("img", { name: /^Water.*goal reached/ })
+    .evaluate((summary) => summary.scrollIntoView());
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { listPendingTimes } from "@test/helpers/reminders";
 import { press, renderApp, typeInto } from "@test/helpers/renderApp";
 
@@ -9,7 +9,7 @@ test("reaching a goal of 1000 ml cancels the rest of today's reminders", async (
   await typeInto("Each day", "1000");
   await press("Save goal");
   await press(/^Reminders/);
-  fireEvent(screen.getByRole("switch", { name: "Water reminders" }), "valueChange", true);
+  await press("Water reminders", "switch");
   await press("Back");
   await press("Today", "tab");
 

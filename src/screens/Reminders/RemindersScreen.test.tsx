@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createWaterRepo } from "@/db/repositories/waterRepo";
 import { listPendingTimes, seedReminders } from "@test/helpers/reminders";
 import { flushUpdates, press, renderApp, resumeAt, typeInto } from "@test/helpers/renderApp";
@@ -12,10 +12,7 @@ async function openReminders(options = {}) {
   return app;
 }
 
-async function setEnabled(isEnabled) {
-  fireEvent(screen.getByRole("switch", { name: "Water reminders" }), "valueChange", isEnabled);
-  await flushUpdates();
-}
+const toggleReminders = () => press("Water reminders", "switch");
 
 async function chooseTime(rowName, time) {
   await press(rowName);
@@ -25,14 +22,14 @@ async function chooseTime(rowName, time) {
 async function refusePermission() {
   const app = await openReminders();
   app.services.notifications.permission.answer = "blocked";
-  await setEnabled(true);
+  await toggleReminders();
   return app;
 }
 
 test("turning reminders on asks for permission and schedules them", async () => {
   const { services } = await openReminders();
 
-  await setEnabled(true);
+  await toggleReminders();
 
   expect(listPendingTimes(services, TODAY)).toEqual(["13:00", "15:00", "17:00", "19:00", "21:00"]);
 });
@@ -40,7 +37,7 @@ test("turning reminders on asks for permission and schedules them", async () => 
 test("turning reminders off cancels them", async () => {
   const { services } = await openReminders({ seed: seedReminders });
 
-  await setEnabled(false);
+  await toggleReminders();
 
   expect(services.notifications.pending.size).toBe(0);
 });

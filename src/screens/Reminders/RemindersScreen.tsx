@@ -1,8 +1,7 @@
 import { StateMessage } from "@/components/feedback/StateMessage";
 import { showErrorToast } from "@/components/feedback/toasts";
-import { ThemedSwitch } from "@/components/forms/ThemedSwitch";
+import { SwitchRow } from "@/components/forms/SwitchRow";
 import { ListCard } from "@/components/layout/ListCard";
-import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppText } from "@/components/typography/AppText";
@@ -41,14 +40,13 @@ export function RemindersScreen() {
   return (
     <Screen header={<ScreenHeader title="Reminders" />}>
       <ListCard>
-        <ListRow
+        <SwitchRow
           title="Water reminders"
           subtitle={settings.enabled ? `Up to ${dailyCount} a day` : "Off"}
           icon="bell-outline"
           tone="water"
-          accessory={
-            <ThemedSwitch label="Water reminders" value={settings.enabled} onChange={setEnabled} />
-          }
+          isOn={settings.enabled}
+          onChange={setEnabled}
         />
       </ListCard>
       {settings.enabled ? (
@@ -58,7 +56,7 @@ export function RemindersScreen() {
           )}
           <ScheduleFields settings={settings} onChange={saveSettings} />
           <AppText variant="caption" color="secondaryText" align="center">
-            Reminders stop for the day once you reach your water goal.
+            They stop for the day once you reach your goal.
           </AppText>
         </>
       ) : (
@@ -66,7 +64,7 @@ export function RemindersScreen() {
           icon="cup-water"
           tone="water"
           title="Remember to drink"
-          message="Turn on reminders for a nudge through the day. They stop once you reach your water goal."
+          message="Get a nudge through the day, until you reach your water goal."
         />
       )}
     </Screen>

@@ -1,5 +1,5 @@
-import { Image } from "expo-image";
 import { useWindowDimensions, View } from "react-native";
+import { TemplatePhoto } from "@/components/templates/TemplatePhoto";
 import { useServices } from "@/services/ServicesContext";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
@@ -15,17 +15,22 @@ export function MealPhotos() {
   if (!left || !center || !right) return null;
   return (
     <View aria-hidden style={[styles.photos, { height }]}>
-      <Image source={left.photo} alt="" style={[styles.side, styles.left]} />
+      <TemplatePhoto photo={left.photo} style={[styles.side, styles.left]} />
       <View style={styles.centerFrame}>
-        <Image source={center.photo} alt="" style={styles.center} />
+        <TemplatePhoto photo={center.photo} style={styles.center} />
       </View>
-      <Image source={right.photo} alt="" style={[styles.side, styles.right]} />
+      <TemplatePhoto photo={right.photo} style={[styles.side, styles.right]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  photos: { flexDirection: "row", alignItems: "center", justifyContent: "center", marginVertical: "auto" },
+  photos: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    marginVertical: "auto",
+  },
   side: { height: "72%", aspectRatio: 0.85, borderRadius: RADII.card },
   left: { transform: [{ rotate: "-7deg" }] },
   right: { transform: [{ rotate: "7deg" }] },

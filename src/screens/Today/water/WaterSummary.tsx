@@ -29,7 +29,7 @@ export function WaterSummary({ totalMl, goalMl }: WaterSummaryProps) {
       style={styles.summary}
     >
       <Row gap="xs" wraps>
-        <Icon name={isGoalMet ? "water-check" : "water"} size={18} color="water" />
+        <Icon name={isGoalMet ? "check-circle" : "water"} size={18} color="water" />
         <AppText weight="bold">{total}</AppText>
         <AppText variant="caption" color="secondaryText">
           / {goal}
