@@ -1,4 +1,4 @@
-import { StateMessage } from "@/components/feedback/StateMessage";
+import { Notice } from "@/components/feedback/Notice";
 import { DraftRow } from "@/components/ingredients/DraftRow";
 import { ListCard } from "@/components/layout/ListCard";
 import { formatSlot, type MealSlot } from "@/domain/meals";
@@ -16,7 +16,8 @@ export function ScannedList({ entries, slot, onAdjust, onRemove }: ScannedListPr
   const today = useToday();
   if (entries.length === 0) {
     return (
-      <StateMessage
+      <Notice
+        tone="primary"
         icon="basket-plus-outline"
         title="Scan one after another"
         message="Each product is logged at your usual amount. Tap it afterward to change that."

@@ -33,12 +33,14 @@ export function ScannerFooter({
 }: ScannerFooterProps) {
   const [newestEntry] = entries;
   const totals = sumMacros(entries.map((entry) => entry.nutrients));
+  const isProteinKnown = entries.some((entry) => entry.nutrients.protein !== null);
+  const nutrition = formatNutritionLine(isProteinKnown ? totals : { ...totals, protein: null });
   return (
     <>
       {newestEntry ? (
         <MessageBar
           icon="check"
-          message={`${entries.length} added · ${formatNutritionLine(totals)}`}
+          message={`${entries.length} added · ${nutrition}`}
           onUndo={() => onUndo(newestEntry)}
         />
       ) : (
