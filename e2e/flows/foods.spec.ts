@@ -37,3 +37,18 @@ test("creates a recipe and logs one serving", async ({ page }) => {
 
   await expect(page.getByRole("button", { name: /^Egg fried rice, 1 serving/ })).toBeVisible();
 });
+
+test("deletes a custom food with a swipe", async ({ page }) => {
+  await openPreview(page, { demo: "1" });
+  await openFoodsTab(page, "Foods");
+  const row = page.getByRole("button", { name: /^Seeded sourdough/ });
+  const { y } = await row.boundingBox();
+
+  await page.mouse.move(300, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(100, y + 20, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(page.getByText("Deleted Seeded sourdough")).toBeVisible();
+  await expect(row).toHaveCount(0);
+});

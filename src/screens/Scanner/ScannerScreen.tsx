@@ -105,7 +105,7 @@ export function ScannerScreen({ navigation, route }: RootScreenProps<"Scanner">)
     >
       <CameraPanel
         isActive={isFocused}
-        isExpanded={!keepsScanning}
+        isExpanded={scanned.entries.length === 0}
         hint={reader.isLookingUp ? "Looking it up…" : undefined}
         onRead={reader.handleRead}
         fallbackAction={<TextButton label="Search by name" onPress={openSearch} />}
