@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { Row } from "@/components/layout/Row";
 import { Icon } from "@/components/media/Icon";
 import { AppText } from "@/components/typography/AppText";
+import type { DayKey } from "@/domain/dates";
 import { formatCount } from "@/domain/format";
 import type { CurrentStreak } from "@/domain/streak";
 import { useToday } from "@/hooks/useToday";
@@ -13,7 +14,7 @@ interface StreakSummaryProps {
   bestDayCount: number;
 }
 
-function describeNextStep({ lastDay }: CurrentStreak, today: string): string {
+function describeNextStep({ lastDay }: CurrentStreak, today: DayKey): string {
   if (lastDay === null) return "Log any food to start a streak.";
   return lastDay === today
     ? "Today counts. See you tomorrow."
