@@ -5,7 +5,7 @@ import { test } from "../support/test";
 test("logs a template at 1.5×, which starts a streak that survives a restart", async ({ page }) => {
   await openPreview(page, { demo: "empty" });
   await page.getByRole("button", { name: "Add food", exact: true }).click();
-  await page.getByRole("textbox").fill("japanese curry");
+  await page.getByRole("searchbox").fill("japanese curry");
   await page.getByRole("button", { name: /^Japanese chicken curry,/ }).click();
   await page.getByRole("button", { name: "Larger portion" }).click();
   await page.getByRole("button", { name: "Larger portion" }).click();
