@@ -11,6 +11,7 @@ beforeAll(async () => {
     ...[CHICKEN, COLA, EGG, OATS],
     ...["Chili", "Beans", "Chili with beans"].map((name) => createNamedFood(name)),
     createNamedFood("Toast", { portions: [{ label: "1 slice", baseAmount: 22 }] }),
+    createNamedFood("Ham, Egg & Cheese Muffin", { brand: "Acme" }),
     createNamedFood("Eggs and Toast", { brand: "Acme" }),
     createNamedFood("100 Grand Bar", {
       brand: "Acme",
@@ -44,6 +45,7 @@ test.each([
   ["eggs and toast", ["1 large Egg", "1 slice Toast"]],
   ["chili with beans and a cola", ["100 g Chili with beans", "1 can Cola"]],
   ["chicken breast, cooked", ["1 breast Chicken breast, cooked"]],
+  ["acme ham, egg and cheese muffin", ["100 g Ham, Egg & Cheese Muffin"]],
   ["3 toast slices", ["3 slices Toast"]],
   ["100 grand", ["1 bar 100 Grand Bar"]],
 ])("%j has the items %j", async (text, expectedItems) => {

@@ -102,7 +102,7 @@ export function createFoodRepo(store: Store): FoodRepo {
     async interpretLine(text) {
       const search = createFoodSearch(store);
       const items = await readItems(search, text);
-      const isCatalogUnavailable = search.isCatalogUnavailable();
+      const isCatalogUnavailable = search.isCatalogUnavailable() || !(await store.catalog);
       if (items.length > 1) return { kind: "meal", items, isCatalogUnavailable };
       const { query = text.trim(), matches = [], quickAdd } = items[0] ?? {};
       if (quickAdd) return { kind: "quickAdd", ...quickAdd };

@@ -1,4 +1,8 @@
-import { listQueryVariants, type QueryVariant } from "@/domain/search/queryVariants";
+import {
+  listQueryVariants,
+  MAX_VARIED_WORD_COUNT,
+  type QueryVariant,
+} from "@/domain/search/queryVariants";
 import { rankCatalogFoods, type CatalogHit } from "@/domain/search/rankCatalogFoods";
 import { listCorrectedSpellings } from "@/domain/search/spelling";
 import type { SqlExecutor } from "@/services/sql";
@@ -29,7 +33,8 @@ export async function searchCatalog(
 ): Promise<CatalogSearchResult> {
   const typedCandidates = await selectCatalogCandidates(catalog, typedVariants);
   const catalogHits = rankCatalogFoods(typedCandidates, typedVariants);
-  if (isSpellingConfirmed(catalogHits, words)) return { catalogHits, variants: typedVariants };
+  if (words.length > MAX_VARIED_WORD_COUNT || isSpellingConfirmed(catalogHits, words))
+    return { catalogHits, variants: typedVariants };
 
   const spellings = listCorrectedSpellings(words, await selectSimilarWords(catalog, words));
   if (spellings.length === 0) return { catalogHits, variants: typedVariants };

@@ -30,6 +30,8 @@ const SYNONYM_TABLE: PhraseTable = new Map(Object.entries(SYNONYMS));
 const DESCRIPTOR_TABLE: PhraseTable = new Map(Object.entries(DESCRIPTOR_SUBSTITUTES));
 const PENALTIES = { synonym: 2, compound: 2, descriptor: 24 };
 const MAX_REWRITE_COUNT = 6;
+/** A longer query is matched only as typed, because its variants would multiply the work. */
+export const MAX_VARIED_WORD_COUNT = 7;
 
 function findSubstitutes(phrase: string, table: PhraseTable): string[] {
   const keys = [phrase, phrase.replace(/s$/, ""), phrase.replace(/oes$/, "o")];
@@ -83,6 +85,8 @@ export function listQueryVariants(spelling: Spelling): QueryVariant[] {
     isCorrected: spelling.penalty > 0,
     isLoose: penalty === PENALTIES.descriptor,
   });
+
+  if (words.length > MAX_VARIED_WORD_COUNT) return [createVariant(words, 0)];
 
   const rewrites = listRewrites(words, SYNONYM_TABLE);
   const looseRewrites = [

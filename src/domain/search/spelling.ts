@@ -9,8 +9,8 @@ const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 const PENALTY_PER_EDIT = 12;
 /** Correcting to the start of a word is less likely than to a whole word. */
 const UNFINISHED_WORD_COST = 0.6;
-/** A word that labels use is corrected only to a far more frequent, nearly equal word. */
-const KNOWN_WORD = { minFrequencyRatio: 50, minShortWordFrequencyRatio: 300, maxDistance: 1 };
+/** A word that labels use is corrected only to a nearly equal, far more frequent word. */
+const KNOWN_WORD_MAX_DISTANCE = 1;
 const MAX_CORRECTIONS_PER_WORD = 3;
 const MAX_SPELLING_COUNT = 4;
 
@@ -21,6 +21,12 @@ function getMaxDistance({ length }: string): number {
   if (length >= 7) return 2;
   if (length >= 4) return length >= 6 ? 1.8 : 1.4;
   return 0.8;
+}
+
+/** The shorter a known word is, the likelier that a similar word is a different one. */
+function getMinFrequencyRatio({ length }: string): number {
+  if (length >= 8) return 15;
+  return length >= 5 ? 50 : 300;
 }
 
 function listSplits(word: string): [string, string][] {
@@ -50,17 +56,16 @@ function correctWord(typed: string, vocabulary: Vocabulary, isLastWord: boolean)
   const typedFrequency = Math.max(...listInflections(typed).map(getFrequency));
   const isKnown = typedFrequency > 0;
   const isShort = typed.length < 5;
-  const minRatio = isShort ? KNOWN_WORD.minShortWordFrequencyRatio : KNOWN_WORD.minFrequencyRatio;
 
   const edits = [...vocabulary.keys()]
     .filter((word) => word[0] === typed[0] || !(isKnown || isShort))
     .map((word) => ({ words: [word], distance: measureDistance(typed, word, isLastWord) }));
   const splits = listSplits(typed).map((words) => ({ words, distance: 1 }));
-  const maxDistance = isKnown ? KNOWN_WORD.maxDistance : getMaxDistance(typed);
+  const maxDistance = isKnown ? KNOWN_WORD_MAX_DISTANCE : getMaxDistance(typed);
   return [...edits, ...splits]
     .filter(({ distance }) => distance <= maxDistance)
     .map((edit) => ({ ...edit, frequency: Math.min(...edit.words.map(getFrequency)) }))
-    .filter(({ frequency }) => frequency > typedFrequency * minRatio)
+    .filter(({ frequency }) => frequency > typedFrequency * getMinFrequencyRatio(typed))
     .map((edit) => ({ ...edit, likelihood: Math.log10(edit.frequency) - 2 * edit.distance }))
     .sort((first, second) => second.likelihood - first.likelihood)
     .slice(0, MAX_CORRECTIONS_PER_WORD)

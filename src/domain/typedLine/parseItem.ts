@@ -27,16 +27,16 @@ const FILLER =
 /** A number counts only if a space or a unit follows, which leaves `7up` and `3-bean` whole. */
 const LEADING_QUANTITY = new RegExp(
   `^${QUANTITY}(?: ?[x×*](?![a-z]) ?| (?:of )?(?:an? )?|-?(?=${UNIT_PATTERN}))`,
-  "iu",
+  "i",
 );
 const LEADING_ARTICLE = /^an? /i;
 const LEADING_UNIT = new RegExp(
   `^(?:(?:heaping|heaped|level|whole|full) (?=${UNIT_PATTERN}))?(?:(${SIZE_PATTERN})(?! macs?\\b)(?:[ -]sized?)? ?)?(?:(${UNIT_PATTERN})\\.? ?( ?and a half)?)? ?(of(?: an? | the | |$))?`,
-  "iu",
+  "i",
 );
 const TRAILING_AMOUNT = new RegExp(
   `^(.*?[^\\s,:(-])[\\s,:(-]+(?:[x×*] ?)?${QUANTITY} ?(?:[x×]|(${SIZE_PATTERN})? ?([a-z. ]*?))\\.?\\)?$`,
-  "iu",
+  "i",
 );
 /** `3 pizza slices`. Cups and bars are absent, because they end the names of other foods. */
 const TRAILING_UNIT =

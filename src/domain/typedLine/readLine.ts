@@ -1,11 +1,19 @@
 import type { DecimalSeparator } from "../numbers";
 import type { SearchHit, SearchPurpose } from "../search/mergeHits";
-import { normalizeText } from "../search/normalizeText";
-import { listInflections, removeStopWords, splitWords } from "../search/words";
-import type { QuickAdd } from "./lineInterpretation";
-import { parseItem, type ItemReading } from "./parseItem";
+import { removeStopWords, splitWords } from "../search/words";
+import { parseItem } from "./parseItem";
 import { parseQuickAdd } from "./parseQuickAdd";
+import {
+  createUnmatchedItem,
+  hasPhrase,
+  isDirect,
+  isProduct,
+  readItem,
+  type LineContext,
+  type LineItem,
+} from "./readItem";
 import { joinSegments, splitLine, type Segment } from "./splitLine";
+import { SIZE_PATTERN } from "./units";
 
 /** A longer line is one unmatched item. */
 export const MAX_LINE_LENGTH = 500;
@@ -14,91 +22,18 @@ export const MAX_SEARCHED_ITEM_COUNT = 25;
 /** The most segments that one food's name spans within a meal. */
 const MAX_NAME_SEGMENT_COUNT = 3;
 
+/** With a brand, this many words that make up a whole product name are no coincidence. */
+const MIN_PRODUCT_WORD_COUNT = 4;
+
+/** A size alone may continue a name: `pizza, thin crust`. */
+const STARTS_WITH_SIZE = new RegExp(`^${SIZE_PATTERN}`, "i");
 const CONNECTOR_PATTERN = "(?:and|with|on|n) ";
 
 /** Dishes that are named after their fillings. */
 const FILLED_DISH =
   / and \S+ (sandwich|sub|wrap|burrito|taco|quesadilla|omelet|pizza|smoothie)\w*$/i;
 
-export interface LineContext {
-  findHits(query: string, purpose: SearchPurpose): Promise<SearchHit[]>;
-  decimalSeparator: DecimalSeparator;
-}
-
-export interface LineItem {
-  text: string;
-  reading: ItemReading;
-  hits: SearchHit[];
-  quickAdd: QuickAdd | null;
-}
-
-const createUnmatchedItem = (text: string): LineItem => ({
-  text,
-  reading: { name: text, amount: null },
-  hits: [],
-  quickAdd: null,
-});
-
 const splitContentWords = (text: string) => removeStopWords(splitWords(text));
-const isProduct = ({ tier }: SearchHit) => tier === "branded" || tier === "popular";
-const isDirect = ({ match }: SearchHit) => !match.variant.isLoose;
-
-const isCurated = ({ tier }: SearchHit) => tier === "staple" || tier === "user";
-
-/** Whether the brand or label of `hit` has `first`, then `infix` (a pattern), then `second`. */
-function hasPhrase(
-  { brand, match }: SearchHit,
-  [first = "", second = ""]: (string | undefined)[],
-  infix = "",
-) {
-  const text = normalizeText(`${brand ?? ""} ${match.label}`.replace(/[&+]/g, " and "));
-  return new RegExp(`(?:^| )(?:${listInflections(first).join("|")}) ${infix}${second}`).test(text);
-}
-
-/** Whether what looked like an amount is part of the name of `literalHit`: `100 grand`. */
-function isNumberInName(literalHit: SearchHit, text: string, { reading, hits }: LineItem) {
-  if (!literalHit.match.isWholeWords || !isDirect(literalHit)) return false;
-  if (reading.amount?.isAfterName) {
-    return isCurated(literalHit) || (literalHit.match.coversLabel && literalHit.isExact);
-  }
-  if (literalHit.match.brandMatch === "exact" && literalHit.id === hits[0]?.id) return true;
-  return !hits[0]?.isExact && (literalHit.isExact || hasPhrase(literalHit, splitWords(text)));
-}
-
-/** Whether `hit`, found for `name`, beats the hit of another split into amount and name. */
-function isBetterName(hit: SearchHit, name: string, otherHit: SearchHit | undefined): boolean {
-  if (otherHit?.isExact) return hit.isExact && isCurated(hit);
-  return hit.isExact || hasPhrase(hit, splitWords(name));
-}
-
-/** Chooses among the readings of one item by what each one finds. */
-async function readItem(text: string, context: LineContext, isInMeal: boolean): Promise<LineItem> {
-  const quickAdd = parseQuickAdd(text, context.decimalSeparator);
-  if (quickAdd) return { ...createUnmatchedItem(text), quickAdd };
-
-  if (isInMeal && !/\p{L}/u.test(text)) return createUnmatchedItem(text);
-
-  async function searchReading(reading: ItemReading): Promise<LineItem> {
-    const purpose = isInMeal || reading.amount ? "select" : "browse";
-    return { text, reading, hits: await context.findHits(reading.name, purpose), quickAdd: null };
-  }
-
-  const [firstReading, ...otherReadings] = parseItem(text, context.decimalSeparator);
-  let item = await searchReading(firstReading);
-  for (const reading of otherReadings) {
-    const [hit] = item.hits;
-    const isSettled = hit?.isExact && !isProduct(hit) && (isCurated(hit) || hit.match.coversLabel);
-    if (isSettled && !item.reading.amount?.isAfterName) break;
-    const alternative = await searchReading(reading);
-    const [alternativeHit] = alternative.hits;
-    if (!alternativeHit) continue;
-    const isBetter = reading.amount
-      ? isBetterName(alternativeHit, reading.name, hit)
-      : isNumberInName(alternativeHit, reading.name, item);
-    if (isBetter || !hit) item = alternative;
-  }
-  return item;
-}
 
 /** Whether an amount or a quick add shows that a new item starts at `next`. */
 function isItemBoundary(previous: Segment, next: Segment, decimalSeparator: DecimalSeparator) {
@@ -109,7 +44,7 @@ function isItemBoundary(previous: Segment, next: Segment, decimalSeparator: Deci
   return (
     /[;+]|plus|then/i.test(next.separator) ||
     previousAmount?.isAfterName === true ||
-    nextAmount?.isAfterName === false ||
+    (nextAmount?.isAfterName === false && !STARTS_WITH_SIZE.test(next.text)) ||
     /^\d+$/.test(next.text) ||
     [previous, next].some(({ text }) => parseQuickAdd(text, decimalSeparator))
   );
@@ -117,10 +52,11 @@ function isItemBoundary(previous: Segment, next: Segment, decimalSeparator: Deci
 
 /** Whether `segments` name the one food `hit` (`mac and cheese`), not several (`eggs and ham`). */
 async function isOneFood(segments: Segment[], hit: SearchHit, context: LineContext) {
-  const { label, coversLabel, coversSubject, brandMatch } = hit.match;
+  const { label, coversLabel, coversSubject, brandMatch, variant } = hit.match;
   const hasOnlyCommas = segments.slice(1).every(({ separator }) => separator.trim() === ",");
   const labelSeparator = hasOnlyCommas ? /,/ : /&|\b(?:and|with|on|n)\b/i;
   if (!isProduct(hit) && isDirect(hit) && coversLabel && labelSeparator.test(label)) return true;
+  if (brandMatch && coversLabel && variant.terms.length >= MIN_PRODUCT_WORD_COUNT) return true;
 
   const dish = FILLED_DISH.exec(joinSegments(segments))?.[1]?.toLowerCase();
   if (dish && !isProduct(hit) && label.toLowerCase().includes(dish)) return true;

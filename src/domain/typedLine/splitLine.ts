@@ -28,12 +28,12 @@ const PAIRED_NAME = [
   .replace(/ and /g, " (?:and|&) ");
 /** Numbers, units and names that contain what would otherwise be a separator. */
 const PROTECTED = `${PAIRED_NAME}|\\b(?:fl|oz|lbs?|tbsp|tsp|dr|mr|mrs|st|approx)\\.|\\b${UNIT_PATTERN} and a half(?! an? )|(?:\\b|^)${QUANTITY_PATTERN}|\\([^()]*\\)`;
-const TOKEN = new RegExp(`(${SEPARATOR})|${PROTECTED}`, "giu");
-const AMOUNT_START = new RegExp(`^(?:an? |${QUANTITY_PATTERN})`, "iu");
+const TOKEN = new RegExp(`(${SEPARATOR})|${PROTECTED}`, "gi");
+const AMOUNT_START = new RegExp(`^(?:an? |${QUANTITY_PATTERN})`, "i");
 /** The end of an amount that has no name yet. */
 const FRAGMENT_END = new RegExp(
   `(?:${QUANTITY_PATTERN}|\\b(?:and|of|an?)|^\\S+ ${UNIT_PATTERN})$`,
-  "iu",
+  "i",
 );
 
 export function joinSegments(segments: Segment[]): string {

@@ -79,9 +79,9 @@ export const SIZES = new Map(Object.entries({
 
 function createAlternation(spellings: Iterable<string>): string {
   const longestFirst = [...spellings].sort((first, second) => second.length - first.length);
-  return `(?:${longestFirst.join("|").replace(/\./g, "\\.")})(?![\\p{L}\\d'’&-])`;
+  return `(?:${longestFirst.join("|").replace(/\./g, "\\.")})(?![a-zÀ-ÿ\\d'’&-])`;
 }
 
-/** Regular expression sources, with no capture group, that need the `u` flag. */
+/** Regular expression sources, with no capture group. */
 export const UNIT_PATTERN = createAlternation(UNITS.keys());
 export const SIZE_PATTERN = createAlternation(SIZES.keys());

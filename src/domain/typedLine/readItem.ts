@@ -1,0 +1,89 @@
+import type { DecimalSeparator } from "../numbers";
+import type { SearchHit, SearchPurpose } from "../search/mergeHits";
+import { normalizeText } from "../search/normalizeText";
+import { listInflections, splitWords } from "../search/words";
+import type { QuickAdd } from "./lineInterpretation";
+import { parseItem, type ItemReading } from "./parseItem";
+import { parseQuickAdd } from "./parseQuickAdd";
+
+export interface LineContext {
+  findHits(query: string, purpose: SearchPurpose): Promise<SearchHit[]>;
+  decimalSeparator: DecimalSeparator;
+}
+
+export interface LineItem {
+  text: string;
+  reading: ItemReading;
+  hits: SearchHit[];
+  quickAdd: QuickAdd | null;
+}
+
+export const createUnmatchedItem = (text: string): LineItem => ({
+  text,
+  reading: { name: text, amount: null },
+  hits: [],
+  quickAdd: null,
+});
+
+export const isProduct = ({ tier }: SearchHit) => tier === "branded" || tier === "popular";
+export const isDirect = ({ match }: SearchHit) => !match.variant.isLoose;
+const isCurated = ({ tier }: SearchHit) => tier === "staple" || tier === "user";
+
+/** Whether the brand or label of `hit` has `first`, then `infix` (a pattern), then `second`. */
+export function hasPhrase(
+  { brand, match }: SearchHit,
+  [first = "", second = ""]: (string | undefined)[],
+  infix = "",
+) {
+  const text = normalizeText(`${brand ?? ""} ${match.label}`.replace(/[&+]/g, " and "));
+  return new RegExp(`(?:^| )(?:${listInflections(first).join("|")}) ${infix}${second}`).test(text);
+}
+
+/** Whether what looked like an amount is part of the name of `literalHit`: `100 grand`. */
+function isNumberInName(literalHit: SearchHit, text: string, { reading, hits }: LineItem) {
+  if (!literalHit.match.isWholeWords || !isDirect(literalHit)) return false;
+  if (reading.amount?.isAfterName) {
+    return isCurated(literalHit) || (literalHit.match.coversLabel && literalHit.isExact);
+  }
+  if (literalHit.match.brandMatch === "exact" && literalHit.id === hits[0]?.id) return true;
+  return !hits[0]?.isExact && (literalHit.isExact || hasPhrase(literalHit, splitWords(text)));
+}
+
+/** Whether `hit`, found for `name`, beats the hit of another split into amount and name. */
+function isBetterName(hit: SearchHit, name: string, otherHit: SearchHit | undefined): boolean {
+  if (otherHit?.isExact) return hit.isExact && isCurated(hit);
+  return hit.isExact || hasPhrase(hit, splitWords(name));
+}
+
+/** Chooses among the readings of one item by what each one finds. */
+export async function readItem(
+  text: string,
+  context: LineContext,
+  isInMeal: boolean,
+): Promise<LineItem> {
+  const quickAdd = parseQuickAdd(text, context.decimalSeparator);
+  if (quickAdd) return { ...createUnmatchedItem(text), quickAdd };
+
+  if (isInMeal && !/\p{L}/u.test(text)) return createUnmatchedItem(text);
+
+  async function searchReading(reading: ItemReading): Promise<LineItem> {
+    const purpose = isInMeal || reading.amount ? "select" : "browse";
+    return { text, reading, hits: await context.findHits(reading.name, purpose), quickAdd: null };
+  }
+
+  const [firstReading, ...otherReadings] = parseItem(text, context.decimalSeparator);
+  let item = await searchReading(firstReading);
+  for (const reading of otherReadings) {
+    const [hit] = item.hits;
+    const isSettled = hit?.isExact && !isProduct(hit) && (isCurated(hit) || hit.match.coversLabel);
+    if (isSettled && !item.reading.amount?.isAfterName) break;
+    const alternative = await searchReading(reading);
+    const [alternativeHit] = alternative.hits;
+    if (!alternativeHit) continue;
+    const isBetter = reading.amount
+      ? isBetterName(alternativeHit, reading.name, hit)
+      : isNumberInName(alternativeHit, reading.name, item);
+    if (isBetter || !hit) item = alternative;
+  }
+  return item;
+}
