@@ -44,16 +44,27 @@ test("logs 50 g of oats after onboarding, and keeps them after a restart", async
   await expect(getButton(page, /^Oats, dry, 50 g, 190 kcal/)).toBeVisible();
 });
 
-test("typing after a double tap on + starts the next search", async ({ page }) => {
+test("typing after a tap on + starts the next search", async ({ page }) => {
   await openPreview(page, { demo: "empty" });
   await openAddFood(page);
   await page.getByLabel("Search foods").fill("2 eggs");
-  await getButton(page, "Add Egg").dblclick();
+  await getButton(page, "Add Egg").click();
   await expect(page.getByText("1 added · 143 kcal")).toBeVisible();
 
   await page.keyboard.type("banana");
 
   await expect(page.getByLabel("Search foods")).toHaveValue("banana");
+});
+
+test("a double tap on + logs once", async ({ page }) => {
+  await openPreview(page, { demo: "empty" });
+  await openAddFood(page);
+  await page.getByLabel("Search foods").fill("2 eggs");
+
+  await getButton(page, "Add Egg").dblclick();
+
+  await getButton(page, "Done").click();
+  await expect(getButton(page, /^143 of 2,259 kcal/)).toBeVisible();
 });
 
 test("a new search starts at the top of the list", async ({ page }) => {

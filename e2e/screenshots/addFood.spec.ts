@@ -107,14 +107,14 @@ defineScreenshot("add-food-meal-amount", { demo: "empty" }, async (page) => {
 });
 
 defineScreenshot("add-food-quick-row", { demo: "empty" }, async (page) => {
-  await searchFoods(page, "450 cal 30g protein");
+  await searchFoods(page, "450 cal 30g protein 12g fat");
   await page.getByText("Tap the row").waitFor();
 });
 
 defineScreenshot("add-food-quick-form", { demo: "empty" }, async (page) => {
   await pressButton(page, "Add food");
   await pressButton(page, "Quick add");
-  await page.getByLabel("Calories").fill("450");
+  await page.getByRole("textbox", { name: "Calories" }).fill("450");
   await page.getByRole("textbox", { name: "Fat" }).fill("lots");
   await pressButton(page, "Add");
   await page.getByText("Enter a number from").waitFor();

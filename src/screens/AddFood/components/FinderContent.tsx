@@ -2,9 +2,8 @@ import { useLayoutEffect, useRef } from "react";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
 import { listSearchItems } from "@/domain/foodListItems";
-import { useSavedMeals } from "@/queries/savedMeals";
 import { useInterpretedLine, useIsCatalogOpening } from "@/queries/search";
-import { useTemplates } from "@/queries/templates";
+import { useMealSources } from "../hooks/useMealSources";
 import type { LoggingTarget } from "../loggingTarget";
 import { BrowseSegments } from "./BrowseSegments";
 import { MealLine } from "./MealLine";
@@ -21,10 +20,7 @@ interface FinderContentProps {
 export function FinderContent({ text, target, onChangeText }: FinderContentProps) {
   const { data: line, isPlaceholderData: isStale, isError, refetch } = useInterpretedLine(text);
   const isCatalogOpening = useIsCatalogOpening();
-  const mealSources = {
-    savedMeals: useSavedMeals().data ?? [],
-    templates: useTemplates().data ?? [],
-  };
+  const mealSources = useMealSources();
 
   // A ref, so that the rows do not render again each time a keystroke makes them stale.
   const isStaleRef = useRef(isStale);

@@ -5,7 +5,8 @@ import { NutritionRow } from "@/components/food/NutritionRow";
 import { IconTile } from "@/components/media/IconTile";
 import { TemplateRow } from "@/components/templates/TemplateRow";
 import { describeIgnoredAmount, type LoggableItem } from "@/domain/foodListItems";
-import { formatCount } from "@/domain/format";
+import { formatCount, formatNumber } from "@/domain/format";
+import { NUTRIENT_LABELS } from "@/domain/nutrients";
 import { createQuickAddDraft } from "@/domain/quickAddForm";
 import { sumDrafts } from "@/domain/resolvedTemplate";
 import type { QuickAdd } from "@/domain/typedLine/lineInterpretation";
@@ -71,6 +72,16 @@ interface QuickAddRowProps {
   action: ReactNode;
 }
 
+/** `40 g carbs · 12 g fat`, without the values that were not typed. */
+function formatCarbAndFat({ nutrients }: QuickAdd): string {
+  return (["carb", "fat"] as const)
+    .filter((macro) => nutrients[macro] !== null)
+    .map(
+      (macro) => `${formatNumber(nutrients[macro], 1)} g ${NUTRIENT_LABELS[macro].toLowerCase()}`,
+    )
+    .join(" · ");
+}
+
 function QuickAddRow({ quickAdd, target, action }: QuickAddRowProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -79,6 +90,7 @@ function QuickAddRow({ quickAdd, target, action }: QuickAddRowProps) {
         leading={<IconTile icon="lightning-bolt" />}
         name={createQuickAddDraft(quickAdd).name}
         nutrients={quickAdd.nutrients}
+        detail={formatCarbAndFat(quickAdd)}
         action={action}
         onPress={() => setIsSheetOpen(true)}
       />
