@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { FormField } from "@/components/forms/FormField";
 import { Row } from "@/components/layout/Row";
@@ -16,6 +16,9 @@ import { useLogEntries } from "@/queries/entries";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";
 import type { LoggingTarget } from "../loggingTarget";
+
+/** At the default text size. A field that does not fit moves to the next line. */
+const MIN_FIELD_WIDTHS = { main: 130, macro: 80 };
 
 interface QuickAddSheetProps {
   target: LoggingTarget;
@@ -48,6 +51,8 @@ interface QuickAddFormProps {
 
 function QuickAddForm({ initialValues, onSubmit }: QuickAddFormProps) {
   const { locale } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const getFieldStyle = (minWidth: number) => ({ flexGrow: 1, flexBasis: minWidth * fontScale });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createQuickAddSchema(locale.decimalSeparator)),
     defaultValues: formatQuickAddFields(initialValues),
@@ -62,7 +67,7 @@ function QuickAddForm({ initialValues, onSubmit }: QuickAddFormProps) {
           unit="kcal"
           numeric="decimal"
           autoFocus={!initialValues}
-          style={styles.kcal}
+          style={getFieldStyle(MIN_FIELD_WIDTHS.main)}
         />
         <FormField
           control={control}
@@ -70,7 +75,7 @@ function QuickAddForm({ initialValues, onSubmit }: QuickAddFormProps) {
           label="Name"
           placeholder="Optional"
           maxLength={100}
-          style={styles.name}
+          style={getFieldStyle(MIN_FIELD_WIDTHS.main)}
         />
       </Row>
       <Row wraps style={styles.fields}>
@@ -83,7 +88,7 @@ function QuickAddForm({ initialValues, onSubmit }: QuickAddFormProps) {
             placeholder="—"
             unit="g"
             numeric="decimal"
-            style={styles.macro}
+            style={getFieldStyle(MIN_FIELD_WIDTHS.macro)}
           />
         ))}
       </Row>
@@ -94,7 +99,4 @@ function QuickAddForm({ initialValues, onSubmit }: QuickAddFormProps) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: "flex-start", rowGap: SPACING.md },
-  kcal: { flexGrow: 1, flexBasis: 130 },
-  name: { flexGrow: 3, flexBasis: 140 },
-  macro: { flexGrow: 1, flexBasis: 88 },
 });
