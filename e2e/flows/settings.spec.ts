@@ -28,12 +28,12 @@ test("clears the form's errors as the fields are corrected", async ({ page }) =>
   await page.getByRole("button", { name: "Continue" }).click();
   await page.getByText("About you").waitFor();
   await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByText("Check the fields marked in red").waitFor();
+  await page.getByText("Check the marked fields").waitFor();
 
   await enterBody(page);
 
   await expect(page.getByRole("alert")).toHaveCount(0);
-  await expect(page.getByText("Check the fields marked in red")).toBeHidden();
+  await expect(page.getByText("Check the marked fields")).toBeHidden();
 });
 
 test("cancels today's reminders when the water goal is reached", async ({ page }) => {

@@ -8,12 +8,19 @@ import { useStoreQuery } from "./useStoreQuery";
 
 const SYNC_MUTATION_KEY = ["reconcileReminders"];
 
-/** Each read of this query, including a `refetch`, makes `useReminderSync` reconcile. */
-export function useExpectedReminders(today: DayKey) {
+/**
+ * The notification permission and the reminders that it would allow.
+ * Each read, including a `refetch`, makes `useReminderSync` reconcile.
+ */
+export function useReminderPlan(today: DayKey) {
+  const { notifications } = useServices();
   return useStoreQuery({
-    key: ["expectedReminders", today],
+    key: ["reminderPlan", today],
     topics: ["flags", "goals", "water"],
-    read: readExpectedReminders,
+    read: async (store) => ({
+      permission: await notifications.getPermission(),
+      reminders: await readExpectedReminders(store),
+    }),
     gcTime: 0,
   });
 }
@@ -22,7 +29,7 @@ export function useExpectedReminders(today: DayKey) {
 export function useReminderSync(today: DayKey) {
   const store = useStore();
   const { notifications, addResumeListener } = useServices();
-  const { data, dataUpdatedAt, refetch } = useExpectedReminders(today);
+  const { data, dataUpdatedAt, refetch } = useReminderPlan(today);
   const { mutate: reconcile } = useMutation({
     mutationKey: SYNC_MUTATION_KEY,
     mutationFn: (signal?: AbortSignal) => reconcileReminders(store, notifications, signal),

@@ -19,7 +19,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
     <>
       {Object.keys(errors).length > 0 && (
         <AppText variant="caption" color="destructive" align="center">
-          Check the fields marked in red
+          Check the marked fields
         </AppText>
       )}
       <Button label={label} onPress={() => void form.handleSubmit(onSubmit)()} />

@@ -82,6 +82,14 @@ test("a refused permission shows a note that opens the system settings", async (
   expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
+test("Settings says when reminders are on but not allowed", async () => {
+  await refusePermission();
+
+  await press("Back");
+
+  expect(screen.getByRole("button", { name: "Reminders, Not allowed" })).toBeOnTheScreen();
+});
+
 test("reminders start on return from allowing them in the system settings", async () => {
   const { services } = await refusePermission();
 

@@ -8,10 +8,9 @@ import { AppText } from "@/components/typography/AppText";
 import type { ReminderSettings } from "@/domain/flags";
 import { formatCount } from "@/domain/format";
 import { listDailyReminderTimes } from "@/domain/reminders";
-import { usePermission } from "@/hooks/usePermission";
 import { useToday } from "@/hooks/useToday";
 import { useFlags, useSaveFlags } from "@/queries/flags";
-import { useExpectedReminders } from "@/queries/reminders";
+import { useReminderPlan } from "@/queries/reminders";
 import { useServices } from "@/services/ServicesContext";
 import { ReminderStatus } from "./components/ReminderStatus";
 import { ScheduleFields } from "./components/ScheduleFields";
@@ -19,15 +18,15 @@ import { ScheduleFields } from "./components/ScheduleFields";
 export function RemindersScreen() {
   const { reminders: settings } = useFlags();
   const saveFlags = useSaveFlags();
-  const permission = usePermission(useServices().notifications);
-  const { refetch: refreshReminders } = useExpectedReminders(useToday());
+  const { notifications } = useServices();
+  const { refetch: refreshPlan } = useReminderPlan(useToday());
 
   function saveSettings(changes: Partial<ReminderSettings>) {
     saveFlags.run({ reminders: { ...settings, ...changes } });
   }
 
   function requestPermission() {
-    permission.requestPermission().then(() => refreshReminders(), showErrorToast);
+    notifications.requestPermission().then(() => refreshPlan(), showErrorToast);
   }
 
   /** The switch stays on after a refusal, so reminders start once the system allows them. */
@@ -51,9 +50,7 @@ export function RemindersScreen() {
       </ListCard>
       {settings.enabled ? (
         <>
-          {permission.state && (
-            <ReminderStatus permission={permission.state} onRequestPermission={requestPermission} />
-          )}
+          <ReminderStatus onRequestPermission={requestPermission} />
           <ScheduleFields settings={settings} onChange={saveSettings} />
           <AppText variant="caption" color="secondaryText" align="center">
             They stop for the day once you reach your goal.

@@ -5,20 +5,15 @@ import { toDayKey } from "@/domain/dates";
 import { UserFacingError } from "@/domain/errors";
 import { formatTime } from "@/domain/timeOfDay";
 import { useToday } from "@/hooks/useToday";
-import { useExpectedReminders, useHasReminderSyncFailed } from "@/queries/reminders";
-import type { PermissionState } from "@/services/permissions";
+import { useReminderPlan, useHasReminderSyncFailed } from "@/queries/reminders";
 import { useServices } from "@/services/ServicesContext";
 
-interface ReminderStatusProps {
-  permission: PermissionState;
-  onRequestPermission: () => void;
-}
-
 /** What happens next while reminders are on, or what stops them. */
-export function ReminderStatus({ permission, onRequestPermission }: ReminderStatusProps) {
+export function ReminderStatus({ onRequestPermission }: { onRequestPermission: () => void }) {
   const { openSystemSettings, clock, locale } = useServices();
   const today = useToday();
-  const reminders = useExpectedReminders(today);
+  const plan = useReminderPlan(today);
+  const permission = plan.data?.permission;
   const hasSyncFailed = useHasReminderSyncFailed();
 
   function openSettings() {
@@ -38,7 +33,7 @@ export function ReminderStatus({ permission, onRequestPermission }: ReminderStat
       </Notice>
     );
   }
-  if (permission !== "granted") {
+  if (permission === "denied" || permission === "blocked") {
     return (
       <Notice
         tone="warning"
@@ -50,16 +45,16 @@ export function ReminderStatus({ permission, onRequestPermission }: ReminderStat
       </Notice>
     );
   }
-  if (hasSyncFailed || reminders.isError) {
+  if (hasSyncFailed || plan.isError) {
     return (
       <Notice tone="warning" message="Your reminders couldn’t be scheduled.">
-        <Chip tone="inverse" label="Try again" onPress={() => void reminders.refetch()} />
+        <Chip tone="inverse" label="Try again" onPress={() => void plan.refetch()} />
       </Notice>
     );
   }
 
   const now = clock.getNow();
-  const next = reminders.data?.find(({ fireAt }) => fireAt > now);
+  const next = plan.data?.reminders.find(({ fireAt }) => fireAt > now);
   if (!next) return null;
   const day = toDayKey(next.fireAt) === today ? "today" : "tomorrow";
   const time = formatTime(next.fireAt, locale.uses24HourClock);

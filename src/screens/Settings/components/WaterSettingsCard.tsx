@@ -5,24 +5,24 @@ import { ListRow } from "@/components/layout/ListRow";
 import { WaterGoalSheet } from "@/components/profile/WaterGoalSheet";
 import type { ReminderSettings } from "@/domain/flags";
 import { formatVolume } from "@/domain/water";
-import { usePermission } from "@/hooks/usePermission";
 import { useToday } from "@/hooks/useToday";
 import { useFlags } from "@/queries/flags";
 import { useGoals } from "@/queries/goals";
+import { useReminderPlan } from "@/queries/reminders";
 import type { PermissionState } from "@/services/permissions";
-import { useServices } from "@/services/ServicesContext";
 
-function describeReminders(settings: ReminderSettings, permission: PermissionState | null) {
+function describeReminders(settings: ReminderSettings, permission?: PermissionState) {
   if (!settings.enabled) return "Off";
-  if (permission === "denied" || permission === "blocked") return "Not allowed";
+  if (permission && permission !== "granted") return "Not allowed";
   return settings.intervalHours === 1 ? "Every hour" : `Every ${settings.intervalHours} hours`;
 }
 
 export function WaterSettingsCard() {
   const navigation = useNavigation();
   const { volumeUnit, reminders } = useFlags();
-  const { waterMl } = useGoals(useToday());
-  const permission = usePermission(useServices().notifications);
+  const today = useToday();
+  const { waterMl } = useGoals(today);
+  const permission = useReminderPlan(today).data?.permission;
   const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
   return (
     <>
@@ -36,7 +36,7 @@ export function WaterSettingsCard() {
         />
         <ListRow
           title="Reminders"
-          value={describeReminders(reminders, permission.state)}
+          value={describeReminders(reminders, permission)}
           icon="bell-outline"
           tone="water"
           onPress={() => navigation.navigate("Reminders")}
