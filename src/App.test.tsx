@@ -47,5 +47,5 @@ test("Try again opens the diary after a temporary failure", async () => {
 
   await press("Try again");
 
-  expect(screen.queryByText("Your diary can't be opened")).not.toBeOnTheScreen();
+  expect(screen.queryByText("Your diary can’t be opened")).not.toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ async function scanTwoProducts(page: Page) {
 defineScannerScreenshot("scanner", {}, waitForText("Point the camera"));
 defineScannerScreenshot("scanner-denied", { camera: "denied" }, waitForText("Allow camera"));
 defineScannerScreenshot("scanner-blocked", { camera: "blocked" }, waitForText("Open settings"));
-defineScannerScreenshot("scanner-camera-error", { camera: "error" }, waitForText("didn't start"));
+defineScannerScreenshot("scanner-camera-error", { camera: "error" }, waitForText("didn’t start"));
 
 defineScannerScreenshot("scanner-not-found", {}, async (page) => {
   await scanBarcode(page, UNKNOWN_BARCODE);

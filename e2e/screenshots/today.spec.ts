@@ -39,7 +39,7 @@ defineScreenshot("today-loading", { ...DEMO, reads: "slow" }, (page) =>
 );
 
 defineScreenshot("today-error", { ...DEMO, reads: "fail" }, (page) =>
-  page.getByText("This couldn't be loaded").first().waitFor(),
+  page.getByText("This couldn’t be loaded").first().waitFor(),
 );
 
 defineScreenshot("today-calendar", DEMO, async (page) => {

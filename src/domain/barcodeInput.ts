@@ -17,7 +17,7 @@ export const barcodeField = z.string().transform((text, context) => {
   context.addIssue({
     code: "custom",
     message: hasValidLength
-      ? "That isn't a valid barcode. Check each digit."
+      ? "That isn’t a valid barcode. Check each digit."
       : "Enter all 8, 12 or 13 digits under the bars",
   });
   return z.NEVER;

@@ -7,7 +7,7 @@ export class UserFacingError extends Error {
 export function describeError(error: unknown, fallback: string): string {
   if (error instanceof UserFacingError) return error.message;
   if (/disk is full|SQLITE_FULL|ENOSPC|no space|enough space/i.test(String(error))) {
-    return "Your phone's storage is full. Free some space and try again. Nothing was changed.";
+    return "Your phone’s storage is full. Free some space and try again. Nothing was changed.";
   }
   return fallback;
 }

@@ -18,8 +18,8 @@ export function QueryFallback({ query, blockHeights = [56, 56, 56] }: QueryFallb
       <StateMessage
         icon="alert-circle-outline"
         tone="warning"
-        title="This couldn't be loaded"
-        message="Your data hasn't changed."
+        title="This couldn’t be loaded"
+        message="Your data hasn’t changed."
       >
         <Button label="Try again" variant="primary" onPress={() => query.refetch()} />
       </StateMessage>

@@ -40,7 +40,7 @@ export function showUndoToast(message: string, onUndo: () => void) {
 export function showErrorToast(error: unknown) {
   const message = describeError(
     error,
-    "That couldn't be saved. Nothing was changed. Please try again.",
+    "That couldn’t be saved. Nothing was changed. Please try again.",
   );
   presentToast({
     icon: "alert-circle-outline",

@@ -22,7 +22,7 @@ export function CameraAccessMessage({ state, onRequest, children }: CameraAccess
       icon={isUndetermined ? "barcode-scan" : "camera-off-outline"}
       tone={isUndetermined ? "primary" : "warning"}
       title={isUndetermined ? "Scan with your camera" : "Camera access is off"}
-      message={isBlocked ? `${PURPOSE} You can turn it on in your phone's settings.` : PURPOSE}
+      message={isBlocked ? `${PURPOSE} You can turn it on in your phone’s settings.` : PURPOSE}
     >
       {!isBlocked && <Button label="Allow camera" onPress={onRequest} />}
       {!isUndetermined && (

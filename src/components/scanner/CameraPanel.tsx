@@ -59,7 +59,7 @@ export function CameraPanel({
       <StateMessage
         icon="camera-off-outline"
         tone="warning"
-        title="The camera didn't start"
+        title="The camera didn’t start"
         message="Another app may be using it. You can still type the barcode."
       >
         <Button label="Try again" onPress={() => setHasFailed(false)} />

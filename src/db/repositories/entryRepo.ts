@@ -43,7 +43,7 @@ function createTimestamp(now: Date, index: number): string {
 export function createEntryRepo({ database, clock, createId }: Store): EntryRepo {
   function assertNotFuture(date: DayKey) {
     if (date > toDayKey(clock.getNow())) {
-      throw new UserFacingError("Food can't be logged on a future day.");
+      throw new UserFacingError("Food can’t be logged on a future day.");
     }
   }
 

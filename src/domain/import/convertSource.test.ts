@@ -54,12 +54,12 @@ describe("required options", () => {
 describe("skipped rows", () => {
   test.each([
     ["2027-01-09,Rice,200,4", "“2027-01-09” is in the future."],
-    ["2026-02-30,Rice,200,4", "“2026-02-30” isn't a date."],
+    ["2026-02-30,Rice,200,4", "“2026-02-30” isn’t a date."],
     [",Rice,200,4", "It has no date."],
     ["2026-01-02,Rice,,4", "It has no calories."],
     ["2026-01-02,Rice,-200,4", "Calories “-200” is negative."],
     ["2026-01-02,Rice,200000,4", "Calories “200000” is too high."],
-    ["2026-01-02,Rice,200,#VALUE!", "Protein “#VALUE!” isn't a number."],
+    ["2026-01-02,Rice,200,#VALUE!", "Protein “#VALUE!” isn’t a number."],
     ["2026-01-02,Rice,200,4 oz", "Protein has the unknown unit “oz”."],
     ["2026-01-02,Rice,200,4,5", "It has more values than the header has columns."],
   ])("skips %s with its line and reason", async (row, reason) => {

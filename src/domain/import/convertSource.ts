@@ -77,10 +77,10 @@ function removeOverlappingEntries({ entries, skippedRows }: ImportRecords): Impo
     const original = entriesById.get(entry.id);
     if (getRank(entry) !== bestRanks.get(entry.date)) {
       skippedRows.push(
-        createSkippedRow(entry, "It's a total of rows that are imported one by one."),
+        createSkippedRow(entry, "It’s a total of rows that are imported one by one."),
       );
     } else if (original) {
-      skippedRows.push(createSkippedRow(entry, `It's also in ${original.fileName}.`));
+      skippedRows.push(createSkippedRow(entry, `It’s also in ${original.fileName}.`));
     } else {
       entriesById.set(entry.id, entry);
     }

@@ -6,7 +6,7 @@ import type { ProgressReporter } from "./progress";
 const CHUNK_SIZE = 256 * 1024;
 
 export const describeWrongEncoding = (fileName: string) =>
-  `${fileName} isn't a CSV file in UTF-8 text. If a spreadsheet saved it, save it again as “CSV UTF-8”.`;
+  `${fileName} isn’t a CSV file in UTF-8 text. If a spreadsheet saved it, save it again as “CSV UTF-8”.`;
 
 export const normalizeLineEnds = (text: string) => text.replace(/\r\n?/g, "\n");
 

@@ -94,7 +94,7 @@ function getGranularity({ cells }: ImportRow, { columns }: RowContext): Granular
 
 export function readEntryRow(row: ImportRow, context: RowContext): EntryContent {
   if (EXERCISE_MEAL.test(row.cells.meal ?? "")) {
-    throw new SkippedRowError("It's exercise, not food.");
+    throw new SkippedRowError("It’s exercise, not food.");
   }
   const date = readDate(row, context);
   const nutrients = readNutrients(row, context);

@@ -25,7 +25,7 @@ function findOverlap(entry: ImportedEntry, existing: DayGranularities | undefine
     return "This day came from an earlier import. Undo that import to use this file instead.";
   }
   const isLoggedDay = granularity === "day" && existing.has(undefined);
-  return isLoggedDay ? "It's the total of a day that already has food in your diary." : null;
+  return isLoggedDay ? "It’s the total of a day that already has food in your diary." : null;
 }
 
 export function planImport(records: ImportRecords, diary: DiaryIndex): ImportPlan {

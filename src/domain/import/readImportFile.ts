@@ -48,7 +48,7 @@ function assertImportable({ name, byteCount }: ImportFile) {
   }
   if (/\.json$/i.test(name)) {
     throw new UserFacingError(
-      "This is a JSON file. If it's a Gramleaf backup, restore it in Settings. To import, choose a CSV or zip file.",
+      "This is a JSON file. If it’s a Gramleaf backup, restore it in Settings. To import, choose a CSV or zip file.",
     );
   }
 }

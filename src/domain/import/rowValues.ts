@@ -39,7 +39,7 @@ export function readDate(
   if (!daysByText.has(dateText))
     daysByText.set(dateText, parseDateText(dateText, dateOrder, today));
   const day = daysByText.get(dateText);
-  if (!day || day < EARLIEST_DAY) throw new SkippedRowError(`${quoteCell(dateText)} isn't a date.`);
+  if (!day || day < EARLIEST_DAY) throw new SkippedRowError(`${quoteCell(dateText)} isn’t a date.`);
   if (day > today) throw new SkippedRowError(`${quoteCell(dateText)} is in the future.`);
   return day;
 }
@@ -57,7 +57,7 @@ interface MeasuredCell {
 export function readMeasuredCell(cell: MeasuredCell, { decimalSeparator }: RowContext): number {
   const { field, label, text, defaultUnit } = cell;
   const measurement = parseMeasurement(text, decimalSeparator);
-  if (!measurement) throw new SkippedRowError(`${label} ${quoteCell(text)} isn't a number.`);
+  if (!measurement) throw new SkippedRowError(`${label} ${quoteCell(text)} isn’t a number.`);
   if (measurement.value < 0) throw new SkippedRowError(`${label} ${quoteCell(text)} is negative.`);
 
   const unit = measurement.unit || defaultUnit;

@@ -95,7 +95,7 @@ describe("the + of a row", () => {
 
     await press("Add Egg");
 
-    expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.queryByText(/added/)).not.toBeOnTheScreen();
   });
 

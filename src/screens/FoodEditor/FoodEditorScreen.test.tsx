@@ -101,7 +101,7 @@ describe("a new food", () => {
 
     await press("Save food");
 
-    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Granola");
   });
 });

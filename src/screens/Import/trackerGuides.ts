@@ -30,7 +30,7 @@ export const TRACKER_GUIDES: TrackerGuide[] = [
     icon: "chart-donut",
     tone: "warning",
     steps: [
-      "On Cronometer's website, open your account settings and choose Export Data.",
+      "On Cronometer’s website, open your account settings and choose Export Data.",
       "Export Food & Recipe Entries, and Biometrics for your weights.",
       "Save the files to your phone and choose them here, one at a time.",
     ],

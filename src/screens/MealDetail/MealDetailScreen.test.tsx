@@ -136,7 +136,7 @@ describe("a template", () => {
 
     await press(/^Log \d+ kcal$/);
 
-    expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByText("0.75×")).toBeOnTheScreen();
   });
 });

@@ -58,7 +58,7 @@ function SavedMealDetail({ id, slot }: DetailProps) {
       <MissingMeal
         query={query}
         title="This meal was deleted"
-        message="The days you logged it on haven't changed."
+        message="The days you logged it on haven’t changed."
       />
     );
   }

@@ -138,7 +138,7 @@ test("a failed save shows an error and keeps the goals", async () => {
 
   await press("Save and start");
 
-  expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Calories")).toHaveDisplayValue("2259");
 });
 

@@ -9,7 +9,7 @@ import { useServices } from "@/services/ServicesContext";
 const MESSAGES = {
   database: {
     icon: "database-alert-outline",
-    title: "Your diary can't be opened",
+    title: "Your diary can’t be opened",
     text: "Nothing was deleted. Try again, or share the diary file to keep a copy of it.",
   },
   crash: {
@@ -35,7 +35,7 @@ export function RecoveryScreen({ cause, error, onRetry }: RecoveryScreenProps) {
     databases
       .shareUserDatabase()
       .catch((shareError: unknown) =>
-        setShareMessage(describeError(shareError, "The file couldn't be shared.")),
+        setShareMessage(describeError(shareError, "The file couldn’t be shared.")),
       );
   }
 

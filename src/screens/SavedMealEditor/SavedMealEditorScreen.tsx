@@ -69,7 +69,7 @@ export function SavedMealEditorScreen({ route }: RootScreenProps<"SavedMealEdito
         title="Whole meal"
         values={sumDrafts(items)}
         note={
-          meal ? "Days you already logged don't change." : "Each food is logged on its own line."
+          meal ? "Days you already logged don’t change." : "Each food is logged on its own line."
         }
       />
     </EditorScreen>

@@ -188,7 +188,7 @@ describe("the camera", () => {
     await openScanner();
     fireEvent(screen.getByLabelText("Camera"), "error");
     await flushUpdates();
-    expect(queryHeading("The camera didn't start")).toBeOnTheScreen();
+    expect(queryHeading("The camera didn’t start")).toBeOnTheScreen();
 
     await press("Try again");
 
@@ -216,6 +216,6 @@ describe("typed digits", () => {
 
     await typeBarcode("049000006347");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/isn't a valid barcode/);
+    expect(screen.getByRole("alert")).toHaveTextContent(/isn’t a valid barcode/);
   });
 });

@@ -66,7 +66,7 @@ export function FoodForm({ params, food }: FoodFormProps) {
       {isCopy && (
         <Notice
           tone="primary"
-          message="Your copy replaces this food in search and scans. Past days don't change."
+          message="Your copy replaces this food in search and scans. Past days don’t change."
         />
       )}
       <Card>

@@ -25,7 +25,7 @@ export function ItemList({ items }: { items: SegmentItem[] }) {
             { title: "Edit", icon: "pencil-outline", onSelect: menuItem.onEdit },
             {
               title: "Delete",
-              subtitle: "Days you already logged don't change",
+              subtitle: "Days you already logged don’t change",
               icon: "trash-can-outline",
               isDestructive: true,
               onSelect: menuItem.onRemove,

@@ -13,14 +13,14 @@ interface ErrorStepProps {
 export function ErrorStep({ error, onPickFile, onShowHelp }: ErrorStepProps) {
   const message = describeError(
     error,
-    "The file couldn't be opened. Save a copy of it on this phone and choose that.",
+    "The file couldn’t be opened. Save a copy of it on this phone and choose that.",
   );
   return (
     <StepScreen footer={<Button label="Choose another file" onPress={onPickFile} />}>
       <StateMessage
         icon="file-alert-outline"
         tone="warning"
-        title="This file can't be imported"
+        title="This file can’t be imported"
         message={message}
       >
         <TextButton label="How to get your file" onPress={onShowHelp} />

@@ -19,7 +19,7 @@ export function IntroStep({ onPickFile }: { onPickFile: () => void }) {
     >
       <StepHeading
         title="Bring your history"
-        message="Add your food and weights from another tracker. You'll see a preview first, and nothing in your diary is replaced."
+        message="Add your food and weights from another tracker. You’ll see a preview first, and nothing in your diary is replaced."
       />
       <SectionTitle>How to get your file</SectionTitle>
       <ListCard>

@@ -10,7 +10,7 @@ const TASKS = {
   reading: {
     icon: "file-search-outline",
     title: "Reading your file",
-    message: "Nothing is added until you've seen the preview.",
+    message: "Nothing is added until you’ve seen the preview.",
   },
   saving: {
     icon: "tray-arrow-down",
