@@ -7,7 +7,10 @@ import { isCorrectable, listSpellingProbes, type Vocabulary } from "@/domain/sea
 import type { SqlExecutor } from "@/services/sql";
 import { createRankQuery } from "./rankQuery";
 
-const CANDIDATE_LIMITS = { generic: 80, branded: 60, loose: 30 };
+const GENERIC_LIMIT = "65";
+/** When generic foods fill the results, only the best known products can rank among them. */
+const BRANDED_LIMIT = "min(60, 80 - (SELECT count(*) FROM generic))";
+const LOOSE_LIMIT = "20";
 const SIMILAR_WORD_LIMIT = 40;
 
 const tierSchema = z.enum(Object.keys(TIER_SCORES) as Tier[]);
@@ -19,17 +22,17 @@ export async function selectCatalogCandidates(
 ): Promise<CatalogCandidate[]> {
   const strictVariants = variants.filter((variant) => !variant.isLoose);
   const looseVariants = variants.filter((variant) => variant.isLoose);
-  const rankQueries = [
-    createRankQuery("generic_index", strictVariants, CANDIDATE_LIMITS.generic),
-    createRankQuery("branded_index", strictVariants, CANDIDATE_LIMITS.branded),
-    ...(looseVariants.length > 0
-      ? [createRankQuery("generic_index", looseVariants, CANDIDATE_LIMITS.loose)]
-      : []),
-  ];
+  const genericQuery = createRankQuery("generic_index", strictVariants, GENERIC_LIMIT);
+  const otherQueries = [createRankQuery("branded_index", strictVariants, BRANDED_LIMIT)];
+  if (looseVariants.length > 0) {
+    otherQueries.push(createRankQuery("generic_index", looseVariants, LOOSE_LIMIT));
+  }
   const rows = await catalog.queryRows(
-    `SELECT food_rank, id, name, aliases, brand, brand_keywords, tier, category, kcal FROM foods
-     WHERE food_rank IN (${rankQueries.map(({ sql }) => sql).join(" UNION ALL ")})`,
-    rankQueries.flatMap(({ parameters }) => parameters),
+    `WITH generic AS MATERIALIZED (${genericQuery.sql})
+     SELECT food_rank, id, name, aliases, brand, brand_keywords, tier, category, kcal FROM foods
+     WHERE food_rank IN (
+       SELECT * FROM generic UNION ALL ${otherQueries.map(({ sql }) => sql).join(" UNION ALL ")})`,
+    [genericQuery, ...otherQueries].flatMap(({ parameters }) => parameters),
   );
   return rows.map((row) => ({
     rank: Number(row.food_rank),

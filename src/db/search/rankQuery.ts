@@ -24,11 +24,11 @@ function createTermExpression({ forms, prefix }: QueryTerm): string {
   return `(${(prefix === null ? phrases : [`"${prefix}"*`, ...phrases]).join(" OR ")})`;
 }
 
-/** A query for the `food_rank` of the first `limit` foods that match any of `variants`. */
+/** A query for the `food_rank` of the first foods that match any of `variants`. */
 export function createRankQuery(
   index: "generic_index" | "branded_index",
   variants: QueryVariant[],
-  limit: number,
+  limitSql: string,
 ) {
   const expressions = variants.map(({ terms }) => terms.map(createTermExpression).join(" AND "));
   const longPrefixes = variants
@@ -37,7 +37,7 @@ export function createRankQuery(
   const expandedPrefixes = index === "branded_index" ? [...new Set(longPrefixes)] : [];
   const expressionSql = expandedPrefixes.reduce(wrapInPrefixExpansion, "?");
   return {
-    sql: `SELECT * FROM (SELECT rowid FROM ${index} WHERE ${index} MATCH ${expressionSql} LIMIT ${limit})`,
+    sql: `SELECT * FROM (SELECT rowid FROM ${index} WHERE ${index} MATCH ${expressionSql} LIMIT ${limitSql})`,
     parameters: [
       [...new Set(expressions)].join(" OR "),
       ...expandedPrefixes.flatMap((prefix) => [prefix, prefix]),
