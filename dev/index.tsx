@@ -14,6 +14,11 @@ import { installTextScale } from "./textScale";
 // BottomSheetTextInput calls this on blur, and react-native-web has only its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// A browser scrolls to the field of a sheet that is still sliding in, and a phone does not.
+HTMLInputElement.prototype.focus = function focus() {
+  HTMLElement.prototype.focus.call(this, { preventScroll: this.closest("[role=dialog]") !== null });
+};
+
 /** Runs the options `reset` and `demo` once, so that a reload keeps later changes. */
 async function prepareStoredData() {
   const { reset, demo } = getOptions();

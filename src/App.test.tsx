@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "@test/fakes/createFakeServices";
+import { OATS } from "@test/helpers/foods";
+import { logFood } from "@test/helpers/logFood";
 import { launchApp, press, renderApp } from "@test/helpers/renderApp";
 
 test("a profile row counts as onboarding done when the flag is missing", async () => {
@@ -48,4 +50,32 @@ test("Try again opens the diary after a temporary failure", async () => {
   await press("Try again");
 
   expect(screen.queryByText("Your diary can’t be opened")).not.toBeOnTheScreen();
+});
+
+describe("after a rendering error", () => {
+  async function crashApp() {
+    const { services } = await renderApp({ seed: (store) => logFood(store, OATS) });
+    jest.spyOn(console, "error").mockImplementation(() => undefined);
+    services.DateTimePicker = () => {
+      throw new Error("injected rendering error");
+    };
+    await press(/^Oats, whole grain/);
+    await press("Date, Today");
+  }
+
+  afterEach(() => console.error.mockRestore());
+
+  test("a recovery screen is shown", async () => {
+    await crashApp();
+
+    expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  });
+
+  test("Try again returns to Today with its entries", async () => {
+    await crashApp();
+
+    await press("Try again");
+
+    expect(await screen.findByRole("button", { name: /^Oats, whole grain/ })).toBeOnTheScreen();
+  });
 });

@@ -38,6 +38,10 @@ body > div[style*="safe-area-inset-top"] {
   outline: none;
 }
 
+#root ::selection {
+  background: rgb(58 191 132 / 0.3);
+}
+
 #root * {
   scrollbar-width: none;
 }

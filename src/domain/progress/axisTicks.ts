@@ -1,8 +1,8 @@
 import { roundHalfUp, type NumberRange } from "../numbers";
 
-const MAX_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
 
-/** Ascending round values, 2 to 6 of them, that enclose `range`. `minStep` must be positive. */
+/** Ascending round values, 2 to 7 of them, that enclose `range`. `minStep` must be positive. */
 export function createAxisTicks({ min, max }: NumberRange, minStep: number): number[] {
   const roughStep = Math.max(minStep, (max - min) / MAX_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));

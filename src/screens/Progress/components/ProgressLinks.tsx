@@ -27,9 +27,7 @@ export function ProgressLinks({ report }: { report: ProgressReport }) {
             : "Learning what you burn"
         }
         subtitle={
-          estimate
-            ? "From your last 4 weeks of food and weight"
-            : describeMissingEvidence(report.expenditure)
+          estimate ? "From 4 weeks of food and weight" : describeMissingEvidence(report.expenditure)
         }
         onPress={() => navigation.navigate("Expenditure")}
       />

@@ -75,6 +75,13 @@ export function RestoreConfirmation({
         </>
       }
     >
+      {hasDiary && (
+        <Notice
+          tone="warning"
+          title="This replaces everything on this phone"
+          message="That includes your goals and settings. Gramleaf keeps a safety copy first, and you can go back to it from Restore."
+        />
+      )}
       <ListCard>
         <ListRow
           icon="file-check-outline"
@@ -117,13 +124,6 @@ export function RestoreConfirmation({
           );
         })}
       </ListCard>
-      {hasDiary && (
-        <Notice
-          tone="warning"
-          title="This replaces everything on this phone"
-          message="That includes your goals and settings. Gramleaf keeps a safety copy first, and you can go back to it from Restore."
-        />
-      )}
     </Screen>
   );
 }
@@ -132,5 +132,5 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   headings: { justifyContent: "flex-end", paddingVertical: SPACING.sm },
   name: { flex: 1 },
-  count: { width: "28%" },
+  count: { width: "25%" },
 });
