@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AnimatedCircularProgress } from "react-native-circular-progress";
 import { useReducedMotion } from "react-native-reanimated";
 import { formatNumber } from "@/domain/format";
@@ -9,7 +9,8 @@ import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { AppText } from "../typography/AppText";
 import { Strong } from "../typography/Strong";
 
-const RING_SIZE = 132;
+const RING_SIZES = { regular: 132, narrow: 112 };
+const NARROW_SCREEN_WIDTH = 360;
 
 export function describeKcalProgress(eaten: number, goal: number): string {
   const balance = `${formatNumber(Math.abs(goal - eaten))} ${eaten > goal ? "over" : "left"}`;
@@ -20,13 +21,14 @@ export function describeKcalProgress(eaten: number, goal: number): string {
 export function CalorieRing({ eaten, goal }: { eaten: number; goal: number }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const isOver = eaten > goal;
   return (
     <View style={styles.container}>
       <View>
         <AnimatedCircularProgress
-          size={RING_SIZE}
-          width={12}
+          size={isNarrow ? RING_SIZES.narrow : RING_SIZES.regular}
+          width={isNarrow ? 10 : 12}
           rotation={0}
           lineCap="round"
           fill={calculateProgress(eaten, goal) * 100}
@@ -35,7 +37,11 @@ export function CalorieRing({ eaten, goal }: { eaten: number; goal: number }) {
           backgroundColor={colors.fill}
         />
         <View style={[StyleSheet.absoluteFill, styles.center]}>
-          <AppText variant="title" color={isOver ? "warning" : "text"} maxFontSizeMultiplier={1.1}>
+          <AppText
+            variant={isNarrow ? "figure" : "title"}
+            color={isOver ? "warning" : "text"}
+            maxFontSizeMultiplier={1.1}
+          >
             {isOver ? `+${formatNumber(eaten - goal)}` : formatNumber(goal - eaten)}
           </AppText>
           <AppText

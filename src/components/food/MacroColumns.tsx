@@ -4,6 +4,7 @@ import { MACROS, NUTRIENT_LABELS, type Macro, type Nutrients } from "@/domain/nu
 import { SPACING } from "@/theme/tokens";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { MacroDot } from "./MacroDot";
 
 interface MacroColumnsProps {
@@ -13,6 +14,7 @@ interface MacroColumnsProps {
 
 /** Energy and the three macros as four large figures. */
 export function MacroColumns({ values, macroDecimalCount = 1 }: MacroColumnsProps) {
+  const columnStyle = [styles.column, useIsTextLarge() && styles.halfWidth];
   const spokenMacros = MACROS.map((macro) => {
     const value = values[macro];
     return `${NUTRIENT_LABELS[macro]} ${value === null ? "unknown" : `${formatNumber(value, macroDecimalCount)} g`}`;
@@ -25,14 +27,14 @@ export function MacroColumns({ values, macroDecimalCount = 1 }: MacroColumnsProp
       aria-label={[`${formatNumber(values.kcal)} kcal`, ...spokenMacros].join(", ")}
       style={styles.columns}
     >
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <AppText variant="figure">{formatNumber(values.kcal)}</AppText>
         <AppText variant="caption" color="secondaryText">
           kcal
         </AppText>
       </View>
       {MACROS.map((macro) => (
-        <View key={macro} style={styles.column}>
+        <View key={macro} style={columnStyle}>
           <AppText variant="figure">{formatNumber(values[macro], macroDecimalCount)}</AppText>
           <Row gap="xs">
             <MacroDot macro={macro} />
@@ -49,4 +51,5 @@ export function MacroColumns({ values, macroDecimalCount = 1 }: MacroColumnsProp
 const styles = StyleSheet.create({
   columns: { rowGap: SPACING.sm },
   column: { flexGrow: 1, minWidth: 52, alignItems: "center" },
+  halfWidth: { flexBasis: "40%" },
 });

@@ -10,7 +10,7 @@ const MESSAGES = {
   database: {
     icon: "database-alert-outline",
     title: "Your diary can’t be opened",
-    text: "Nothing was deleted. Try again, or share the diary file to keep a copy of it.",
+    text: "Nothing was deleted. Try again, or share the diary file to keep a copy. To start from a backup, reinstall Gramleaf afterwards.",
   },
   crash: {
     icon: "leaf-off",

@@ -37,10 +37,11 @@ export function IntakeCard({ dayTotals }: { dayTotals: DayTotals[] }) {
     value: dayTotals.find((totals) => totals.date === date)?.[nutrient] ?? null,
     goal: findGoalsOnDay(goalHistory, date)[nutrient],
   }));
-  const selectedDay = selectedIndex === null ? undefined : days[selectedIndex];
   // Today is still incomplete, so it is left out of the average.
   const pastValues = days.slice(0, -1).flatMap(({ value }) => value ?? []);
   const average = pastValues.length > 0 ? calculateMean(pastValues) : null;
+  const defaultDay = average === null ? days.at(-1) : undefined;
+  const selectedDay = selectedIndex === null ? defaultDay : days[selectedIndex];
   const unit = nutrient === "kcal" ? "kcal" : "g protein";
   const goalText = `${formatNumber((selectedDay ?? days.at(-1))?.goal ?? null)} ${unit}`;
   const max = Math.max(...days.map(({ value, goal }) => Math.max(value ?? 0, goal)));

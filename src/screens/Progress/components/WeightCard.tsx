@@ -87,9 +87,14 @@ export function WeightCard({ report: { trend, weeklyRate }, latestPoint }: Weigh
 
 function TrendChange({ changeKg }: { changeKg: number }) {
   const { weightUnit } = useFlags();
+  const directionIcon = changeKg > 0 ? "trending-up" : "trending-down";
   return (
     <Row gap="xs">
-      <Icon name={changeKg > 0 ? "trending-up" : "trending-down"} size={18} color="primary" />
+      <Icon
+        name={Math.abs(changeKg) < 0.05 ? "trending-neutral" : directionIcon}
+        size={18}
+        color="primary"
+      />
       <AppText weight="bold" color="primary">
         {formatWeightChange(changeKg, weightUnit)} {weightUnit}
       </AppText>

@@ -4,6 +4,7 @@ import { Touchable } from "@/components/buttons/Touchable";
 import { Divider } from "@/components/layout/Divider";
 import { SwipeRow } from "@/components/layout/SwipeRow";
 import { AppText } from "@/components/typography/AppText";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { formatAmountWithWeight } from "@/domain/amount";
 import type { Entry } from "@/domain/entry";
 import { formatNumber } from "@/domain/format";
@@ -13,6 +14,7 @@ import { SPACING } from "@/theme/tokens";
 
 export function EntryRow({ entry, onDelete }: { entry: Entry; onDelete: () => void }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const detail = [formatAmountWithWeight(entry.amount, entry.baseUnit), entry.brand]
     .filter(Boolean)
@@ -28,9 +30,9 @@ export function EntryRow({ entry, onDelete }: { entry: Entry; onDelete: () => vo
           accessibilityActions={[{ name: "delete", label: "Delete" }]}
           onAccessibilityAction={onDelete}
           onPress={() => navigation.navigate("EntryEdit", { entry })}
-          style={[styles.row, entry.group && styles.groupedRow]}
+          style={[styles.row, entry.group && styles.groupedRow, isTextLarge && styles.stackedRow]}
         >
-          <View style={styles.names}>
+          <View style={!isTextLarge && styles.names}>
             <AppText variant="label" numberOfLines={2}>
               {entry.name}
             </AppText>
@@ -38,9 +40,9 @@ export function EntryRow({ entry, onDelete }: { entry: Entry; onDelete: () => vo
               {detail}
             </AppText>
           </View>
-          <View style={styles.figures}>
+          <View style={isTextLarge ? styles.stackedFigures : styles.figures}>
             <AppText weight="bold" align="right">
-              {kcal}
+              {isTextLarge ? `${kcal} kcal` : kcal}
             </AppText>
             <AppText variant="caption" color="secondaryText" align="right">
               {protein}
@@ -62,6 +64,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderLeftWidth: 2,
     borderColor: colors.primaryTint,
   },
+  stackedRow: { flexDirection: "column", gap: 0 },
+  stackedFigures: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
   names: { flex: 1 },
   figures: { maxWidth: "40%" },
 }));
