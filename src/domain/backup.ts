@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { BYTES_PER_MEGABYTE } from "./bytes";
 import { checkInSchema } from "./checkIn";
 import { timestampSchema } from "./dates";
 import { entrySchema } from "./entry";
@@ -117,7 +118,7 @@ export async function readBackupFile(file: {
   byteCount: number;
   readText(): Promise<string>;
 }): Promise<Backup> {
-  if (file.byteCount > MAX_BACKUP_MEGABYTES * 1_000_000) {
+  if (file.byteCount > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new UserFacingError(
       `This file is larger than the ${MAX_BACKUP_MEGABYTES} MB that a backup can be.`,
     );

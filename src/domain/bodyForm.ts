@@ -12,7 +12,7 @@ import {
   type BodyMeasurements,
   type Sex,
 } from "./profile";
-import { convertFromKg, convertToKg, getWeightRange, type WeightUnit } from "./weight";
+import { convertFromKg, convertToKg, createWeightNumberField, type WeightUnit } from "./weight";
 
 /**
  * The texts of height and weight are rounded, so each carries the exact value that it was made
@@ -100,7 +100,7 @@ function createWeightField(unit: WeightUnit, decimalSeparator: DecimalSeparator)
   return z
     .object({
       exactKg: exactValueSchema,
-      text: createNumberField({ range: getWeightRange(unit), unit }, decimalSeparator),
+      text: createWeightNumberField(unit, decimalSeparator),
     })
     .transform(({ exactKg, text: value }) =>
       exactKg && roundHalfUp(convertFromKg(exactKg, unit), 1) === value

@@ -8,18 +8,12 @@ import {
 } from "./amount";
 import { barcodeField } from "./barcodeInput";
 import { baseUnitSchema, type BaseUnit, type Food, type Unit } from "./food";
-import {
-  isMacroSumOverweight,
-  listOverweightNutrients,
-  nameField,
-  optionalNameField,
-} from "./foodRules";
+import { isMacroSumOverweight, listOverweightNutrients } from "./foodRules";
 import { formatInputNumber, formatNumber } from "./format";
+import { nameField, optionalNameField } from "./nameField";
 import { createNumberField, createOptionalNumberField } from "./numberField";
 import type { DecimalSeparator } from "./numbers";
-import { nutrientsSchema, scaleNutrients, type Nutrients } from "./nutrients";
-
-const NUTRIENT_KEYS = nutrientsSchema.keyof().options;
+import { NUTRIENT_KEYS, scaleNutrients, type Nutrients } from "./nutrients";
 
 /** The part of a food that the editor changes. */
 export type FoodFields = Pick<

@@ -11,7 +11,7 @@ import {
 import { dayKeySchema, timestampSchema } from "./dates";
 import { baseUnitSchema, foodSchema, type Food, type Unit } from "./food";
 import { mealSchema, type MealSlot } from "./meals";
-import { nutrientsSchema, type Nutrients } from "./nutrients";
+import { nutrientsSchema, sumMacros, type MacroTotals, type Nutrients } from "./nutrients";
 
 /** Marks the entries from one logging of a template or a saved meal. */
 export const entryGroupSchema = z.object({
@@ -112,4 +112,11 @@ export function listUnitsOfDraft({ baseUnit, amount }: EntryDraft, food?: Food |
   const ownPortions = isMeasure(amount.unit) ? [] : [amount.unit];
   const otherPortions = foodPortions.filter(({ label }) => label !== amount.unit.label);
   return listUnits({ baseUnit, portions: [...ownPortions, ...otherPortions] });
+}
+
+/** The sum of the entries that logging `drafts` would create. */
+export function sumDrafts(drafts: readonly EntryDraft[]): MacroTotals {
+  return sumMacros(
+    drafts.map(({ referenceNutrients, amount }) => calculateNutrients(referenceNutrients, amount)),
+  );
 }

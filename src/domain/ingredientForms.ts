@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { entryDraftSchema } from "./entry";
-import { isMacroSumOverweight, nameField } from "./foodRules";
+import { isMacroSumOverweight } from "./foodRules";
 import { formatInputNumber } from "./format";
+import { nameField } from "./nameField";
 import { createNumberField } from "./numberField";
 import type { DecimalSeparator } from "./numbers";
 import { calculateRecipeNutrition, type RecipeWithFood } from "./recipe";

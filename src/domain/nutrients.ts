@@ -18,9 +18,15 @@ export const nutrientsSchema = z.object({
 });
 export type Nutrients = z.infer<typeof nutrientsSchema>;
 export type NutrientKey = keyof Nutrients;
+export const NUTRIENT_KEYS = nutrientsSchema.keyof().options;
 
 export const MACROS = ["protein", "carb", "fat"] as const;
 export type Macro = (typeof MACROS)[number];
+export const MAIN_NUTRIENTS = ["kcal", ...MACROS] as const;
+export const DETAIL_NUTRIENTS = ["fiber", "sugars", "saturatedFat", "sodium"] as const;
+
+/** Energy and macros, where a macro may be unknown. */
+export type MainNutrients = Pick<Nutrients, "kcal" | Macro>;
 
 /** Energy and macros with no unknown value: a day's intake, a goal or what remains of it. */
 export type MacroTotals = Record<"kcal" | Macro, number>;
@@ -86,7 +92,7 @@ export function roundNutrients(nutrients: Nutrients): Nutrients {
 }
 
 /** Sums rounded values. An unknown macro adds nothing. */
-export function sumMacros(items: readonly Pick<Nutrients, "kcal" | Macro>[]): MacroTotals {
+export function sumMacros(items: readonly MainNutrients[]): MacroTotals {
   const sumKey = (key: keyof MacroTotals) =>
     roundHalfUp(
       items.reduce((sum, item) => sum + (item[key] ?? 0), 0),

@@ -1,21 +1,14 @@
-import { calculateNutrients, GRAM, MILLILITER } from "./amount";
-import { createFoodDraft, type EntryDraft } from "./entry";
+import { GRAM, MILLILITER } from "./amount";
+import { createFoodDraft, sumDrafts, type EntryDraft } from "./entry";
 import type { Food } from "./food";
 import type { MealTemplate } from "./mealTemplate";
-import { sumMacros, type MacroTotals } from "./nutrients";
+import type { MacroTotals } from "./nutrients";
 
 /** A template with its foods looked up. */
 export interface ResolvedTemplate extends MealTemplate {
   /** One for each item, at 1×. */
   drafts: EntryDraft[];
   totals: MacroTotals;
-}
-
-/** The sum of the entries that logging `drafts` would create. */
-export function sumDrafts(drafts: readonly EntryDraft[]): MacroTotals {
-  return sumMacros(
-    drafts.map(({ referenceNutrients, amount }) => calculateNutrients(referenceNutrients, amount)),
-  );
 }
 
 /** Returns null if `foods` lacks an item, because the totals would then be too low. */

@@ -46,9 +46,14 @@ export function formatWeightChange(kg: number, unit: WeightUnit, decimalCount = 
   return kg > 0 && Number(text) !== 0 ? `+${text}` : text;
 }
 
-/** The Zod schema of a weight field in `unit`. Its output is in kg. */
+/** The Zod schema of a weight field whose text and output are in `unit`. */
+export function createWeightNumberField(unit: WeightUnit, decimalSeparator: DecimalSeparator) {
+  return createNumberField({ range: getWeightRange(unit), unit }, decimalSeparator);
+}
+
+/** As `createWeightNumberField`, with at most one decimal and the output in kg. */
 export function createWeightKgField(unit: WeightUnit, decimalSeparator: DecimalSeparator) {
-  return createNumberField({ range: getWeightRange(unit), unit }, decimalSeparator)
+  return createWeightNumberField(unit, decimalSeparator)
     .refine((value) => roundHalfUp(value, 1) === value, "Use at most one decimal, such as 79.4")
     .transform((value) => convertToKg(value, unit));
 }

@@ -23,23 +23,6 @@ export function useCustomFoodByBarcode(gtin: string | null) {
   });
 }
 
-export function useFavoriteFoods({ subscribed }: { subscribed: boolean }) {
-  return useStoreQuery({
-    key: ["favoriteFoods"],
-    topics: ["foods", "entries"],
-    subscribed,
-    read: (store) => createUserFoodRepo(store).listFavoriteFoods(),
-  });
-}
-
-export function useRemoveFavorite(options?: WriteOptions<void, Food>) {
-  return useStoreMutation({
-    topics: ["foods"],
-    write: (store, food: Food) => createUserFoodRepo(store).setFavorite(food, false),
-    ...options,
-  });
-}
-
 export function useSaveCustomFood(options?: WriteOptions<Food, SaveFoodRequest>) {
   return useStoreMutation({
     topics: ["foods"],

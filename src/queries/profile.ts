@@ -5,7 +5,7 @@ import type { Store } from "@/db/store";
 import type { Profile } from "@/domain/profile";
 import { useStore } from "./StoreContext";
 import { createQueryKey } from "./topics";
-import { useStoreMutation, type WriteOptions } from "./useStoreMutation";
+import { useStoreMutation } from "./useStoreMutation";
 
 export function createProfileQuery(store: Store) {
   return queryOptions({
@@ -18,14 +18,6 @@ export function createProfileQuery(store: Store) {
 /** Null before onboarding is done and after all data is deleted. */
 export function useProfile(): Profile | null {
   return useSuspenseQuery(createProfileQuery(useStore())).data;
-}
-
-export function useSaveProfile(options?: WriteOptions<void, Profile>) {
-  return useStoreMutation({
-    topics: ["profile"],
-    write: (store, profile: Profile) => createProfileRepo(store).saveProfile(profile),
-    ...options,
-  });
 }
 
 export function useCompleteOnboarding() {

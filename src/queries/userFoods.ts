@@ -1,7 +1,7 @@
 import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
 import type { Food } from "@/domain/food";
 import type { MealSlot } from "@/domain/meals";
-import { useStoreMutation } from "./useStoreMutation";
+import { useStoreMutation, type WriteOptions } from "./useStoreMutation";
 import { useStoreQuery } from "./useStoreQuery";
 
 /** Logging keeps a copy of a catalog food and sets its default amount, so entries count too. */
@@ -42,10 +42,25 @@ export function useOwnFoods({ subscribed = true } = {}) {
   });
 }
 
-export function useSetFavorite() {
+export function useFavoriteFoods({ subscribed }: { subscribed: boolean }) {
+  return useStoreQuery({
+    key: ["favoriteFoods"],
+    topics: TOPICS,
+    subscribed,
+    read: (store) => createUserFoodRepo(store).listFavoriteFoods(),
+  });
+}
+
+interface FavoriteChange {
+  food: Food;
+  isFavorite: boolean;
+}
+
+export function useSetFavorite(options?: WriteOptions<void, FavoriteChange>) {
   return useStoreMutation({
     topics: ["foods"],
-    write: (store, { food, isFavorite }: { food: Food; isFavorite: boolean }) =>
+    write: (store, { food, isFavorite }: FavoriteChange) =>
       createUserFoodRepo(store).setFavorite(food, isFavorite),
+    ...options,
   });
 }

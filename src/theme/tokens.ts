@@ -65,7 +65,7 @@ export const THEMES: Record<Theme["scheme"], Theme> = {
 };
 
 /** `lg` is the screen margin and card padding, and `md` the gap between cards. */
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADII = { tile: 12, control: 16, card: 20, sheet: 28, pill: 999 } as const;
 

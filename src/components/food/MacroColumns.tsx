@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { formatNumber } from "@/domain/format";
-import { MACROS, NUTRIENT_LABELS, type Macro, type Nutrients } from "@/domain/nutrients";
+import { MACROS, NUTRIENT_LABELS, type MainNutrients } from "@/domain/nutrients";
 import { SPACING } from "@/theme/tokens";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
@@ -8,7 +8,7 @@ import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { MacroDot } from "./MacroDot";
 
 interface MacroColumnsProps {
-  values: Pick<Nutrients, "kcal" | Macro>;
+  values: MainNutrients;
   macroDecimalCount?: number;
 }
 

@@ -6,7 +6,7 @@ import {
   type Amount,
 } from "@/domain/amount";
 import type { Food } from "@/domain/food";
-import { formatNutrient, NUTRIENT_LABELS, nutrientsSchema } from "@/domain/nutrients";
+import { formatNutrient, NUTRIENT_KEYS, NUTRIENT_LABELS } from "@/domain/nutrients";
 import { SPACING } from "@/theme/tokens";
 import { ListCard } from "../layout/ListCard";
 import { Row } from "../layout/Row";
@@ -49,7 +49,7 @@ export function NutritionTable({
           </AppText>
         ))}
       </Row>
-      {nutrientsSchema.keyof().options.map((key) => (
+      {NUTRIENT_KEYS.map((key) => (
         <Row key={key} accessible style={styles.row}>
           <AppText>{NUTRIENT_LABELS[key]}</AppText>
           {columns.map(({ title, nutrients }, index) => (

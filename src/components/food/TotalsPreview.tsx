@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { DayKey } from "@/domain/dates";
 import { formatNumber } from "@/domain/format";
 import { calculateProgress } from "@/domain/goals";
-import { sumMacros, type MacroTotals, type Nutrients } from "@/domain/nutrients";
+import { sumMacros, type MacroTotals, type MainNutrients } from "@/domain/nutrients";
 import { useToday } from "@/hooks/useToday";
 import { useDayEntries } from "@/queries/entries";
 import { useGoals } from "@/queries/goals";
@@ -14,7 +14,7 @@ import { MacroColumns } from "./MacroColumns";
 
 interface TotalsPreviewProps {
   /** What is about to be saved. */
-  nutrients: Pick<Nutrients, keyof MacroTotals>;
+  nutrients: MainNutrients;
   date: DayKey;
   /** The entry that `nutrients` will replace. */
   replacedEntryId?: string;

@@ -9,6 +9,7 @@ import { Button } from "../buttons/Button";
 import { IconButton } from "../buttons/IconButton";
 import { Notice } from "../feedback/Notice";
 import { StateMessage } from "../feedback/StateMessage";
+import { CatalogNotice } from "../food/CatalogNotice";
 import { FoodRow } from "../food/FoodRow";
 import { Divider } from "../layout/Divider";
 import { SectionTitle } from "../typography/SectionTitle";
@@ -65,11 +66,7 @@ export function FoodChoiceList({
         <View style={styles.header}>
           {kind === "recent" && hasChoices && <SectionTitle>Recent</SectionTitle>}
           {isCatalogUnavailable && (
-            <Notice
-              tone="warning"
-              title="Food database unavailable"
-              message="Only your own and recent foods are shown."
-            />
+            <CatalogNotice message="Only your own and recent foods are shown." />
           )}
           {unmatchedTexts.length > 0 && (
             <Notice tone="warning" message={`No match for “${unmatchedTexts.join("”, “")}”`} />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { Amount } from "@/domain/amount";
 import type { EntryDraft } from "@/domain/entry";
-import { MACROS } from "@/domain/nutrients";
+import { MACROS, NUTRIENT_LABELS } from "@/domain/nutrients";
 import { AmountSheet } from "../food/AmountSheet";
 import { FieldError } from "../forms/FieldError";
 import { ListCard } from "../layout/ListCard";
@@ -17,10 +17,9 @@ interface IngredientListProps {
 }
 
 function describeUnknownMacros({ referenceNutrients }: EntryDraft): string | undefined {
-  const names = { protein: "protein", carb: "carbs", fat: "fat" };
   const unknownMacros = MACROS.filter((macro) => referenceNutrients[macro] === null);
   if (unknownMacros.length === 0) return undefined;
-  return `Unknown: ${unknownMacros.map((macro) => names[macro]).join(", ")}`;
+  return `Unknown: ${unknownMacros.map((macro) => NUTRIENT_LABELS[macro].toLowerCase()).join(", ")}`;
 }
 
 /** The foods of a recipe or a saved meal. Pressing one changes its amount. */

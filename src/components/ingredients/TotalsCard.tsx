@@ -1,11 +1,11 @@
-import type { Macro, Nutrients } from "@/domain/nutrients";
+import type { MainNutrients } from "@/domain/nutrients";
 import { MacroColumns } from "../food/MacroColumns";
 import { Card } from "../layout/Card";
 import { AppText } from "../typography/AppText";
 
 interface TotalsCardProps {
   title: string;
-  values: Pick<Nutrients, "kcal" | Macro>;
+  values: MainNutrients;
   note?: string;
 }
 

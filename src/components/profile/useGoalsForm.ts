@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import type { Goals } from "@/domain/goals";
 import { createGoalsFormInput, createGoalsFormSchema } from "@/domain/goalsForm";
-import { MACROS, type MacroTotals } from "@/domain/nutrients";
+import { MAIN_NUTRIENTS, type MacroTotals } from "@/domain/nutrients";
 import { useFlags } from "@/queries/flags";
 import { useServices } from "@/services/ServicesContext";
 
@@ -21,7 +21,7 @@ export function useGoalsForm(initialGoals: Goals) {
 
   /** Leaves the water goal as it is. */
   function fillSuggestion(suggestion: MacroTotals) {
-    for (const name of ["kcal", ...MACROS] as const) {
+    for (const name of MAIN_NUTRIENTS) {
       form.setValue(name, String(suggestion[name]), { shouldDirty: true, shouldValidate: true });
     }
   }

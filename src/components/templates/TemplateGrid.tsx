@@ -8,9 +8,9 @@ import { useTemplates } from "@/queries/templates";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";
 import { COMPACT_FONT_SCALE } from "@/theme/typography";
-import { Notice } from "../feedback/Notice";
 import { QueryFallback } from "../feedback/QueryFallback";
 import { StateMessage } from "../feedback/StateMessage";
+import { CATALOG_UNAVAILABLE_TITLE, CatalogNotice } from "../food/CatalogNotice";
 import { MEAL_OPTIONS } from "../food/MealPicker";
 import { ChipGroup } from "../forms/ChipGroup";
 import type { Option } from "../forms/options";
@@ -23,7 +23,6 @@ const FILTER_OPTIONS: Option<TemplateFilter>[] = [
   { value: "vegetarian", label: "Vegetarian" },
 ];
 
-const UNAVAILABLE_TITLE = "Food database unavailable";
 /** Each cell has this margin, which makes half of the gap between two cards. */
 const CELL_MARGIN = SPACING.md / 2;
 
@@ -47,7 +46,7 @@ export function TemplateGrid({ slot }: { slot: MealSlot }) {
       <StateMessage
         icon="database-alert-outline"
         tone="warning"
-        title={UNAVAILABLE_TITLE}
+        title={CATALOG_UNAVAILABLE_TITLE}
         message="Templates need it. You can still log your recent and custom foods."
       />
     );
@@ -58,11 +57,7 @@ export function TemplateGrid({ slot }: { slot: MealSlot }) {
       <View style={styles.controls}>
         <ChipGroup label="Filter" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
         {query.data.length < bundledCount && (
-          <Notice
-            tone="warning"
-            title={UNAVAILABLE_TITLE}
-            message="Only templates made of foods you have logged are shown."
-          />
+          <CatalogNotice message="Only templates made of foods you have logged are shown." />
         )}
       </View>
       <FlashList

@@ -59,13 +59,13 @@ function WeightForm({ weight, onClose }: WeightSheetProps) {
     },
   });
 
-  function save({ kg }: { kg: number }) {
+  function saveValues({ kg }: { kg: number }) {
     // The text is rounded, so an untouched field keeps the stored value.
     const exactKg = weight && getValues("kg") === initialText ? weight.kg : kg;
     saveWeight.run({ weight: { date, kg: exactKg, importId: null }, previousDate: weight?.date });
   }
 
-  const submit = () => void handleSubmit(save)();
+  const submitForm = () => void handleSubmit(saveValues)();
   const replacedWeight = weights.find((other) => other.date === date && date !== weight?.date);
   return (
     <>
@@ -77,7 +77,7 @@ function WeightForm({ weight, onClose }: WeightSheetProps) {
         numeric="decimal"
         placeholder={formatWeightInput(weights.at(-1)?.kg ?? null, weightUnit)}
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {replacedWeight && (
         <AppText variant="caption" color="secondaryText">
@@ -86,7 +86,7 @@ function WeightForm({ weight, onClose }: WeightSheetProps) {
       )}
       <Row wraps style={styles.actions}>
         <DateButton date={date} onChange={setDate} />
-        <Button label="Save weight" onPress={submit} style={styles.submit} />
+        <Button label="Save weight" onPress={submitForm} style={styles.submit} />
       </Row>
       {weight && (
         <TextButton

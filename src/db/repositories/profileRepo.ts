@@ -20,8 +20,6 @@ export function createProfileRepo({ database, clock }: Store) {
       return profile ?? null;
     },
 
-    saveProfile: (profile: Profile) => insertRecords(database, profileTable, [profile], "update"),
-
     completeOnboarding: ({ profile, goals, weightKg }: OnboardingResult) =>
       database.runTransaction(async (transaction) => {
         const now = clock.getNow();

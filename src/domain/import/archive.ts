@@ -1,6 +1,7 @@
 import { unzipSync, type UnzipFileInfo } from "fflate";
+import { BYTES_PER_MEGABYTE } from "../bytes";
 import { UserFacingError } from "../errors";
-import { BYTES_PER_MEGABYTE, MAX_UNZIPPED_MEGABYTES, SHORTER_EXPORT_ADVICE } from "./limits";
+import { MAX_UNZIPPED_MEGABYTES, SHORTER_EXPORT_ADVICE } from "./limits";
 
 export interface NamedBytes {
   name: string;

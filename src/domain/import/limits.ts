@@ -1,5 +1,3 @@
-export const BYTES_PER_MEGABYTE = 1_000_000;
-
 export const MAX_FILE_MEGABYTES = 50;
 /** The sum over the CSV files of a zip. Other files are never extracted. */
 export const MAX_UNZIPPED_MEGABYTES = 100;

@@ -4,7 +4,7 @@ const PLAIN_NUMBER = /^\d+(\.\d+)?$/;
 const NUMBER_WITH_UNIT = /^([-−+]?)(.*?)(?:e([-+]?\d+))?\s?([a-z]*)$/;
 const SPACE_BETWEEN_THOUSANDS = /(\d)[\s'’](?=\d{3}(?!\d))/g;
 const FULL_WIDTH_CHARACTER = /[！-～]/g;
-const UNKNOWN_VALUE = /^(|n\/?a|nan|null|none|[-–—]+)$/i;
+const UNKNOWN_MARKER = /^(|n\/?a|nan|null|none|[-–—]+)$/i;
 const MAX_NUMBER_LENGTH = 40;
 
 export interface Measurement {
@@ -15,7 +15,7 @@ export interface Measurement {
 
 /** True for an empty cell and for the markers that exports write in place of a value. */
 export function isUnknownValue(text: string): boolean {
-  return UNKNOWN_VALUE.test(text);
+  return UNKNOWN_MARKER.test(text);
 }
 
 /** Parses `12.5`, `-3`, `1 234,5`, `1.5E+02` or `12 g`. Returns null for other text. */

@@ -1,14 +1,10 @@
+import { BYTES_PER_MEGABYTE } from "../bytes";
 import { UserFacingError } from "../errors";
 import { extractCsvFiles, type NamedBytes } from "./archive";
 import { describeWrongEncoding } from "./csvText";
 import { findHeader, type Header } from "./header";
 import type { ImportTable } from "./importTable";
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_FILE_MEGABYTES,
-  MAX_ROW_COUNT,
-  SHORTER_EXPORT_ADVICE,
-} from "./limits";
+import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT, SHORTER_EXPORT_ADVICE } from "./limits";
 import { isUnknownValue } from "./numberCells";
 import { ignoreProgress, scaleProgress, type ProgressReporter } from "./progress";
 import { readTable } from "./readTable";

@@ -1,4 +1,4 @@
-import { shiftDay, toDayNumber, type DayKey } from "../dates";
+import { isDayInRange, shiftDay, toDayNumber, type DayKey } from "../dates";
 import { clampToRange } from "../numbers";
 import type { WeightLog } from "../weight";
 import { fitWeightSlope } from "./weightSlope";
@@ -30,7 +30,9 @@ export function calculateTrend(weights: readonly WeightLog[]): TrendPoint[] {
 /** The change in kg a week over the last four weeks. Null until their weights span a week. */
 export function calculateWeeklyRate(weights: readonly WeightLog[], today: DayKey): number | null {
   const firstDay = shiftDay(today, -RATE_WINDOW_DAY_COUNT);
-  const slope = fitWeightSlope(weights.filter(({ date }) => date >= firstDay && date <= today));
+  const slope = fitWeightSlope(
+    weights.filter(({ date }) => isDayInRange(date, { firstDay, lastDay: today })),
+  );
   return slope && slope.spanDayCount >= MIN_RATE_SPAN_DAY_COUNT ? slope.kgPerDay * 7 : null;
 }
 

@@ -4,26 +4,27 @@ import { fitsRemainingKcal } from "./fitScore";
 import type { Needs } from "./needs";
 import { calculateProteinShare } from "./servingLimits";
 
-const SMALL_PROTEIN_GAP = 10;
+const SMALL_PROTEIN_DEFICIT = 10;
 const NOTABLE_PROTEIN_SHARE = 0.1;
 
 const formatPercent = (share: number) => `${formatNumber(share * 100)}%`;
 
 /** `5 g`, with a decimal only where a whole number would read 0. */
-export function formatProteinGap(grams: number): string {
+export function formatProteinDeficit(grams: number): string {
   return `${formatNumber(grams, grams < 1 ? 1 : 0)} g`;
 }
 
 function describeProtein(serving: MacroTotals, { status, remaining }: Needs): string | null {
   if (remaining.protein === 0) return null;
-  const gap = remaining.protein - serving.protein;
-  if (gap <= 0) return "Completes your protein goal";
+  const deficit = remaining.protein - serving.protein;
+  if (deficit <= 0) return "Completes your protein goal";
   if (status === "proteinShort") {
     return `${formatPercent(calculateProteinShare(serving))} of its calories are protein`;
   }
   const share = serving.protein / remaining.protein;
   if (share < NOTABLE_PROTEIN_SHARE) return null;
-  if (gap <= SMALL_PROTEIN_GAP) return `Leaves ${formatProteinGap(gap)} protein to go`;
+  if (deficit <= SMALL_PROTEIN_DEFICIT)
+    return `Leaves ${formatProteinDeficit(deficit)} protein to go`;
   return `${formatPercent(share)} of the protein you need`;
 }
 

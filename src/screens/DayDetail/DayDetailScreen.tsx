@@ -14,15 +14,13 @@ import { sumNutrient } from "@/domain/dayNutrients";
 import type { Entry } from "@/domain/entry";
 import { formatCount } from "@/domain/format";
 import type { Goals } from "@/domain/goals";
-import { formatNutrient, NUTRIENT_LABELS, sumMacros } from "@/domain/nutrients";
+import { DETAIL_NUTRIENTS, formatNutrient, NUTRIENT_LABELS, sumMacros } from "@/domain/nutrients";
 import { useCurrentSlot } from "@/hooks/useCurrentSlot";
 import { useToday } from "@/hooks/useToday";
 import type { RootScreenProps } from "@/navigation/routes";
 import { useDayEntries } from "@/queries/entries";
 import { useGoals } from "@/queries/goals";
 import { ProteinByMeal } from "./components/ProteinByMeal";
-
-const DETAIL_NUTRIENTS = ["fiber", "sugars", "saturatedFat", "sodium"] as const;
 
 export function DayDetailScreen({ route, navigation }: RootScreenProps<"DayDetail">) {
   const { date } = route.params;

@@ -5,6 +5,7 @@ import { CATEGORY_ICONS } from "@/components/food/foodIcons";
 import { NutritionTable } from "@/components/food/NutritionTable";
 import { SlotControls } from "@/components/food/SlotControls";
 import { TotalsPreview } from "@/components/food/TotalsPreview";
+import { useLogAndReturn } from "@/components/food/useLogAndReturn";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { calculateNutrients, getDefaultAmount, getServingAmount, listUnits } from "@/domain/amount";
@@ -13,9 +14,7 @@ import type { Food } from "@/domain/food";
 import { FOOD_CATEGORY_LABELS } from "@/domain/foodCategories";
 import { formatNumber } from "@/domain/format";
 import { useAmountInput } from "@/hooks/useAmountInput";
-import { useReturnToToday } from "@/hooks/useReturnToToday";
 import type { RootRoutes, RootScreenProps } from "@/navigation/routes";
-import { useLogEntries } from "@/queries/entries";
 import { useUserFood } from "@/queries/userFoods";
 import { FoodActions } from "./components/FoodActions";
 
@@ -51,11 +50,7 @@ function FoodDetailForm({
 }: RootRoutes["FoodDetail"] & { isFavorite: boolean }) {
   const [slot, setSlot] = useState(initial.slot);
   const input = useAmountInput(initial.amount);
-  const returnToToday = useReturnToToday();
-  const logEntries = useLogEntries({
-    runsOnce: true,
-    onSuccess: (_entries, { date }) => returnToToday(date),
-  });
+  const logAndReturn = useLogAndReturn();
 
   const { amount } = input;
   const nutrients = calculateNutrients(
@@ -83,7 +78,7 @@ function FoodDetailForm({
             submitLabel={amount ? `Log ${formatNumber(nutrients.kcal)} kcal` : "Log"}
             isSubmitDisabled={amount === null}
             onSubmit={() =>
-              amount && logEntries.run({ ...slot, drafts: [createFoodDraft({ food, amount })] })
+              amount && logAndReturn({ ...slot, drafts: [createFoodDraft({ food, amount })] })
             }
           />
         </>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { TextButton } from "@/components/buttons/TextButton";
+import { CATALOG_UNAVAILABLE_TITLE } from "@/components/food/CatalogNotice";
 import { TemplatePhoto } from "@/components/templates/TemplatePhoto";
 import { formatCount } from "@/domain/format";
 import { MEAL_LABELS, type MealSlot } from "@/domain/meals";
@@ -33,7 +34,7 @@ function TemplateDetail({ id, slot }: DetailProps) {
     return (
       <MissingMeal
         query={query}
-        title="Food database unavailable"
+        title={CATALOG_UNAVAILABLE_TITLE}
         message="This template needs it. You can still log your recent and custom foods."
       />
     );

@@ -70,7 +70,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">) 
         <SubmitButton
           label="Save and start"
           form={goalsForm.form}
-          onSubmit={(goals) => onboarding.complete(step.body, goals)}
+          onSubmit={(goals) => onboarding.saveAnswers(step.body, goals)}
         />
       }
     >

@@ -2,14 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useController, useForm, useFormState } from "react-hook-form";
 import { FormField } from "@/components/forms/FormField";
-import { useDeleteMealWithUndo } from "@/components/ingredients/deletionHooks";
+import { useMealRemoval } from "@/components/ingredients/useMealRemoval";
 import { EditorScreen } from "@/components/ingredients/EditorScreen";
 import { IngredientList } from "@/components/ingredients/IngredientList";
 import { IngredientPicker } from "@/components/ingredients/IngredientPicker";
 import { TotalsCard } from "@/components/ingredients/TotalsCard";
 import { SectionTitle } from "@/components/typography/SectionTitle";
+import { sumDrafts } from "@/domain/entry";
 import { savedMealFormSchema } from "@/domain/ingredientForms";
-import { sumDrafts } from "@/domain/resolvedTemplate";
 import { useCloseEditorAndDetail } from "@/hooks/useCloseEditorAndDetail";
 import { useCloseForm } from "@/hooks/useCloseForm";
 import type { RootScreenProps } from "@/navigation/routes";
@@ -20,7 +20,7 @@ export function SavedMealEditorScreen({ route }: RootScreenProps<"SavedMealEdito
   const writeOptions = { runsOnce: true, onSuccess: useCloseForm() };
   const createMeal = useCreateSavedMeal(writeOptions);
   const updateMeal = useUpdateSavedMeal(writeOptions);
-  const deleteMeal = useDeleteMealWithUndo(useCloseEditorAndDetail());
+  const deleteMeal = useMealRemoval(useCloseEditorAndDetail());
   const [isPicking, setIsPicking] = useState(false);
 
   const { control, handleSubmit } = useForm({

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Button } from "@/components/buttons/Button";
-import { Notice } from "@/components/feedback/Notice";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
+import { CatalogNotice } from "@/components/food/CatalogNotice";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { useCurrentSlot } from "@/hooks/useCurrentSlot";
@@ -34,11 +34,7 @@ export function SuggestionsScreen({ route, navigation }: RootScreenProps<"Sugges
       <StatusBanner needs={needs} date={slot.date} />
       <RemainingCard needs={needs} slot={slot} onChangeMeal={setMeal} />
       {isCatalogUnavailable && (
-        <Notice
-          tone="warning"
-          title="Food database unavailable"
-          message="Suggestions come from your recent and custom foods only."
-        />
+        <CatalogNotice message="Suggestions come from your recent and custom foods only." />
       )}
       {templates.length > 0 && <TemplateSuggestions suggestions={templates} slot={slot} />}
       {foods.length > 0 && (

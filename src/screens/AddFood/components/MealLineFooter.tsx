@@ -3,8 +3,7 @@ import { Button } from "@/components/buttons/Button";
 import { NutritionLine } from "@/components/food/NutritionLine";
 import { Row } from "@/components/layout/Row";
 import { AppText } from "@/components/typography/AppText";
-import type { EntryDraft } from "@/domain/entry";
-import { sumDrafts } from "@/domain/resolvedTemplate";
+import { sumDrafts, type EntryDraft } from "@/domain/entry";
 import { SPACING } from "@/theme/tokens";
 
 interface MealLineFooterProps {

@@ -24,7 +24,7 @@ export function BarcodeField({ control, food, onScan }: BarcodeFieldProps) {
   // Frames keep arriving while the sheet closes.
   const hasRead = useRef(false);
   const gtin = parseBarcode(useWatch({ control, name: "barcode" }))?.[0] ?? null;
-  const owner = useCustomFoodByBarcode(gtin).data;
+  const foodWithBarcode = useCustomFoodByBarcode(gtin).data;
   const previousGtin = food?.source === "custom" ? food.gtin : null;
 
   function openCamera() {
@@ -57,10 +57,10 @@ export function BarcodeField({ control, food, onScan }: BarcodeFieldProps) {
           />
         }
       />
-      {owner && owner.id !== food?.id && (
+      {foodWithBarcode && foodWithBarcode.id !== food?.id && (
         <Notice
           tone="warning"
-          message={`Your food “${owner.name}” already has this barcode. Saving moves it here.`}
+          message={`Your food “${foodWithBarcode.name}” already has this barcode. Saving moves it here.`}
         />
       )}
       {gtin && previousGtin && gtin !== previousGtin && (

@@ -4,7 +4,7 @@ import { useForm, useFormState } from "react-hook-form";
 import { Notice } from "@/components/feedback/Notice";
 import { showToast } from "@/components/feedback/toasts";
 import { FormField } from "@/components/forms/FormField";
-import { useDeleteFoodWithUndo } from "@/components/ingredients/deletionHooks";
+import { useFoodRemoval } from "@/components/ingredients/useFoodRemoval";
 import { EditorScreen } from "@/components/ingredients/EditorScreen";
 import { Card } from "@/components/layout/Card";
 import { getServingAmount } from "@/domain/amount";
@@ -32,7 +32,7 @@ export function FoodForm({ params, food }: FoodFormProps) {
   const navigation = useNavigation();
   const closeForm = useCloseForm();
   const closeEditorAndDetail = useCloseEditorAndDetail();
-  const deleteFood = useDeleteFoodWithUndo(closeEditorAndDetail);
+  const deleteFood = useFoodRemoval(closeEditorAndDetail);
   const saveFood = useSaveCustomFood({ runsOnce: true, onSuccess: leaveEditor });
 
   const values = createCustomFoodFormValues(food);

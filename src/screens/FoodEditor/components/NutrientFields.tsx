@@ -8,19 +8,24 @@ import { AppText } from "@/components/typography/AppText";
 import { findMismatchedMacroKcal } from "@/domain/foodRules";
 import { formatNumber, UNKNOWN_VALUE } from "@/domain/format";
 import { parseNumber } from "@/domain/numbers";
-import { MACROS, NUTRIENT_LABELS, type NutrientKey } from "@/domain/nutrients";
+import {
+  DETAIL_NUTRIENTS,
+  MAIN_NUTRIENTS,
+  NUTRIENT_LABELS,
+  type NutrientKey,
+} from "@/domain/nutrients";
 import { useServices } from "@/services/ServicesContext";
 import { FieldGrid } from "./FieldGrid";
 import type { FoodFormControl } from "./FoodFormControl";
 
-const MAIN_NUTRIENTS = ["kcal", ...MACROS] as const;
-const EXTRA_NUTRIENTS = ["fiber", "sugars", "saturatedFat", "sodium"] as const;
 const UNITS: Partial<Record<NutrientKey, string>> = { kcal: "kcal", sodium: "mg" };
 
 export function NutrientFields({ control }: { control: FoodFormControl }) {
   const { locale } = useServices();
   const texts = useWatch({ control, name: "nutrients" });
-  const [showsExtras, setShowsExtras] = useState(EXTRA_NUTRIENTS.some((key) => texts[key] !== ""));
+  const [showsDetails, setShowsDetails] = useState(
+    DETAIL_NUTRIENTS.some((key) => texts[key] !== ""),
+  );
 
   const parseNutrient = (key: NutrientKey) => parseNumber(texts[key], locale.decimalSeparator);
   const macroKcal = findMismatchedMacroKcal({
@@ -55,10 +60,10 @@ export function NutrientFields({ control }: { control: FoodFormControl }) {
           message={`Protein, carbs and fat add up to about ${formatNumber(macroKcal)} kcal. Alcohol and fiber can explain a gap, so you can still save.`}
         />
       )}
-      {showsExtras ? (
-        <FieldGrid>{EXTRA_NUTRIENTS.map(renderField)}</FieldGrid>
+      {showsDetails ? (
+        <FieldGrid>{DETAIL_NUTRIENTS.map(renderField)}</FieldGrid>
       ) : (
-        <TextButton label="Add fiber, sugars and more" onPress={() => setShowsExtras(true)} />
+        <TextButton label="Add fiber, sugars and more" onPress={() => setShowsDetails(true)} />
       )}
     </Card>
   );

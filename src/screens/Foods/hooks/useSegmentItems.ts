@@ -2,19 +2,16 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { showUndoToast } from "@/components/feedback/toasts";
 import { CATEGORY_ICONS } from "@/components/food/foodIcons";
 import type { NutritionRowProps } from "@/components/food/NutritionRow";
-import {
-  useDeleteFoodWithUndo,
-  useDeleteMealWithUndo,
-} from "@/components/ingredients/deletionHooks";
+import { useFoodRemoval } from "@/components/ingredients/useFoodRemoval";
+import { useMealRemoval } from "@/components/ingredients/useMealRemoval";
 import type { IconName } from "@/components/media/Icon";
 import { calculateNutrients, formatAmount, type FoodAmount } from "@/domain/amount";
+import { sumDrafts } from "@/domain/entry";
 import { formatCount } from "@/domain/format";
-import { sumDrafts } from "@/domain/resolvedTemplate";
 import type { SavedMeal } from "@/domain/savedMeal";
 import { useCurrentSlot } from "@/hooks/useCurrentSlot";
-import { useFavoriteFoods, useRemoveFavorite } from "@/queries/customFoods";
 import { useSavedMeals } from "@/queries/savedMeals";
-import { useOwnFoods, useSetFavorite } from "@/queries/userFoods";
+import { useFavoriteFoods, useOwnFoods, useSetFavorite } from "@/queries/userFoods";
 import type { Segment } from "../segments";
 
 /** A food, a recipe or a saved meal as a row of the list. */
@@ -37,12 +34,14 @@ export function useSegmentItems(segment: Segment) {
   const ownFoods = useOwnFoods({ subscribed: isFocused });
   const favorites = useFavoriteFoods({ subscribed: isFocused });
   const savedMeals = useSavedMeals();
-  const deleteFood = useDeleteFoodWithUndo();
-  const deleteMeal = useDeleteMealWithUndo();
-  const setFavorite = useSetFavorite();
-  const removeFavorite = useRemoveFavorite({
-    onSuccess: (_, food) =>
-      showUndoToast("Removed from favorites", () => setFavorite.run({ food, isFavorite: true })),
+  const deleteFood = useFoodRemoval();
+  const deleteMeal = useMealRemoval();
+  const restoreFavorite = useSetFavorite();
+  const removeFavorite = useSetFavorite({
+    onSuccess: (_, { food }) =>
+      showUndoToast("Removed from favorites", () =>
+        restoreFavorite.run({ food, isFavorite: true }),
+      ),
   });
 
   const describeFood = ({ food, amount }: FoodAmount) => ({
@@ -66,7 +65,7 @@ export function useSegmentItems(segment: Segment) {
 
   const createFavoriteItem = ({ food, amount }: FoodAmount): SegmentItem => ({
     ...describeFood({ food, amount }),
-    onRemove: () => removeFavorite.run(food),
+    onRemove: () => removeFavorite.run({ food, isFavorite: false }),
   });
 
   const createMealItem = (meal: SavedMeal): SegmentItem => ({

@@ -22,7 +22,7 @@ export function RecalculateCard({ onSuggest }: { onSuggest: (suggestion: MacroTo
   const profile = storedBody.data?.profile;
   const body = profile && getBodyMeasurements(profile, storedBody.data?.weightKg ?? null);
 
-  function recalculate(measurements: BodyMeasurements, goalType: GoalType) {
+  function recalculateGoals(measurements: BodyMeasurements, goalType: GoalType) {
     onSuggest(suggestGoals(measurements, goalType));
     showToast("Recalculated. Save to use these goals.");
   }
@@ -35,7 +35,7 @@ export function RecalculateCard({ onSuggest }: { onSuggest: (suggestion: MacroTo
   useEffect(() => {
     if (!body || !isAwaitingProfile.current) return;
     isAwaitingProfile.current = false;
-    recalculate(body, profile.goalType);
+    recalculateGoals(body, profile.goalType);
   });
 
   if (!profile) return <QueryFallback query={storedBody} blockHeights={[64]} />;
@@ -50,7 +50,7 @@ export function RecalculateCard({ onSuggest }: { onSuggest: (suggestion: MacroTo
         }
         icon="calculator-variant-outline"
         accessory={body ? <Icon name="refresh" color="primary" /> : undefined}
-        onPress={body ? () => recalculate(body, profile.goalType) : askForProfile}
+        onPress={body ? () => recalculateGoals(body, profile.goalType) : askForProfile}
       />
     </ListCard>
   );

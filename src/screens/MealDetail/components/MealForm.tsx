@@ -2,19 +2,17 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SlotControls } from "@/components/food/SlotControls";
 import { TotalsPreview } from "@/components/food/TotalsPreview";
+import { useLogAndReturn } from "@/components/food/useLogAndReturn";
 import { ListCard } from "@/components/layout/ListCard";
 import { Row } from "@/components/layout/Row";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppText } from "@/components/typography/AppText";
 import { SectionTitle } from "@/components/typography/SectionTitle";
-import type { EntryDraft } from "@/domain/entry";
+import { sumDrafts, type EntryDraft } from "@/domain/entry";
 import { formatNumber } from "@/domain/format";
 import type { MealSlot } from "@/domain/meals";
 import { scaleDraft } from "@/domain/portionFactor";
-import { sumDrafts } from "@/domain/resolvedTemplate";
-import { useReturnToToday } from "@/hooks/useReturnToToday";
-import { useLogEntries } from "@/queries/entries";
 import { ComponentRow } from "./ComponentRow";
 import { PortionStepper } from "./PortionStepper";
 
@@ -32,11 +30,7 @@ export function MealForm({ meal, caption, picture, headerAction, initialSlot }: 
   const [factor, setFactor] = useState(1);
   // Drafts, not indexes: after an edit of the saved meal, an index could name another food.
   const [omittedDrafts, setOmittedDrafts] = useState<EntryDraft[]>([]);
-  const returnToToday = useReturnToToday();
-  const logEntries = useLogEntries({
-    runsOnce: true,
-    onSuccess: (_entries, { date }) => returnToToday(date),
-  });
+  const logAndReturn = useLogAndReturn();
 
   const drafts = meal.drafts
     .filter((draft) => !omittedDrafts.includes(draft))
@@ -61,7 +55,7 @@ export function MealForm({ meal, caption, picture, headerAction, initialSlot }: 
             submitLabel={drafts.length > 0 ? `Log ${formatNumber(totals.kcal)} kcal` : "Log"}
             isSubmitDisabled={drafts.length === 0}
             onSubmit={() =>
-              logEntries.run({
+              logAndReturn({
                 ...slot,
                 drafts,
                 template: { templateId: meal.id, name: meal.name },

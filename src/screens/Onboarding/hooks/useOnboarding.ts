@@ -4,7 +4,7 @@ import { useBodyForm } from "@/components/profile/useBodyForm";
 import { useGoalsForm } from "@/components/profile/useGoalsForm";
 import { EMPTY_BODY, type PartialBody } from "@/domain/bodyForm";
 import { DEFAULT_GOALS, suggestGoals, type Goals } from "@/domain/goals";
-import { MACROS, ZERO_TOTALS } from "@/domain/nutrients";
+import { MAIN_NUTRIENTS, ZERO_TOTALS } from "@/domain/nutrients";
 import type { BodyMeasurements, GoalType } from "@/domain/profile";
 import { useCompleteOnboarding } from "@/queries/profile";
 
@@ -36,7 +36,7 @@ export function useOnboarding() {
   function submitBody(body: BodyMeasurements) {
     const newSuggestion = suggestGoals(body, goalType);
     // Edited goals are replaced only when the answers lead to another suggestion.
-    if ((["kcal", ...MACROS] as const).some((name) => newSuggestion[name] !== suggestion[name])) {
+    if (MAIN_NUTRIENTS.some((name) => newSuggestion[name] !== suggestion[name])) {
       setSuggestion(newSuggestion);
       goalsForm.fillSuggestion(newSuggestion);
     }
@@ -44,7 +44,7 @@ export function useOnboarding() {
     setStep({ name: "goals", body });
   }
 
-  function complete({ weightKg, ...body }: PartialBody, goals: Goals) {
+  function saveAnswers({ weightKg, ...body }: PartialBody, goals: Goals) {
     // The preselected goal type is an answer only after the user continues.
     const chosenGoalType = step.name === "goalType" ? "maintain" : goalType;
     const profile = { ...body, goalType: chosenGoalType, targetWeightKg: null };
@@ -59,8 +59,8 @@ export function useOnboarding() {
     setGoalType,
     submitGoalType: () => setStep({ name: "body" }),
     submitBody,
-    complete,
-    skip: () => complete(EMPTY_BODY, DEFAULT_GOALS),
+    saveAnswers,
+    skip: () => saveAnswers(EMPTY_BODY, DEFAULT_GOALS),
     goBack,
   };
 }

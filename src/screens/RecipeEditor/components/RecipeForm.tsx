@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useController, useForm, useFormState } from "react-hook-form";
 import { FormField } from "@/components/forms/FormField";
-import { useDeleteFoodWithUndo } from "@/components/ingredients/deletionHooks";
+import { useFoodRemoval } from "@/components/ingredients/useFoodRemoval";
 import { EditorScreen } from "@/components/ingredients/EditorScreen";
 import { IngredientList } from "@/components/ingredients/IngredientList";
 import { IngredientPicker } from "@/components/ingredients/IngredientPicker";
@@ -19,7 +19,7 @@ import { YieldFields } from "./YieldFields";
 export function RecipeForm({ recipe }: { recipe?: RecipeWithFood }) {
   const { locale } = useServices();
   const saveRecipe = useSaveRecipe({ runsOnce: true, onSuccess: useCloseForm() });
-  const deleteFood = useDeleteFoodWithUndo(useCloseEditorAndDetail());
+  const deleteFood = useFoodRemoval(useCloseEditorAndDetail());
   const [isPicking, setIsPicking] = useState(false);
 
   const { control, handleSubmit, subscribe, trigger } = useForm({

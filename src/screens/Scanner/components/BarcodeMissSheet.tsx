@@ -1,5 +1,6 @@
 import { Button } from "@/components/buttons/Button";
 import { TextButton } from "@/components/buttons/TextButton";
+import { CATALOG_UNAVAILABLE_TITLE } from "@/components/food/CatalogNotice";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
 import type { BarcodeMiss } from "@/queries/barcodes";
@@ -10,7 +11,7 @@ const MISS_TEXTS = {
     message: "Add it once from its label, and it scans every time after that.",
   },
   unavailable: {
-    title: "Food database unavailable",
+    title: CATALOG_UNAVAILABLE_TITLE,
     message: "Only your own and recent foods were checked. Restarting Gramleaf may help.",
   },
 };

@@ -1,11 +1,9 @@
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/buttons/Button";
-import { MessageBar } from "@/components/feedback/MessageBar";
-import { formatNutritionLine } from "@/components/food/NutritionLine";
+import { RunningTotalBar } from "@/components/food/RunningTotalBar";
 import { SegmentedControl } from "@/components/forms/SegmentedControl";
 import { Row } from "@/components/layout/Row";
 import type { Entry } from "@/domain/entry";
-import { sumMacros } from "@/domain/nutrients";
 import { SPACING } from "@/theme/tokens";
 
 const MODE_OPTIONS = [
@@ -32,17 +30,11 @@ export function ScannerFooter({
   onDone,
 }: ScannerFooterProps) {
   const [newestEntry] = entries;
-  const totals = sumMacros(entries.map((entry) => entry.nutrients));
-  const isProteinKnown = entries.some((entry) => entry.nutrients.protein !== null);
-  const nutrition = formatNutritionLine(isProteinKnown ? totals : { ...totals, protein: null });
+
   return (
     <>
       {newestEntry ? (
-        <MessageBar
-          icon="check"
-          message={`${entries.length} added · ${nutrition}`}
-          onUndo={() => onUndo(newestEntry)}
-        />
+        <RunningTotalBar entries={entries} onUndo={() => onUndo(newestEntry)} />
       ) : (
         <SegmentedControl
           label="Scanning mode"

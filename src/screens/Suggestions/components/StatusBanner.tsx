@@ -4,7 +4,7 @@ import { Icon, type IconName } from "@/components/media/Icon";
 import { AppText } from "@/components/typography/AppText";
 import type { DayKey } from "@/domain/dates";
 import { formatNumber } from "@/domain/format";
-import { formatProteinGap } from "@/domain/suggestions/describeFit";
+import { formatProteinDeficit } from "@/domain/suggestions/describeFit";
 import type { Needs } from "@/domain/suggestions/needs";
 import { useToday } from "@/hooks/useToday";
 import { useTheme } from "@/theme/ThemeContext";
@@ -35,7 +35,7 @@ function describeStatus(
     tone: "warning",
     icon: "arm-flex",
     title: kcalBalance > 0 ? "Calories are nearly used up" : "Calories are used up",
-    message: `${excess}${formatProteinGap(remaining.protein)} of protein to go.`,
+    message: `${excess}${formatProteinDeficit(remaining.protein)} of protein to go.`,
   };
 }
 
