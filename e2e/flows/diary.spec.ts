@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
+import { getButton, pickFile, pressButton } from "../support/actions";
+import { openTab } from "../support/navigation";
 import { openPreview } from "../support/preview";
 import { test } from "../support/test";
-
-const getButton = (page, name) => page.getByRole("button", { name }).first();
 
 test("a swipe deletes an entry, and Undo restores it", async ({ page }) => {
   await openPreview(page, { demo: "1" });
@@ -15,7 +15,7 @@ test("a swipe deletes an entry, and Undo restores it", async ({ page }) => {
   await page.mouse.move(x + 60, y + height / 2, { steps: 12 });
   await page.mouse.up();
   await expect(row).toBeHidden();
-  await getButton(page, "Undo").click();
+  await pressButton(page, "Undo");
 
   await expect(row).toBeVisible();
 });
@@ -23,20 +23,18 @@ test("a swipe deletes an entry, and Undo restores it", async ({ page }) => {
 test("an exported backup restores the diary after deleting all data", async ({ page }) => {
   await openPreview(page, { demo: "1" });
   const summary = await getButton(page, /Show day details/).getAttribute("aria-label");
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await getButton(page, /^Your data/).click();
+  await openTab(page, "Settings");
+  await pressButton(page, /^Your data/);
   const download = page.waitForEvent("download");
-  await getButton(page, "Export backup").click();
+  await pressButton(page, "Export backup");
   const backupPath = await (await download).path();
 
-  await getButton(page, "Delete all data").click();
+  await pressButton(page, "Delete all data");
   await page.getByLabel("Type DELETE to confirm").fill("DELETE");
-  await getButton(page, "Delete everything").click();
-  await page.getByRole("button", { name: "Restore from a backup", exact: true }).click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose a backup file").click();
-  await (await fileChooser).setFiles(backupPath);
-  await getButton(page, "Restore this backup").click();
+  await pressButton(page, "Delete everything");
+  await pressButton(page, "Restore from a backup");
+  await pickFile(page, "Choose a backup file", backupPath);
+  await pressButton(page, "Restore this backup");
 
   await expect(getButton(page, /Show day details/)).toHaveAttribute("aria-label", summary);
 });

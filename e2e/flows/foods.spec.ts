@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
-import { fillFields, openFoodsTab, pressButton, searchFoods } from "../support/foodsTab";
+import { fillFields, pressButton, searchFoods } from "../support/actions";
+import { openFoodsTab } from "../support/navigation";
 import { answerPermissionPrompt, openPreview, restartApp, scanBarcode } from "../support/preview";
 import { test } from "../support/test";
 

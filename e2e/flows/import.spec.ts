@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
 import { zipSync } from "fflate";
+import { pressButton } from "../support/actions";
 import { chooseImportFile, openImportScreen } from "../support/importScreen";
 import { openPreview, restartApp } from "../support/preview";
 import { test } from "../support/test";
@@ -17,16 +18,16 @@ test("imports a Lose It zip, and undoes the import after a restart", async ({ pa
   await openImportScreen(page);
   await chooseImportFile(page, "loseit-export.zip", LOSE_IT_ZIP);
   await page.getByRole("radio", { name: "Pounds" }).click();
-  await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByRole("button", { name: "Add to diary" }).click();
+  await pressButton(page, "Continue");
+  await pressButton(page, "Add to diary");
   await expect(page.getByText("Added 2 entries and 2 weights")).toBeVisible();
-  await page.getByRole("button", { name: "See your diary" }).click();
+  await pressButton(page, "See your diary");
   await expect(page.getByText("Pizza, Pepperoni")).toBeVisible();
 
   await restartApp(page);
   await openImportScreen(page);
-  await page.getByRole("button", { name: "Undo import of loseit-export.zip" }).click();
-  await page.getByRole("button", { name: "Undo import", exact: true }).click();
+  await pressButton(page, "Undo import of loseit-export.zip");
+  await pressButton(page, "Undo import");
   await expect(page.getByText("Import undone")).toBeVisible();
   await expect(page.getByText("Past imports")).toBeHidden();
 });

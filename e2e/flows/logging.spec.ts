@@ -1,27 +1,19 @@
 import { expect, type Page } from "@playwright/test";
+import { chooseOption, getButton, pressButton } from "../support/actions";
 import { openPreview, restartApp } from "../support/preview";
+import { enterBody } from "../support/settingsSteps";
 import { test } from "../support/test";
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-
-const chooseOption = (page: Page, name: string | RegExp) =>
-  page.getByRole("radio", { name, exact: true }).click();
 
 async function finishOnboarding(page: Page) {
   await chooseOption(page, /^Lose weight/);
-  await getButton(page, "Continue").click();
-  await chooseOption(page, "Male");
-  await page.getByRole("textbox", { name: "Age" }).fill("30");
-  await page.getByRole("textbox", { name: "Height" }).fill("180");
-  await page.getByRole("textbox", { name: "Weight" }).fill("80");
-  await chooseOption(page, /^Moderate/);
-  await getButton(page, "Continue").click();
-  await getButton(page, "Save and start").click();
+  await pressButton(page, "Continue");
+  await enterBody(page);
+  await pressButton(page, "Continue");
+  await pressButton(page, "Save and start");
 }
 
 async function openAddFood(page: Page) {
-  await getButton(page, "Add food").click();
+  await pressButton(page, "Add food");
   await expect(page.getByLabel("Search foods")).toBeFocused();
 }
 
@@ -32,11 +24,11 @@ test("logs 50 g of oats after onboarding, and keeps them after a restart", async
 
   await openAddFood(page);
   await page.keyboard.type("oats");
-  await getButton(page, /^Oats, dry, /).click();
+  await pressButton(page, /^Oats, dry, /);
   await page.getByRole("textbox", { name: "Quantity" }).fill("50");
   await chooseOption(page, "g");
   await chooseOption(page, "Breakfast");
-  await getButton(page, "Log 190 kcal").click();
+  await pressButton(page, "Log 190 kcal");
   await expect(getButton(page, /^190 of 2,259 kcal/)).toBeVisible();
 
   await restartApp(page);
@@ -48,7 +40,7 @@ test("typing after a tap on + starts the next search", async ({ page }) => {
   await openPreview(page, { demo: "empty" });
   await openAddFood(page);
   await page.getByLabel("Search foods").fill("2 eggs");
-  await getButton(page, "Add Egg").click();
+  await pressButton(page, "Add Egg");
   await expect(page.getByText("1 added · 143 kcal")).toBeVisible();
 
   await page.keyboard.type("banana");
@@ -63,7 +55,7 @@ test("a double tap on + logs once", async ({ page }) => {
 
   await getButton(page, "Add Egg").dblclick();
 
-  await getButton(page, "Done").click();
+  await pressButton(page, "Done");
   await expect(getButton(page, /^143 of 2,259 kcal/)).toBeVisible();
 });
 
@@ -86,7 +78,7 @@ test("logs a meal typed in one line", async ({ page }) => {
   await openAddFood(page);
   await page.getByLabel("Search foods").fill("150g chicken breast and 200g rice");
 
-  await getButton(page, "Log all 2").click();
+  await pressButton(page, "Log all 2");
 
   await expect(getButton(page, /^508 of 2,259 kcal/)).toBeVisible();
 });

@@ -1,16 +1,17 @@
 import { expect } from "@playwright/test";
+import { pressButton, pressFirstButton } from "../support/actions";
 import { openPreview, restartApp } from "../support/preview";
 import { test } from "../support/test";
 
 test("logs a template at 1.5×, which starts a streak that survives a restart", async ({ page }) => {
   await openPreview(page, { demo: "empty" });
-  await page.getByRole("button", { name: "Add food", exact: true }).click();
+  await pressButton(page, "Add food");
   await page.getByRole("searchbox").fill("japanese curry");
-  await page.getByRole("button", { name: /^Japanese chicken curry,/ }).click();
-  await page.getByRole("button", { name: "Larger portion" }).click();
-  await page.getByRole("button", { name: "Larger portion" }).click();
+  await pressButton(page, /^Japanese chicken curry,/);
+  await pressButton(page, "Larger portion");
+  await pressButton(page, "Larger portion");
   await expect(page.getByText("1.5×")).toBeVisible();
-  await page.getByRole("button", { name: /^Log [\d,]+ kcal/ }).click();
+  await pressButton(page, /^Log [\d,]+ kcal/);
   await expect(page.getByRole("button", { name: "Streak, 1 day" })).toBeVisible();
 
   await restartApp(page);
@@ -21,13 +22,13 @@ test("logs a template at 1.5×, which starts a streak that survives a restart", 
 
 test("logs a suggestion and undoes it", async ({ page }) => {
   await openPreview(page, { demo: "empty" });
-  await page.getByRole("button", { name: /^What should I eat/ }).click();
+  await pressButton(page, /^What should I eat/);
   const wholeGoal = page.getByRole("group", { name: /^2,259 kcal, Protein 128 g/ });
   await expect(wholeGoal).toBeVisible();
 
-  await page.getByRole("button", { name: /^Log / }).first().click();
+  await pressFirstButton(page, /^Log /);
   await expect(wholeGoal).toBeHidden();
-  await page.getByRole("button", { name: "Undo" }).click();
+  await pressButton(page, "Undo");
 
   await expect(wholeGoal).toBeVisible();
 });

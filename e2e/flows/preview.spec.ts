@@ -1,10 +1,11 @@
 import { expect } from "@playwright/test";
+import { pressButton } from "../support/actions";
 import { openPreview, restartApp } from "../support/preview";
 import { test } from "../support/test";
 
 test("a write survives an immediate restart", async ({ page }) => {
   await openPreview(page, { demo: "empty" });
-  await page.getByRole("button", { name: "Add 250 ml of water" }).click();
+  await pressButton(page, "Add 250 ml of water");
   await page.getByLabel(/^Water, 250 /).waitFor();
   await restartApp(page);
   await expect(page.getByLabel(/^Water, 250 /)).toBeVisible();
@@ -13,7 +14,7 @@ test("a write survives an immediate restart", async ({ page }) => {
 test("a desktop window loads demo data from the control panel", async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await openPreview(page);
-  await page.getByRole("button", { name: "Demo data" }).click();
+  await pressButton(page, "Demo data");
   const app = page.frameLocator("iframe");
   await expect(app.getByText("12 days")).toBeVisible({ timeout: 90_000 });
 });

@@ -1,4 +1,6 @@
 import { expect } from "@playwright/test";
+import { pressButton } from "../support/actions";
+import { openTab } from "../support/navigation";
 import {
   answerPermissionPrompt,
   listPendingNotifications,
@@ -11,23 +13,23 @@ import { test } from "../support/test";
 
 test("keeps the goals from onboarding after a restart", async ({ page }) => {
   await openPreview(page, { reset: "1" });
-  await page.getByRole("button", { name: "Continue" }).click();
+  await pressButton(page, "Continue");
   await enterBody(page);
-  await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByRole("button", { name: "Save and start" }).click();
+  await pressButton(page, "Continue");
+  await pressButton(page, "Save and start");
   await page.getByRole("tab", { name: "Today" }).waitFor();
 
   await restartApp(page);
 
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await expect(page.getByRole("group", { name: /^2,259 kcal, Protein 128 g/ })).toBeVisible();
 });
 
 test("clears the form's errors as the fields are corrected", async ({ page }) => {
   await openPreview(page, { reset: "1" });
-  await page.getByRole("button", { name: "Continue" }).click();
+  await pressButton(page, "Continue");
   await page.getByText("About you").waitFor();
-  await page.getByRole("button", { name: "Continue" }).click();
+  await pressButton(page, "Continue");
   await page.getByText("Check the marked fields").waitFor();
 
   await enterBody(page);

@@ -1,21 +1,14 @@
 import type { Page } from "@playwright/test";
+import { pressButton, pressFirstButton, searchFoods } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
+import { openAddFoodSegment } from "../support/navigation";
 import { setPreviewOptions } from "../support/preview";
 
 const MEAL_LINE = "2 eggs, 1 toast and 250 ml milk";
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
-
-async function searchFoods(page: Page, text: string) {
+async function openSearch(page: Page, text: string) {
   await pressButton(page, "Add food");
-  await page.getByLabel("Search foods").fill(text);
-}
-
-async function openSegment(page: Page, name: string) {
-  await pressButton(page, "Add food");
-  await page.getByRole("radio", { name }).click();
+  await searchFoods(page, text);
 }
 
 defineScreenshot("add-food-first-use", { demo: "empty" }, async (page) => {
@@ -43,71 +36,71 @@ defineScreenshot("add-food-error", { demo: "1" }, async (page) => {
 });
 
 defineScreenshot("add-food-saved", { demo: "1" }, async (page) => {
-  await openSegment(page, "Saved");
+  await openAddFoodSegment(page, "Saved");
   await page.getByText("My foods").waitFor();
 });
 
 defineScreenshot("add-food-saved-empty", { demo: "empty" }, async (page) => {
-  await openSegment(page, "Saved");
+  await openAddFoodSegment(page, "Saved");
   await page.getByText("Nothing saved yet").waitFor();
 });
 
 defineScreenshot("add-food-results", { demo: "empty" }, async (page) => {
-  await searchFoods(page, "150g chicken br");
+  await openSearch(page, "150g chicken br");
   await pressButton(page, "Add Chicken breast, cooked");
   await page.getByRole("button", { name: "Undo" }).waitFor();
 });
 
 defineScreenshot("add-food-results-with-templates", { demo: "1" }, async (page) => {
-  await searchFoods(page, "egg");
+  await openSearch(page, "egg");
   await page.getByText("Template").first().waitFor();
 });
 
 defineScreenshot("add-food-missing-unit", { demo: "empty" }, async (page) => {
-  await searchFoods(page, "2 slices chicken");
+  await openSearch(page, "2 slices chicken");
   await page.getByText("size for this food").first().waitFor();
 });
 
 defineScreenshot("add-food-no-matches", { demo: "empty" }, async (page) => {
-  await searchFoods(page, "zzyzx");
+  await openSearch(page, "zzyzx");
   await page.getByText("No matches").waitFor();
 });
 
 defineScreenshot("add-food-catalog-opening", { demo: "empty", catalog: "slow" }, async (page) => {
-  await searchFoods(page, "oats");
+  await openSearch(page, "oats");
   await page.getByText("Getting the food database ready").waitFor();
 });
 
 defineScreenshot("add-food-no-catalog", { demo: "empty", catalog: "unavailable" }, async (page) => {
-  await searchFoods(page, "oats");
+  await openSearch(page, "oats");
   await page.getByText("Food database unavailable").waitFor();
 });
 
 defineScreenshot("add-food-meal", { demo: "empty" }, async (page) => {
-  await searchFoods(page, MEAL_LINE);
+  await openSearch(page, MEAL_LINE);
   await page.getByRole("button", { name: "Log all 3" }).waitFor();
 });
 
 defineScreenshot("add-food-meal-unmatched", { demo: "empty" }, async (page) => {
-  await searchFoods(page, "2 eggs, 1 zzyzx, 3 cans banana, 1 apple and 120 kcal");
-  await pressButton(page, /^Remove Apple/);
+  await openSearch(page, "2 eggs, 1 zzyzx, 3 cans banana, 1 apple and 120 kcal");
+  await pressFirstButton(page, /^Remove Apple/);
   await page.getByRole("button", { name: "Log 3 of 4" }).waitFor();
 });
 
 defineScreenshot("add-food-meal-swap", { demo: "empty" }, async (page) => {
-  await searchFoods(page, MEAL_LINE);
-  await pressButton(page, /^Swap Milk/);
+  await openSearch(page, MEAL_LINE);
+  await pressFirstButton(page, /^Swap Milk/);
   await page.getByRole("dialog").getByText("250 ml").first().waitFor();
 });
 
 defineScreenshot("add-food-meal-amount", { demo: "empty" }, async (page) => {
-  await searchFoods(page, MEAL_LINE);
-  await pressButton(page, /^Egg, /);
+  await openSearch(page, MEAL_LINE);
+  await pressFirstButton(page, /^Egg, /);
   await page.getByRole("button", { name: "Use this amount" }).waitFor();
 });
 
 defineScreenshot("add-food-quick-row", { demo: "empty" }, async (page) => {
-  await searchFoods(page, "450 cal 30g protein 12g fat");
+  await openSearch(page, "450 cal 30g protein 12g fat");
   await page.getByText("Tap the row").waitFor();
 });
 

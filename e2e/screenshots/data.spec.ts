@@ -1,19 +1,15 @@
+import { pickFile, pressFirstButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
+import { openSetting } from "../support/navigation";
 
 const BACKUP_PATH = "test/fixtures/version1/backup.json";
-const press = (page, name) => page.getByRole("button", { name }).first().click();
 
-async function openData(page) {
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await press(page, /^Your data/);
-}
+const openData = (page) => openSetting(page, "Your data");
 
 async function chooseBackup(page, path) {
   await openData(page);
-  await press(page, /^Restore from a backup/);
-  const fileChooser = page.waitForEvent("filechooser");
-  await press(page, "Choose a backup file");
-  await (await fileChooser).setFiles(path);
+  await pressFirstButton(page, /^Restore from a backup/);
+  await pickFile(page, "Choose a backup file", path);
 }
 
 defineScreenshot("data", { demo: "1" }, openData);
@@ -23,14 +19,14 @@ defineScreenshot(
   { demo: "empty", sharing: "unavailable" },
   async (page) => {
     await openData(page);
-    await press(page, "Export backup");
+    await pressFirstButton(page, "Export backup");
     await page.getByRole("alert").waitFor();
   },
 );
 
 defineScreenshot("data-delete", { demo: "empty" }, async (page) => {
   await openData(page);
-  await press(page, "Delete all data");
+  await pressFirstButton(page, "Delete all data");
   await page.getByLabel("Type DELETE to confirm").fill("DELETE");
 });
 
@@ -46,8 +42,8 @@ defineScreenshot("restore-preview", { demo: "1" }, async (page) => {
 
 defineScreenshot("restore-safety-copy", { demo: "empty" }, async (page) => {
   await chooseBackup(page, BACKUP_PATH);
-  await press(page, "Restore this backup");
+  await pressFirstButton(page, "Restore this backup");
   await openData(page);
-  await press(page, /^Restore from a backup/);
+  await pressFirstButton(page, /^Restore from a backup/);
   await page.getByText("Go back to a safety copy").waitFor();
 });

@@ -1,6 +1,8 @@
 import fs from "node:fs";
 import { addDays, lightFormat } from "date-fns";
+import { pickFile, pressFirstButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
+import { openTab } from "../support/navigation";
 
 const BACKUP = JSON.parse(fs.readFileSync("test/fixtures/version1/backup.json", "utf8"));
 const LONG_NAME =
@@ -8,17 +10,18 @@ const LONG_NAME =
     0,
     100,
   );
-const press = (page, name) => page.getByRole("button", { name }).first().click();
 
 /** Restores the fixture with `changes`, in kg and with the system's theme. */
 async function restoreDiary(page, changes) {
   const flags = { ...BACKUP.flags, theme: "system", weightUnit: "kg" };
   const buffer = Buffer.from(JSON.stringify({ ...BACKUP, flags, ...changes }));
-  await press(page, "Restore from a backup");
-  const fileChooser = page.waitForEvent("filechooser");
-  await press(page, "Choose a backup file");
-  await (await fileChooser).setFiles({ name: "backup.json", mimeType: "application/json", buffer });
-  await press(page, "Restore this backup");
+  await pressFirstButton(page, "Restore from a backup");
+  await pickFile(page, "Choose a backup file", {
+    name: "backup.json",
+    mimeType: "application/json",
+    buffer,
+  });
+  await pressFirstButton(page, "Restore this backup");
   await page.getByText("Your backup is restored").waitFor();
   await page.getByText("Your backup is restored").waitFor({ state: "hidden" });
 }
@@ -31,7 +34,7 @@ for (const count of [2, 2000]) {
       importId: null,
     }));
     await restoreDiary(page, { weightLogs });
-    await page.getByRole("tab", { name: "Progress" }).click();
+    await openTab(page, "Progress");
     await page.getByRole("radio", { name: "All time" }).click();
   });
 }
@@ -50,5 +53,5 @@ defineScreenshot("today-long-names", {}, async (page) => {
 
 defineScreenshot("entry-edit-long-name", {}, async (page) => {
   await restoreDiary(page, { entries: LONG_ENTRIES });
-  await press(page, /^Slow-roasted/);
+  await pressFirstButton(page, /^Slow-roasted/);
 });

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
+import { fillFields, pressButton, searchFoods } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
-import { fillFields, openFoodsTab, pressButton, searchFoods } from "../support/foodsTab";
+import { openFoodsTab } from "../support/navigation";
 import { scanBarcode, setPreviewOptions } from "../support/preview";
 
 for (const segment of ["Foods", "Meals", "Favorites"]) {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { strToU8, zipSync } from "fflate";
 import { shiftDay } from "../../src/domain/dates";
+import { pressButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
 import { chooseImportFile, openImportScreen } from "../support/importScreen";
 import { setPreviewOptions } from "../support/preview";
@@ -35,8 +36,6 @@ const AMBIGUOUS_ZIP = zipSync({
   "weights.csv": createCsv("Date,Weight", "03/04/2026,142.6"),
 });
 
-const pressButton = (page: Page, name: string) => page.getByRole("button", { name }).click();
-
 async function openFilePreview(page: Page) {
   await openImportScreen(page);
   await chooseImportFile(page, FILE_NAME, EXPORT_ZIP);
@@ -65,7 +64,7 @@ defineScreenshot("import-intro", { demo: "empty" }, openImportScreen);
 
 defineScreenshot("import-guide", { demo: "empty" }, async (page) => {
   await openImportScreen(page);
-  await pressButton(page, "Cronometer");
+  await pressButton(page, /^Cronometer/);
   await page.getByText("Export from Cronometer").waitFor();
 });
 
@@ -120,6 +119,6 @@ defineScreenshot("import-past-imports", { demo: "empty" }, openPastImports);
 
 defineScreenshot("import-undo", { demo: "empty" }, async (page) => {
   await openPastImports(page);
-  await pressButton(page, "Undo import of");
+  await pressButton(page, /^Undo import of/);
   await page.getByText("Undo this import?").waitFor();
 });

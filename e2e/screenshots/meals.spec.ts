@@ -1,28 +1,22 @@
 import type { Page } from "@playwright/test";
+import { pressButton, pressFirstButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
+import { openAddFoodSegment } from "../support/navigation";
 import { setPreviewOptions } from "../support/preview";
 
-async function openSegment(page: Page, name: string) {
-  await page.getByRole("button", { name: "Add food", exact: true }).click();
-  await page.getByRole("radio", { name }).click();
-}
-
 async function openFirstTemplate(page: Page) {
-  await openSegment(page, "Templates");
-  await page
-    .getByRole("button", { name: /^(Chicken quinoa bowl|Japanese chicken curry),/ })
-    .first()
-    .click();
+  await openAddFoodSegment(page, "Templates");
+  await pressFirstButton(page, /^(Chicken quinoa bowl|Japanese chicken curry),/);
   await page.getByRole("button", { name: /^Log \d/ }).waitFor();
 }
 
 defineScreenshot("templates", { demo: "empty" }, async (page) => {
-  await openSegment(page, "Templates");
+  await openAddFoodSegment(page, "Templates");
   await page.getByRole("radio", { name: "Dinner" }).waitFor();
 });
 
 defineScreenshot("templates-loading", { demo: "empty", catalog: "slow" }, async (page) => {
-  await openSegment(page, "Templates");
+  await openAddFoodSegment(page, "Templates");
   await page.getByRole("progressbar", { name: "Loading" }).waitFor();
 });
 
@@ -30,7 +24,7 @@ defineScreenshot(
   "templates-unavailable",
   { demo: "empty", catalog: "unavailable" },
   async (page) => {
-    await openSegment(page, "Templates");
+    await openAddFoodSegment(page, "Templates");
     await page.getByText("Templates need it.").waitFor();
   },
 );
@@ -39,19 +33,18 @@ defineScreenshot("meal-detail", { demo: "1" }, openFirstTemplate);
 
 defineScreenshot("meal-detail-adjusted", { demo: "1" }, async (page) => {
   await openFirstTemplate(page);
-  await page.getByRole("button", { name: "Larger portion" }).click();
+  await pressButton(page, "Larger portion");
   await page.getByRole("checkbox").last().click();
   await page.getByText("Left out").waitFor();
 });
 
 defineScreenshot("meal-detail-saved", { demo: "1" }, async (page) => {
-  await openSegment(page, "Saved");
-  await page.getByRole("button", { name: /^My usual breakfast,/ }).click();
+  await openAddFoodSegment(page, "Saved");
+  await pressButton(page, /^My usual breakfast,/);
   await page.getByText("Saved meal · 3 foods").waitFor();
 });
 
-const openSuggestions = (page: Page) =>
-  page.getByRole("button", { name: /^What should I eat/ }).click();
+const openSuggestions = (page: Page) => pressButton(page, /^What should I eat/);
 
 function defineSuggestions(
   name: string,
@@ -78,23 +71,23 @@ defineSuggestions(
 );
 
 defineScreenshot("suggestions-protein-short", { demo: "empty" }, async (page) => {
-  await page.getByRole("button", { name: "Add food", exact: true }).click();
+  await pressButton(page, "Add food");
   await page.keyboard.type("2400 kcal 90g protein");
-  await page.getByRole("button", { name: /^Add Quick add/ }).click();
-  await page.getByRole("button", { name: "Done" }).click();
+  await pressButton(page, /^Add Quick add/);
+  await pressButton(page, "Done");
   await openSuggestions(page);
   await page.getByText("Leanest protein").waitFor();
 });
 
 defineScreenshot("suggestions-logged", { demo: "1" }, async (page) => {
   await openSuggestions(page);
-  await page.getByRole("button", { name: /^Log / }).first().click();
+  await pressFirstButton(page, /^Log /);
   await page.getByRole("button", { name: "Undo" }).waitFor();
 });
 
 defineScreenshot("suggestions-meal-menu", { demo: "1" }, async (page) => {
   await openSuggestions(page);
-  await page.getByRole("button", { name: "Lunch, change meal" }).click();
+  await pressButton(page, "Lunch, change meal");
   await page.getByText("Suggest for").waitFor();
 });
 
@@ -104,7 +97,7 @@ defineScreenshot("suggestions-loading", { demo: "empty", catalog: "slow" }, asyn
 });
 
 async function openStreak(page: Page) {
-  await page.getByRole("button", { name: /^Streak,/ }).click();
+  await pressButton(page, /^Streak,/);
   await page.getByText("Best streak").waitFor();
 }
 
@@ -121,9 +114,9 @@ defineScreenshot("streak-error", { demo: "1" }, async (page) => {
 
 defineScreenshot("streak-milestone", { demo: "empty" }, async (page) => {
   for (let dayIndex = 0; dayIndex < 3; dayIndex++) {
-    if (dayIndex > 0) await page.getByRole("button", { name: "Previous day" }).click();
+    if (dayIndex > 0) await pressButton(page, "Previous day");
     await openFirstTemplate(page);
-    await page.getByRole("button", { name: /^Log \d/ }).click();
+    await pressButton(page, /^Log \d/);
   }
   // The banner lasts four seconds, so only the first variants show it.
   await page.getByText("3 days in a row").waitFor();

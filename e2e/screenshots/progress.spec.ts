@@ -1,19 +1,19 @@
+import { pressFirstButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
+import { openTab } from "../support/navigation";
 import { setPreviewOptions } from "../support/preview";
 
 const DEMO = { demo: "1" };
-const press = (page, name) => page.getByRole("button", { name }).first().click();
-const openProgress = (page) => page.getByRole("tab", { name: "Progress" }).click();
 
 async function logWeight(page, text) {
-  await press(page, "Log weight");
+  await pressFirstButton(page, "Log weight");
   await page.getByLabel("Weight", { exact: true }).fill(text);
-  await press(page, "Save weight");
+  await pressFirstButton(page, "Save weight");
 }
 
 function defineProgress(name, options, steps) {
   defineScreenshot(name, options, async (page) => {
-    await openProgress(page);
+    await openTab(page, "Progress");
     await steps(page);
   });
 }
@@ -40,24 +40,24 @@ defineProgress("progress-one-weight", { demo: "empty" }, async (page) => {
 defineProgress("progress-weight-invalid", DEMO, (page) => logWeight(page, "8"));
 
 defineProgress("progress-target", DEMO, async (page) => {
-  await press(page, /target weight|^Target/);
+  await pressFirstButton(page, /target weight|^Target/);
   await page.getByLabel("Target weight", { exact: true }).fill("75");
-  await press(page, "Save target");
+  await pressFirstButton(page, "Save target");
   await page.getByRole("dialog").waitFor({ state: "hidden" });
 });
 
-defineProgress("weight-history", DEMO, (page) => press(page, /^All weights/));
+defineProgress("weight-history", DEMO, (page) => pressFirstButton(page, /^All weights/));
 
 defineProgress("weight-edit", DEMO, async (page) => {
-  await press(page, /^All weights/);
-  await press(page, /^\d+\.\d kg/);
+  await pressFirstButton(page, /^All weights/);
+  await pressFirstButton(page, /^\d+\.\d kg/);
   await page.getByRole("dialog").waitFor();
 });
 
-defineProgress("expenditure", DEMO, (page) => press(page, /^You burn about/));
+defineProgress("expenditure", DEMO, (page) => pressFirstButton(page, /^You burn about/));
 
 defineProgress("expenditure-learning", { demo: "empty" }, (page) =>
-  press(page, /^Learning what you burn/),
+  pressFirstButton(page, /^Learning what you burn/),
 );
 
 for (const [name, reads, text] of [
@@ -66,7 +66,7 @@ for (const [name, reads, text] of [
 ]) {
   defineScreenshot(`progress-${name}`, DEMO, async (page) => {
     await setPreviewOptions(page, { reads });
-    await openProgress(page);
+    await openTab(page, "Progress");
     await page.getByRole("button", { name: text }).first().waitFor();
   });
 }

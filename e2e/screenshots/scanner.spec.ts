@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { PreviewOptions } from "../../dev/previewOptions";
+import { fillFields, pressButton, searchFoods } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
-import { fillFields, pressButton, searchFoods } from "../support/foodsTab";
 import { scanBarcode } from "../support/preview";
 
 const UNKNOWN_BARCODE = "4006381333931";

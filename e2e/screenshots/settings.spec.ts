@@ -1,13 +1,13 @@
+import { pressButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
+import { openSetting, openTab } from "../support/navigation";
 import { pickDateTime, resumeApp, setPreviewOptions } from "../support/preview";
-import { openSetting, turnOnReminders } from "../support/settingsSteps";
+import { turnOnReminders } from "../support/settingsSteps";
 
-defineScreenshot("settings", { demo: "1" }, (page) =>
-  page.getByRole("tab", { name: "Settings" }).click(),
-);
+defineScreenshot("settings", { demo: "1" }, (page) => openTab(page, "Settings"));
 
 defineScreenshot("settings-end", { demo: "1" }, async (page) => {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await page.getByText("About Gramleaf").scrollIntoViewIfNeeded();
 });
 
@@ -19,8 +19,8 @@ defineScreenshot("settings-goals", { demo: "1" }, async (page) => {
 defineScreenshot("settings-goals-discard", { demo: "1" }, async (page) => {
   await openSetting(page, "Daily goals");
   await page.getByRole("textbox", { name: "Protein" }).fill("1500");
-  await page.getByRole("button", { name: "Save goals" }).click();
-  await page.getByRole("button", { name: "Back" }).click();
+  await pressButton(page, "Save goals");
+  await pressButton(page, "Back");
   await page.getByText("Discard your changes?").waitFor();
 });
 
@@ -30,7 +30,7 @@ defineScreenshot("settings-profile", { demo: "1", units: "us" }, async (page) =>
 });
 
 defineScreenshot("settings-profile-incomplete", { reset: "1" }, async (page) => {
-  await page.getByRole("button", { name: "Skip" }).click();
+  await pressButton(page, "Skip");
   await openSetting(page, "Profile");
   await page.getByText("Save profile").waitFor();
 });
@@ -64,7 +64,7 @@ defineScreenshot(
   { demo: "empty", notifications: "blocked" },
   async (page) => {
     await turnOnReminders(page);
-    await page.getByRole("button", { name: /^End/ }).click();
+    await pressButton(page, /^End/);
     await pickDateTime(page, "07:00");
     await page.getByText("The end can’t be before the start").waitFor();
   },

@@ -1,14 +1,9 @@
+import { pressFirstButton, scrollDown } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
 import { setPreviewOptions } from "../support/preview";
 
 const DEMO = { demo: "1" };
-const press = (page, name) => page.getByRole("button", { name }).first().click();
 const waitForSheet = (page, name) => page.getByRole("dialog", { name }).waitFor();
-
-async function scrollDown(page, distance) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, distance);
-}
 
 defineScreenshot("today-filled", DEMO, (page) => page.getByText("kcal left").waitFor());
 
@@ -30,7 +25,7 @@ defineScreenshot("today-meals", DEMO, async (page) => {
 });
 
 defineScreenshot("today-past-day", DEMO, async (page) => {
-  await press(page, /^Tuesday, January 5/);
+  await pressFirstButton(page, /^Tuesday, January 5/);
   await page.getByText("Tue, Jan 5").waitFor();
 });
 
@@ -43,12 +38,12 @@ defineScreenshot("today-error", { ...DEMO, reads: "fail" }, (page) =>
 );
 
 defineScreenshot("today-calendar", DEMO, async (page) => {
-  await press(page, "Today, open calendar");
+  await pressFirstButton(page, "Today, open calendar");
   await waitForSheet(page, "Go to a day");
 });
 
 defineScreenshot("today-meal-menu", DEMO, async (page) => {
-  await press(page, "Breakfast options");
+  await pressFirstButton(page, "Breakfast options");
   await waitForSheet(page, "Breakfast");
 });
 
@@ -58,44 +53,44 @@ for (const [name, action, title] of [
   ["save", "Save as a meal", "Save as a meal"],
 ]) {
   defineScreenshot(`today-meal-${name}`, DEMO, async (page) => {
-    await press(page, "Breakfast options");
-    await press(page, action);
+    await pressFirstButton(page, "Breakfast options");
+    await pressFirstButton(page, action);
     await waitForSheet(page, title);
   });
 }
 
 defineScreenshot("today-undo", DEMO, async (page) => {
-  await press(page, "Breakfast options");
-  await press(page, "Clear Breakfast");
+  await pressFirstButton(page, "Breakfast options");
+  await pressFirstButton(page, "Clear Breakfast");
   await page.getByRole("button", { name: "Undo" }).waitFor();
 });
 
 defineScreenshot("day-detail", DEMO, async (page) => {
-  await press(page, /Show day details/);
+  await pressFirstButton(page, /Show day details/);
   await page.getByText("Protein by meal").waitFor();
 });
 
 defineScreenshot("day-detail-empty", { demo: "empty" }, async (page) => {
-  await press(page, /Show day details/);
+  await pressFirstButton(page, /Show day details/);
   await page.getByText(/^Log a food to see/).waitFor();
 });
 
 defineScreenshot("entry-edit", DEMO, async (page) => {
-  await press(page, /kcal, .* protein$/);
+  await pressFirstButton(page, /kcal, .* protein$/);
   await page.getByText("Edit entry").waitFor();
 });
 
 defineScreenshot("entry-edit-discard", DEMO, async (page) => {
-  await press(page, /kcal, .* protein$/);
-  await press(page, "Increase quantity");
-  await press(page, "Back");
+  await pressFirstButton(page, /kcal, .* protein$/);
+  await pressFirstButton(page, "Increase quantity");
+  await pressFirstButton(page, "Back");
   await waitForSheet(page, "Discard your changes?");
 });
 
 async function openFood(page, query, name) {
-  await press(page, "Add food");
+  await pressFirstButton(page, "Add food");
   await page.getByRole("searchbox").fill(query);
-  await press(page, name);
+  await pressFirstButton(page, name);
   await page.getByLabel("Quantity", { exact: true }).waitFor();
 }
 
@@ -109,7 +104,7 @@ defineScreenshot("food-detail-invalid", DEMO, async (page) => {
 defineScreenshot("food-detail-full-disk", DEMO, async (page) => {
   await openFood(page, "milk", /^Milk/);
   await setPreviewOptions(page, { writes: "full" });
-  await press(page, /^Log \d/);
+  await pressFirstButton(page, /^Log \d/);
   await page.getByText(/storage is full/).waitFor();
 });
 

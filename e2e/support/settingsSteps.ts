@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { openSetting } from "./navigation";
 
 /** Fills the body fields with a moderately active man of 30 years, 180 cm and 80 kg. */
 export async function enterBody(page: Page) {
@@ -7,11 +8,6 @@ export async function enterBody(page: Page) {
   await page.getByRole("textbox", { name: "Height" }).fill("180");
   await page.getByRole("textbox", { name: "Weight" }).fill("80");
   await page.getByRole("radio", { name: "Moderate" }).click();
-}
-
-export async function openSetting(page: Page, rowTitle: string) {
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await page.getByRole("button", { name: new RegExp(`^${rowTitle}`) }).click();
 }
 
 export async function turnOnReminders(page: Page) {
