@@ -5,6 +5,9 @@ import { ensureDirectory } from "./directories";
 import { replaceFile } from "./replaceFile";
 import { openSqliteFile } from "./sqliteConnection";
 
+/** The wording of SQLITE_CORRUPT, of FTS5 and of the JSON functions. expo-sqlite exposes no code. */
+const CORRUPTION_MESSAGE = /malformed|corrupt/i;
+
 export interface BundledCatalog {
   /** The bundler's asset id of the SQLite file. */
   asset: number;
@@ -27,12 +30,24 @@ async function copyAsset({ asset, byteCount }: BundledCatalog, destination: File
   }
 }
 
+/** Deletes `file` when a query finds it corrupt, so that the next launch installs it again. */
+function deleteOnCorruption(connection: SqlConnection, file: File): SqlConnection {
+  return {
+    ...connection,
+    queryRows: (sql, parameters) =>
+      connection.queryRows(sql, parameters).catch((error: unknown) => {
+        if (CORRUPTION_MESSAGE.test(String(error)) && file.exists) file.delete();
+        throw error;
+      }),
+  };
+}
+
 /** expo-sqlite has no read-only flag, and opens any file without reading it. */
 async function openReadOnly(file: File): Promise<SqlConnection> {
   const connection = await openSqliteFile(file);
   try {
     await connection.executeScript("PRAGMA query_only = ON; SELECT count(*) FROM sqlite_schema");
-    return connection;
+    return deleteOnCorruption(connection, file);
   } catch (error) {
     await connection.close();
     throw error;

@@ -104,6 +104,21 @@ describe("catalog", () => {
     expect(await readFoodNameAtLaunch(catalog)).toBe("oats");
   });
 
+  test("is installed again after a query finds a corrupt page", async () => {
+    const catalog = bundleCatalog("oats");
+    await readFoodNameAtLaunch(catalog);
+    const [file] = getCatalogDirectory().list();
+    file.write((await file.bytes()).fill(1, 4096));
+    await expect(readFoodNameAtLaunch(catalog)).rejects.toThrow("malformed");
+    expect(await readFoodNameAtLaunch(catalog)).toBe("oats");
+  });
+
+  test("is kept after a query fails for another reason", async () => {
+    const connection = await createDatabaseService(bundleCatalog("oats")).openCatalog();
+    await expect(connection.queryRows("SELECT kcal FROM foods")).rejects.toThrow("no such column");
+    expect(listCatalogNames()).toEqual(["hash-oats.db"]);
+  });
+
   test("rejects a short copy and keeps no file", async () => {
     const catalog = bundleCatalog("oats");
     jest.spyOn(File.prototype, "copy").mockImplementation(async (target) => target.write("abc"));
@@ -118,7 +133,7 @@ describe("catalog", () => {
 
   test("is opened with the option that prevents the crash on closing FTS5", async () => {
     await readFoodNameAtLaunch(bundleCatalog("oats"));
-    expect(openDatabaseAsync.mock.calls[0][1]).toEqual({
+    expect(openDatabaseAsync.mock.calls[0][1]).toMatchObject({
       finalizeUnusedStatementsBeforeClosing: false,
     });
   });
@@ -140,6 +155,11 @@ describe("user database", () => {
     await databases.openCatalog();
     const connection = await databases.openUserDatabase();
     expect(await connection.queryRows("SELECT kcal FROM entries")).toEqual([{ kcal: 190 }]);
+  });
+
+  test("is opened without a native connection that an earlier session shares", async () => {
+    await createUserDatabase();
+    expect(openDatabaseAsync.mock.calls[0][1]).toMatchObject({ useNewConnection: true });
   });
 
   test("is copied into the directory that backups exclude", async () => {

@@ -5,6 +5,9 @@ import type { SqlConnection, SqlRow } from "../sql";
 const OPEN_OPTIONS = {
   // By default, closing finalizes FTS5's own statements, and SQLite then crashes freeing them again.
   finalizeUnusedStatementsBeforeClosing: false,
+  // A recreated Android activity opens the file again. By default both objects would share one
+  // native connection, which the garbage collection of the first one destroys.
+  useNewConnection: true,
 };
 
 /**
