@@ -1,12 +1,14 @@
-import { useRef } from "react";
+import { useId, useRef } from "react";
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
+import { isStrayTap } from "./isStrayTap";
 
 const DOUBLE_TAP_WINDOW_MS = 500;
 
@@ -29,9 +31,13 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps) {
+  const controlId = useId();
   const lastPressTime = useRef(-Infinity);
 
-  function handlePress() {
+  function handlePress(event?: GestureResponderEvent) {
+    // A press by a screen reader or a keyboard has no touch.
+    const touch = event?.nativeEvent?.changedTouches?.[0];
+    if (touch && isStrayTap(touch, controlId)) return;
     const time = performance.now();
     if (ignoresDoubleTap && time - lastPressTime.current < DOUBLE_TAP_WINDOW_MS) return;
     lastPressTime.current = time;
