@@ -17,6 +17,15 @@ test("the splash screen is hidden once the diary is ready", async () => {
   expect(services.hideSplashScreen).toHaveBeenCalled();
 });
 
+test("the chosen theme is passed on to the system's dialogs", async () => {
+  const { services } = await renderApp();
+
+  await press("Settings", "tab");
+  await press("Dark", "radio");
+
+  expect(services.setNativeTheme).toHaveBeenLastCalledWith("dark");
+});
+
 test("the diary opens while the catalog is still opening", async () => {
   await renderApp({ openCatalog: () => new Promise(() => undefined) });
 

@@ -76,8 +76,11 @@ function Startup() {
 function Diary() {
   // Keeps the goals current during onboarding too, so that Today opens with the saved ones.
   useGoalHistory();
+  const { setNativeTheme } = useServices();
+  const { theme } = useFlags();
+  useEffect(() => setNativeTheme(theme), [setNativeTheme, theme]);
   return (
-    <ThemeProvider choice={useFlags().theme}>
+    <ThemeProvider choice={theme}>
       <ErrorBoundary
         renderFallback={(error, retry) => (
           <RecoveryScreen cause="crash" error={error} onRetry={retry} />

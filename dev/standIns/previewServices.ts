@@ -31,5 +31,6 @@ export const previewServices: Services = {
   createId: () => crypto.getRandomValues(new Uint32Array(4)).join("-"),
   openSystemSettings,
   hideSplashScreen: () => document.getElementById("splash")?.remove(),
+  setNativeTheme: () => undefined,
   addResumeListener: resumeEvent.addListener,
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { Flags } from "@/domain/flags";
 import type { MealTemplate } from "@/domain/mealTemplate";
 import type { DecimalSeparator } from "@/domain/numbers";
 import type { CameraService } from "./camera";
@@ -55,6 +56,8 @@ export interface Services {
   createId(): string;
   openSystemSettings(): Promise<void>;
   hideSplashScreen(): void;
+  /** Applies the chosen theme to what the system draws: dialogs, menus and scroll indicators. */
+  setNativeTheme(theme: Flags["theme"]): void;
   /** Calls `listener` on each return to the foreground. Returns the function that removes it. */
   addResumeListener(listener: () => void): () => void;
 }

@@ -33,6 +33,7 @@ export function createFakeServices(options = {}) {
     appVersion: "1.2.3",
     openSystemSettings: jest.fn(async () => undefined),
     hideSplashScreen: jest.fn(),
+    setNativeTheme: jest.fn(),
     addResumeListener(listener) {
       resumeListeners.add(listener);
       return () => resumeListeners.delete(listener);

@@ -3,7 +3,7 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import * as SplashScreen from "expo-splash-screen";
-import { AppState, Linking, Platform } from "react-native";
+import { Appearance, AppState, Linking, Platform } from "react-native";
 import type { MealTemplate } from "@/domain/mealTemplate";
 import type { Services } from "../services";
 import { AndroidDateTimePicker } from "./AndroidDateTimePicker";
@@ -49,6 +49,8 @@ export function createDeviceServices({ catalog, mealTemplates }: BundledAssets):
     createId: randomUUID,
     openSystemSettings: () => Linking.openSettings(),
     hideSplashScreen: SplashScreen.hide,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
     addResumeListener,
   };
 }
