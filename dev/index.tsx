@@ -1,6 +1,6 @@
 // The entry of the browser preview: the same App as on the phone, with stand-ins for the device.
 import { registerRootComponent } from "expo";
-import { TextInput } from "react-native";
+import { AccessibilityInfo, TextInput } from "react-native";
 import { App } from "@/App";
 import { loadDemoData } from "./demo/loadDemoData";
 import { previewControls } from "./previewControls";
@@ -13,6 +13,8 @@ import { installTextScale } from "./textScale";
 
 // BottomSheetTextInput calls this on blur, and react-native-web has only its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+// react-native-web has only the version without options.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 // A browser scrolls to the field of a sheet that is still sliding in, and a phone does not.
 HTMLInputElement.prototype.focus = function focus() {

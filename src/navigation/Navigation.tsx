@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { ToastHost } from "@/components/feedback/ToastHost";
+import { SheetHost } from "@/components/layout/SheetHost";
 import { useTheme } from "@/theme/ThemeContext";
 import { RootNavigator } from "./RootNavigator";
 
@@ -10,9 +10,9 @@ export function Navigation() {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <NavigationContainer theme={theme}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,5 +1,5 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { TextButton } from "../buttons/TextButton";
@@ -15,7 +15,7 @@ interface MessageBarProps {
 /** The dark bar of a toast or a running total. Screen readers announce its message. */
 export function MessageBar({ icon, message, onUndo }: MessageBarProps) {
   const styles = useStyles();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.bar}>
       <Icon name={icon} size={18} color="onInverse" />

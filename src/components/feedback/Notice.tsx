@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTheme } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { TONES } from "@/theme/tones";
@@ -20,6 +21,7 @@ export function Notice({ tone, icon, title, message, children }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isAlert = tone !== "primary";
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join(". ") : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon
@@ -33,7 +35,7 @@ export function Notice({ tone, icon, title, message, children }: NoticeProps) {
             {title}
           </AppText>
         ) : null}
-        <AppText variant="caption" role={isAlert ? "alert" : undefined} aria-live="polite">
+        <AppText variant="caption" role={isAlert ? "alert" : undefined}>
           {message}
         </AppText>
         {children}

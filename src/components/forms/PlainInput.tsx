@@ -1,6 +1,12 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { use, type Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type FocusEvent,
+  type TextInputProps,
+} from "react-native";
 import { useTheme } from "@/theme/ThemeContext";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
 import { FONT_FAMILIES } from "@/theme/typography";
@@ -14,11 +20,20 @@ interface PlainInputProps extends TextInputProps {
 }
 
 /** A themed text input with no frame. Inside a sheet, it lifts the sheet above the keyboard. */
-export function PlainInput({ numeric, style, ...props }: PlainInputProps) {
+export function PlainInput({ numeric, style, onFocus, ...props }: PlainInputProps) {
   const { colors, scheme } = useTheme();
   const Input = use(SheetContext)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
+
+  function handleFocus(event: FocusEvent) {
+    // iOS applies `selectTextOnFocus` to a tap and to `focus()`, but not to `autoFocus`.
+    if (Platform.OS === "ios" && numeric && props.autoFocus) {
+      (event.currentTarget as TextInput).setSelection(0, props.value?.length ?? 0);
+    }
+    onFocus?.(event);
+  }
+
   return (
     <Input
       inputMode={numeric && NUMERIC_INPUT_MODES[numeric]}
@@ -28,6 +43,7 @@ export function PlainInput({ numeric, style, ...props }: PlainInputProps) {
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
       {...props}
+      onFocus={handleFocus}
       style={[styles.input, { color: colors.text }, style]}
     />
   );

@@ -8,11 +8,13 @@ import {
 import { createContext, useEffect, useRef, type ReactNode } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { IconButton } from "../buttons/IconButton";
 import { AppText } from "../typography/AppText";
 import { Row } from "./Row";
+import { useBackdropRegistration } from "./SheetHost";
 
 /** True inside a sheet, where a text input must report its focus to the sheet. */
 export const SheetContext = createContext(false);
@@ -25,6 +27,7 @@ interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
+  useBackdropRegistration();
   return (
     <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
@@ -44,11 +47,17 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
+  useAnnouncement(title);
 
   useEffect(() => {
+    const modal = sheet.current;
     Keyboard.dismiss();
-    sheet.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      // The library leaves a sheet on screen if it unmounts before its opening animation starts.
+      modal?.dismiss();
+    };
   }, []);
 
   useEffect(() => {
