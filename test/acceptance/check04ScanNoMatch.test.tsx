@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createTestCatalog } from "../helpers/createTestCatalog";
-import { fillFields } from "../helpers/foodsTab";
-import { press, renderApp } from "../helpers/renderApp";
+import { fillFields, press, renderApp } from "../helpers/renderApp";
 import { scanBarcode, UNKNOWN_BARCODE } from "../helpers/scanner";
 
 test("an unknown barcode becomes a custom food that the next scan opens", async () => {

@@ -1,11 +1,11 @@
+import { openSetting } from "@test/helpers/navigation";
 import { screen } from "@testing-library/react-native";
 import { listPendingTimes } from "@test/helpers/reminders";
 import { press, renderApp, typeInto } from "@test/helpers/renderApp";
 
 test("reaching a goal of 1000 ml cancels the rest of today's reminders", async () => {
   const { services } = await renderApp({ now: "2027-01-08T12:41" });
-  await press("Settings", "tab");
-  await press(/^Water goal/);
+  await openSetting("Water goal");
   await typeInto("Each day", "1000");
   await press("Save goal");
   await press(/^Reminders/);

@@ -1,5 +1,5 @@
 import net from "node:net";
-import { createEntryRepo } from "@/db/repositories/entryRepo";
+import { listEntries } from "../helpers/logFood";
 import { press, renderApp, typeInto } from "../helpers/renderApp";
 import { scanBarcode } from "../helpers/scanner";
 import { loadStarterAssets } from "../helpers/starterAssets";
@@ -34,7 +34,7 @@ test("a fresh install searches, scans and logs with no network call", async () =
   await scanBarcode(CHEERIOS_UPC, "upc_a");
   await press(/^Log \d+ kcal/);
 
-  expect(await createEntryRepo(store).listEntries("2027-01-08")).toMatchObject([
+  expect(await listEntries(store, "2027-01-08")).toMatchObject([
     { name: "Banana" },
     { brand: "Cheerios", referenceNutrients: { kcal: 359, protein: 12.8 } },
   ]);

@@ -1,3 +1,4 @@
+import { openSetting } from "../helpers/navigation";
 import { screen } from "@testing-library/react-native";
 import { OATS } from "../helpers/foods";
 import { listEntries, logFood } from "../helpers/logFood";
@@ -5,8 +6,7 @@ import { press, renderApp, typeInto } from "../helpers/renderApp";
 
 test("the typed confirmation returns to onboarding and no entries remain", async () => {
   const { store } = await renderApp({ seed: (store) => logFood(store, OATS) });
-  await press("Settings", "tab");
-  await press(/^Your data/);
+  await openSetting("Your data");
   await press("Delete all data");
 
   await typeInto("Type DELETE to confirm", "DELETE");

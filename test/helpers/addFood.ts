@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createEntryRepo } from "@/db/repositories/entryRepo";
-import { formatAmount, getServingAmount } from "@/domain/amount";
-import { createFoodDraft } from "@/domain/entry";
+import { formatAmount } from "@/domain/amount";
 import { createTestCatalog } from "./createTestCatalog";
+import { createDrafts } from "./foods";
 import { listEntries } from "./logFood";
 import { flushUpdates, press, renderApp, typeInto } from "./renderApp";
 
@@ -13,9 +13,6 @@ export async function openAddFood({ text, ...options } = {}) {
   if (text) await typeInto("Search foods", text);
   return app;
 }
-
-export const createDrafts = (foods) =>
-  foods.map((food) => createFoodDraft({ food, amount: getServingAmount(food) }));
 
 export const logFoods = (store, foods, date = "2027-01-07") =>
   createEntryRepo(store).logEntries({ date, meal: "lunch", drafts: createDrafts(foods) });

@@ -6,6 +6,7 @@ import { createFoodDraft } from "@/domain/entry";
 import { createTestCatalog } from "./createTestCatalog";
 import { createTestStore } from "./createTestStore";
 import { createTestFood } from "./foods";
+import { saveCustomFood } from "./ownFoods";
 
 /** A food whose id is its name. */
 export const createNamedFood = (name, fields) => createTestFood({ id: name, name, ...fields });
@@ -20,10 +21,7 @@ export async function createSearchFixture(foods) {
     userFoodRepo,
     searchNames: async (query) => (await foodRepo.searchFoods(query)).map(({ food }) => food.name),
     saveCustomFood: (name, fields) =>
-      userFoodRepo.saveFood({
-        ...createNamedFood(name, { id: `custom ${name}`, source: "custom" }),
-        ...{ replacesFoodId: null, isFavorite: false, deletedAt: null, ...fields },
-      }),
+      saveCustomFood(store, createNamedFood(name, { id: `custom ${name}`, ...fields })),
     logFood: (food, amount = getServingAmount(food)) =>
       createEntryRepo(store).logEntries({
         drafts: [createFoodDraft({ food, amount })],

@@ -7,16 +7,13 @@ import { createRecipeRepo } from "@/db/repositories/recipeRepo";
 import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
 import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
 import { createWaterRepo } from "@/db/repositories/waterRepo";
-import { getServingAmount } from "@/domain/amount";
-import { createFoodDraft, createQuickDraft } from "@/domain/entry";
+import { createQuickDraft } from "@/domain/entry";
 import { DEFAULT_GOALS } from "@/domain/goals";
 import { createNutrients } from "@/domain/nutrients";
-import { EGG, OATS, WEIGHTLESS_BAR } from "./foods";
+import { createDrafts, createUserFood, EGG, OATS, WEIGHTLESS_BAR } from "./foods";
 import { logFood } from "./logFood";
 
-export const DRAFTS = [OATS, EGG].map((food) =>
-  createFoodDraft({ food, amount: getServingAmount(food) }),
-);
+export const DRAFTS = createDrafts([OATS, EGG]);
 
 export const ONBOARDING_RESULT = {
   profile: {
@@ -55,7 +52,7 @@ export function createImportRequest(date) {
 /** Writes at least one record to every table, and changes flags. */
 export async function fillDiary(store) {
   const date = "2027-01-08";
-  const ownBar = { ...WEIGHTLESS_BAR, replacesFoodId: null, isFavorite: true, deletedAt: null };
+  const ownBar = createUserFood(WEIGHTLESS_BAR, { isFavorite: true });
   await createProfileRepo(store).completeOnboarding(ONBOARDING_RESULT);
   await createUserFoodRepo(store).saveFood(ownBar);
   await createEntryRepo(store).logEntries({

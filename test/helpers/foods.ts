@@ -1,3 +1,5 @@
+import { getServingAmount } from "@/domain/amount";
+import { createFoodDraft } from "@/domain/entry";
 import { createNutrients } from "@/domain/nutrients";
 
 export function createTestFood(overrides = {}) {
@@ -60,3 +62,13 @@ export const WEIGHTLESS_BAR = createTestFood({
   portions: [{ label: "1 bar", baseAmount: null }],
   referenceNutrients: createNutrients({ kcal: 210, protein: 12, carb: 22, fat: 8 }),
 });
+
+/** `food` as a row of the user database. */
+export function createUserFood(food, overrides) {
+  return { replacesFoodId: null, isFavorite: false, deletedAt: null, ...food, ...overrides };
+}
+
+/** One serving of each food. */
+export function createDrafts(foods) {
+  return foods.map((food) => createFoodDraft({ food, amount: getServingAmount(food) }));
+}

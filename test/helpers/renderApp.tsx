@@ -72,3 +72,7 @@ export async function resumeAt(services, time) {
   act(() => services.emitResume());
   await flushUpdates();
 }
+
+export async function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) await typeInto(label, text);
+}

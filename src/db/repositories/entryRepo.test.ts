@@ -1,15 +1,13 @@
 import { createTestStore } from "@test/helpers/createTestStore";
-import { EGG, OATS } from "@test/helpers/foods";
+import { createDrafts, EGG, OATS } from "@test/helpers/foods";
 import { listEntries, logFood } from "@test/helpers/logFood";
-import { getServingAmount } from "@/domain/amount";
-import { createFoodDraft } from "@/domain/entry";
 import { createEntryRepo } from "./entryRepo";
 
 const TEMPLATE_REQUEST = {
   date: "2027-01-08",
   meal: "breakfast",
   template: { templateId: "oats-and-egg", name: "Oats and egg" },
-  drafts: [OATS, EGG].map((food) => createFoodDraft({ food, amount: getServingAmount(food) })),
+  drafts: createDrafts([OATS, EGG]),
 };
 
 let store;

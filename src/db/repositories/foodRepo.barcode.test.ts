@@ -8,14 +8,15 @@ beforeEach(async () => {
   fixture = await createSearchFixture([OATS, { ...COLA, gtins: [COLA.gtin, SECOND_GTIN] }]);
 });
 
-const scan = async (code) => (await fixture.findFoodByBarcode(normalizeBarcode(code)))?.food;
+const findScannedFood = async (code) =>
+  (await fixture.findFoodByBarcode(normalizeBarcode(code)))?.food;
 
 test("a barcode finds its product", async () => {
-  expect(await scan("04963406")).toEqual(COLA);
+  expect(await findScannedFood("04963406")).toEqual(COLA);
 });
 
 test("a product has the barcode that matched", async () => {
-  expect(await scan(SECOND_GTIN)).toEqual({ ...COLA, gtin: SECOND_GTIN });
+  expect(await findScannedFood(SECOND_GTIN)).toEqual({ ...COLA, gtin: SECOND_GTIN });
 });
 
 test("an unknown barcode finds nothing", async () => {
@@ -24,24 +25,24 @@ test("an unknown barcode finds nothing", async () => {
 
 test("a custom food wins over the catalog", async () => {
   await fixture.saveCustomFood("My cola", { gtin: COLA.gtin });
-  expect((await scan(COLA.gtin)).name).toBe("My cola");
+  expect((await findScannedFood(COLA.gtin)).name).toBe("My cola");
 });
 
 test("a deleted custom food gives its barcode back to the catalog", async () => {
   await fixture.saveCustomFood("My cola", { gtin: COLA.gtin, replacesFoodId: COLA.id });
   await fixture.userFoodRepo.setDeleted("custom My cola", true);
-  expect(await scan(COLA.gtin)).toEqual(COLA);
+  expect(await findScannedFood(COLA.gtin)).toEqual(COLA);
 });
 
 test("an edited copy wins for every barcode of its original", async () => {
   await fixture.saveCustomFood("My cola", { gtin: COLA.gtin, replacesFoodId: COLA.id });
-  expect(await scan(SECOND_GTIN)).toMatchObject({ name: "My cola", gtin: SECOND_GTIN });
+  expect(await findScannedFood(SECOND_GTIN)).toMatchObject({ name: "My cola", gtin: SECOND_GTIN });
 });
 
 test("a logged product is found when the catalog fails", async () => {
   await fixture.logFood(COLA);
   await fixture.closeCatalog();
-  expect(await scan(COLA.gtin)).toMatchObject(COLA);
+  expect(await findScannedFood(COLA.gtin)).toMatchObject(COLA);
 });
 
 test("search looks up the digits of a barcode", async () => {

@@ -1,20 +1,18 @@
-import { getServingAmount } from "@/domain/amount";
-import { createFoodDraft } from "@/domain/entry";
 import { DEFAULT_GOALS } from "@/domain/goals";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
 import { createTestStore } from "@test/helpers/createTestStore";
 import { CHICKEN, COLA, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import { logFood } from "@test/helpers/logFood";
 import { CHICKEN_PLATE, logIntake } from "@test/helpers/meals";
+import { saveCustomFood } from "@test/helpers/ownFoods";
 import { loadStarterAssets } from "@test/helpers/starterAssets";
-import { createEntryRepo } from "./entryRepo";
 import { createSuggestionRepo } from "./suggestionRepo";
-import { createUserFoodRepo } from "./userFoodRepo";
 
 const SLOT = { date: "2027-01-08", meal: "lunch" };
 
 const openStore = () => createTestStore({ openCatalog: createTestCatalog([CHICKEN, COLA]) });
 
-const suggest = (store, meal = SLOT.meal) =>
+const getSuggestions = (store, meal = SLOT.meal) =>
   createSuggestionRepo(store, [CHICKEN_PLATE]).getSuggestions({
     ...SLOT,
     meal,
@@ -22,22 +20,7 @@ const suggest = (store, meal = SLOT.meal) =>
   });
 
 const listFoodNames = async (store, meal) =>
-  (await suggest(store, meal)).foods.map(({ food }) => food.name);
-
-const saveOwnFood = (store, food) =>
-  createUserFoodRepo(store).saveFood({
-    replacesFoodId: null,
-    isFavorite: false,
-    deletedAt: null,
-    ...food,
-    source: "custom",
-  });
-
-const logFood = (store, food) =>
-  createEntryRepo(store).logEntries({
-    ...SLOT,
-    drafts: [createFoodDraft({ food, amount: getServingAmount(food) })],
-  });
+  (await getSuggestions(store, meal)).foods.map(({ food }) => food.name);
 
 test("a catalog food that is not suggestible is left out", async () => {
   expect(await listFoodNames(await openStore())).toEqual([CHICKEN.name]);
@@ -45,21 +28,26 @@ test("a catalog food that is not suggestible is left out", async () => {
 
 test("a recent food is eligible even if it is not suggestible", async () => {
   const store = await openStore();
-  await logFood(store, COLA);
+  await logFood(store, COLA, SLOT);
 
   expect(await listFoodNames(store)).toContain(COLA.name);
 });
 
 test("a food that is both recent and suggestible appears once", async () => {
   const store = await openStore();
-  await logFood(store, CHICKEN);
+  await logFood(store, CHICKEN, SLOT);
 
   expect(await listFoodNames(store)).toEqual([CHICKEN.name]);
 });
 
-test("an edited copy takes the place of its catalog food", async () => {
+test("an edited copy replaces its catalog food", async () => {
   const store = await openStore();
-  await saveOwnFood(store, { ...CHICKEN, id: "copy", name: "Fillet", replacesFoodId: CHICKEN.id });
+  await saveCustomFood(store, {
+    ...CHICKEN,
+    id: "copy",
+    name: "Fillet",
+    replacesFoodId: CHICKEN.id,
+  });
 
   expect(await listFoodNames(store)).toEqual(["Fillet"]);
 });
@@ -73,16 +61,16 @@ test("a dish that is suggested as a template is not repeated as a food", async (
 
 test("a deleted own food is left out", async () => {
   const store = await openStore();
-  await saveOwnFood(store, { ...WEIGHTLESS_BAR, deletedAt: "2027-01-01T00:00:00.000Z" });
+  await saveCustomFood(store, { ...WEIGHTLESS_BAR, deletedAt: "2027-01-01T00:00:00.000Z" });
 
   expect(await listFoodNames(store)).toEqual([CHICKEN.name]);
 });
 
 test("own foods are suggested when the catalog is unavailable", async () => {
   const store = await createTestStore();
-  await saveOwnFood(store, WEIGHTLESS_BAR);
+  await saveCustomFood(store, WEIGHTLESS_BAR);
 
-  expect(await suggest(store)).toMatchObject({
+  expect(await getSuggestions(store)).toMatchObject({
     isCatalogUnavailable: true,
     templates: [],
     foods: [{ food: { name: WEIGHTLESS_BAR.name }, totals: { kcal: 210 } }],
@@ -94,14 +82,14 @@ test("only the requested day's entries count as intake", async () => {
   await logIntake(store, "2027-01-07", { kcal: 900, protein: 50 });
   await logIntake(store, SLOT.date, { kcal: 500, protein: 20, fat: 80 });
 
-  const { needs } = await suggest(store);
+  const { needs } = await getSuggestions(store);
 
   expect(needs.remaining).toEqual({ kcal: 1500, protein: 100, carb: 220, fat: 0 });
 });
 
 describe("on the starter catalog", () => {
   test("an empty morning gets five foods, and no lunch or dinner dish", async () => {
-    const { foods } = await suggest(await createTestStore(loadStarterAssets()), "breakfast");
+    const { foods } = await getSuggestions(await createTestStore(loadStarterAssets()), "breakfast");
 
     expect(foods.map(({ food }) => food.name)).toEqual(
       Array(5).fill(expect.stringMatching(/egg|yogurt|milk|shake|bar/i)),
@@ -112,7 +100,7 @@ describe("on the starter catalog", () => {
     const store = await createTestStore(loadStarterAssets());
     await logIntake(store, SLOT.date, { kcal: 2400, protein: 130, carb: 280, fat: 80 });
 
-    const { foods } = await suggest(store, "snack");
+    const { foods } = await getSuggestions(store, "snack");
 
     expect(foods.map(({ totals }) => totals.kcal <= 100)).toEqual(Array(5).fill(true));
   });

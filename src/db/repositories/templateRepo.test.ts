@@ -20,13 +20,14 @@ const EDITED_EGG = {
 };
 
 const openStore = () => createTestStore({ openCatalog: createTestCatalog() });
-const resolve = (store, templates) => createTemplateRepo(store).resolveTemplates(templates);
+const resolveTemplates = (store, templates) =>
+  createTemplateRepo(store).resolveTemplates(templates);
 
 test("the totals of each starter template equal the sum of the entries that it logs", async () => {
   const { openCatalog, mealTemplates } = loadStarterAssets();
   const store = await createTestStore({ openCatalog });
 
-  const templates = await resolve(store, mealTemplates);
+  const templates = await resolveTemplates(store, mealTemplates);
 
   expect(templates).toHaveLength(16);
   for (const { drafts, totals } of templates) {
@@ -38,7 +39,7 @@ test("the totals of each starter template equal the sum of the entries that it l
 test("a liquid component is measured in ml", async () => {
   const template = createTestTemplate({ items: [{ foodId: COLA.id, baseAmount: 200 }] });
 
-  const [{ drafts }] = await resolve(await openStore(), [template]);
+  const [{ drafts }] = await resolveTemplates(await openStore(), [template]);
 
   expect(drafts[0].amount).toEqual({ quantity: 200, unit: { label: "ml", baseAmount: 1 } });
 });
@@ -47,7 +48,7 @@ test("an edited copy replaces its component", async () => {
   const store = await openStore();
   await createUserFoodRepo(store).saveFood(EDITED_EGG);
 
-  const [{ totals }] = await resolve(store, [OATS_AND_EGGS]);
+  const [{ totals }] = await resolveTemplates(store, [OATS_AND_EGGS]);
 
   expect(totals.kcal).toBe(190 + 200);
 });
@@ -59,17 +60,17 @@ test.each([
   const store = await openStore();
   await createUserFoodRepo(store).saveFood({ ...EDITED_EGG, ...changes });
 
-  const [{ totals }] = await resolve(store, [OATS_AND_EGGS]);
+  const [{ totals }] = await resolveTemplates(store, [OATS_AND_EGGS]);
 
   expect(totals.kcal).toBe(333);
 });
 
 test("without the catalog, only a template whose foods were logged resolves", async () => {
   const store = await openStore();
-  const [{ drafts }] = await resolve(store, [CHICKEN_PLATE]);
+  const [{ drafts }] = await resolveTemplates(store, [CHICKEN_PLATE]);
   await createEntryRepo(store).logEntries({ ...SLOT, drafts });
 
-  const templates = await resolve({ ...store, catalog: Promise.resolve(null) }, [
+  const templates = await resolveTemplates({ ...store, catalog: Promise.resolve(null) }, [
     OATS_AND_EGGS,
     CHICKEN_PLATE,
   ]);

@@ -1,11 +1,11 @@
 import { createTestStore } from "@test/helpers/createTestStore";
-import { createTestFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import { createTestFood, createUserFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { listEntries, logFood } from "@test/helpers/logFood";
 import { GRAM } from "@/domain/amount";
 import { createEntryRepo } from "./entryRepo";
 import { createUserFoodRepo } from "./userFoodRepo";
 
-const OWN_BAR = { ...WEIGHTLESS_BAR, replacesFoodId: null, isFavorite: false, deletedAt: null };
+const OWN_BAR = createUserFood(WEIGHTLESS_BAR);
 const listNames = (items) => items.map(({ food }) => food.name);
 
 let store;

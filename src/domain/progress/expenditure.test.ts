@@ -5,7 +5,7 @@ import { estimateExpenditure } from "./expenditure";
 const PROFILE = { goalType: "lose", sex: "m", age: 30, heightCm: 180, activity: "moderate" };
 const FALLING_KG = createSequence(28, 81, -0.05);
 
-function estimate(overrides) {
+function estimateTestExpenditure(overrides) {
   return estimateExpenditure({
     dayTotals: createDayTotals(createSequence(28, 2000)),
     weights: createWeights(FALLING_KG),
@@ -17,7 +17,7 @@ function estimate(overrides) {
 }
 
 test("the measured value is the mean intake minus 7,700 kcal for each kg of slope", () => {
-  expect(estimate().estimate.measuredKcal).toBeCloseTo(2385);
+  expect(estimateTestExpenditure().estimate.measuredKcal).toBeCloseTo(2385);
 });
 
 test.each([
@@ -29,7 +29,7 @@ test.each([
   ["today", createDayTotals([...createSequence(28, 2000), 1500], "2027-01-08")],
   ["days before the window", createDayTotals([1500, ...createSequence(28, 2000)])],
 ])("%s never count as low intake", (_kind, dayTotals) => {
-  expect(estimate({ dayTotals }).estimate.meanIntakeKcal).toBe(2000);
+  expect(estimateTestExpenditure({ dayTotals }).estimate.meanIntakeKcal).toBe(2000);
 });
 
 test.each([
@@ -39,21 +39,27 @@ test.each([
 ])("a mistyped weight at index %d (%d kg) is ignored", (index, kg) => {
   const weights = createWeights(FALLING_KG.with(index, kg));
 
-  expect(estimate({ weights }).estimate.measuredKcal).toBeCloseTo(2385);
+  expect(estimateTestExpenditure({ weights }).estimate.measuredKcal).toBeCloseTo(2385);
 });
 
 test("two weights that cannot both be right give no estimate", () => {
-  expect(estimate({ weights: createWeights([80, 70], { step: 14 }) }).estimate).toBeNull();
+  expect(
+    estimateTestExpenditure({ weights: createWeights([80, 70], { step: 14 }) }).estimate,
+  ).toBeNull();
 });
 
 test("more weights give the measurement a larger share", () => {
-  const sparse = estimate({ weights: createWeights([81, 80.3], { step: 14 }) }).estimate;
+  const sparse = estimateTestExpenditure({
+    weights: createWeights([81, 80.3], { step: 14 }),
+  }).estimate;
 
-  expect(estimate().estimate.evidenceShare).toBeGreaterThan(sparse.evidenceShare);
+  expect(estimateTestExpenditure().estimate.evidenceShare).toBeGreaterThan(sparse.evidenceShare);
 });
 
 test("an incomplete profile starts from the value that the goal implies", () => {
-  expect(estimate({ profile: { ...PROFILE, sex: null } }).estimate.startingKcal).toBe(2500);
+  expect(
+    estimateTestExpenditure({ profile: { ...PROFILE, sex: null } }).estimate.startingKcal,
+  ).toBe(2500);
 });
 
 test.each([
@@ -61,7 +67,7 @@ test.each([
   [14, 14, "Needs two weights 14 days apart (yours span 13 days)"],
   [0, 0, "Needs 14 more fully logged days and two weights 14 days apart"],
 ])("%d logged days and %d daily weights: %s", (dayCount, weightCount, expected) => {
-  const result = estimate({
+  const result = estimateTestExpenditure({
     dayTotals: createDayTotals(createSequence(dayCount, 2000)),
     weights: createWeights(createSequence(weightCount, 80)),
   });

@@ -2,7 +2,7 @@ import { createDayTotals, createWeights } from "@test/helpers/series";
 import { DEFAULT_GOALS } from "../goals";
 import { summarizeWeeks } from "./weeklySummary";
 
-function summarize(overrides) {
+function summarizeTestWeeks(overrides) {
   return summarizeWeeks({
     range: { firstDay: "2026-12-23", lastDay: "2027-01-08" },
     dayTotals: [],
@@ -13,7 +13,7 @@ function summarize(overrides) {
 }
 
 test("weeks run from Monday, newest first", () => {
-  expect(summarize().map((week) => week.firstDay)).toEqual([
+  expect(summarizeTestWeeks().map((week) => week.firstDay)).toEqual([
     "2027-01-04",
     "2026-12-28",
     "2026-12-21",
@@ -21,11 +21,13 @@ test("weeks run from Monday, newest first", () => {
 });
 
 test("intake is averaged over logged days only", () => {
-  expect(summarize({ dayTotals: createDayTotals([1800, null, 2200]) })[0].averageKcal).toBe(2000);
+  expect(
+    summarizeTestWeeks({ dayTotals: createDayTotals([1800, null, 2200]) })[0].averageKcal,
+  ).toBe(2000);
 });
 
 test("there is no change across a week with no weight", () => {
-  const weeks = summarize({ weights: createWeights([80, 79], { step: 14 }) });
+  const weeks = summarizeTestWeeks({ weights: createWeights([80, 79], { step: 14 }) });
 
   expect(weeks.map(({ averageKg, changeKg }) => [averageKg, changeKg])).toEqual([
     [79, null],
@@ -36,7 +38,8 @@ test("there is no change across a week with no weight", () => {
 
 test("the oldest week compares with the week before the range", () => {
   expect(
-    summarize({ weights: createWeights([81, 80], { lastDay: "2026-12-23", step: 7 }) })[2].changeKg,
+    summarizeTestWeeks({ weights: createWeights([81, 80], { lastDay: "2026-12-23", step: 7 }) })[2]
+      .changeKg,
   ).toBe(-1);
 });
 
@@ -46,7 +49,7 @@ test("each day is judged by the goals that it had", () => {
     { ...DEFAULT_GOALS, kcal: 1500, effectiveDate: "2027-01-07" },
   ];
 
-  const [week] = summarize({ dayTotals: createDayTotals([2000, 2000]), goalHistory });
+  const [week] = summarizeTestWeeks({ dayTotals: createDayTotals([2000, 2000]), goalHistory });
 
   expect(week.onTargetDays).toEqual([false, false, true, false, false, false, false]);
 });

@@ -1,15 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
 import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
-import {
-  createDrafts,
-  logFoods,
-  listLoggedFoods,
-  listRowNames,
-  openAddFood,
-} from "@test/helpers/addFood";
+import { logFoods, listLoggedFoods, listRowNames, openAddFood } from "@test/helpers/addFood";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
-import { CHICKEN, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import { CHICKEN, createDrafts, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { listEntries } from "@test/helpers/logFood";
 import { flushUpdates, press, typeInto } from "@test/helpers/renderApp";
 

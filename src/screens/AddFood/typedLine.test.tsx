@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
 import {
-  createDrafts,
   getSearchField,
   listLoggedFoods,
   openAddFood,
   pressTwice,
   pressWhileLoading,
 } from "@test/helpers/addFood";
-import { CHICKEN } from "@test/helpers/foods";
+import { CHICKEN, createDrafts } from "@test/helpers/foods";
 import { listEntries } from "@test/helpers/logFood";
 import { press, typeInto } from "@test/helpers/renderApp";
 

@@ -1,3 +1,4 @@
+import { openSetting } from "@test/helpers/navigation";
 import { screen } from "@testing-library/react-native";
 import { OATS } from "@test/helpers/foods";
 import { logFood } from "@test/helpers/logFood";
@@ -14,8 +15,7 @@ async function openData(prepare) {
       await prepare?.(store, services);
     },
   });
-  await press("Settings", "tab");
-  await press(/^Your data/);
+  await openSetting("Your data");
   return app;
 }
 

@@ -1,8 +1,9 @@
+import { openFoodsTab } from "@test/helpers/navigation";
+import { listOwnFoods, saveCustomFood } from "@test/helpers/ownFoods";
 import { screen } from "@testing-library/react-native";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
 import { COLA, WEIGHTLESS_BAR } from "@test/helpers/foods";
-import { fillFields, listOwnFoods, openFoodsTab, saveCustomFood } from "@test/helpers/foodsTab";
-import { press, renderApp, typeInto } from "@test/helpers/renderApp";
+import { fillFields, press, renderApp, typeInto } from "@test/helpers/renderApp";
 import { scanBarcode, UNKNOWN_BARCODE } from "@test/helpers/scanner";
 
 const BAR = { ...WEIGHTLESS_BAR, gtin: UNKNOWN_BARCODE };

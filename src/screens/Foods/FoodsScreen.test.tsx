@@ -1,6 +1,7 @@
+import { openFoodsTab } from "@test/helpers/navigation";
+import { listOwnFoods, saveCustomFood } from "@test/helpers/ownFoods";
 import { screen } from "@testing-library/react-native";
-import { createTestFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
-import { listOwnFoods, openFoodsTab, saveCustomFood } from "@test/helpers/foodsTab";
+import { createDrafts, createTestFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { press, typeInto } from "@test/helpers/renderApp";
 import { createEntryRepo } from "@/db/repositories/entryRepo";
 import { createRecipeRepo } from "@/db/repositories/recipeRepo";
@@ -9,7 +10,7 @@ import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
 import { getServingAmount } from "@/domain/amount";
 import { createFoodDraft } from "@/domain/entry";
 
-const drafts = [OATS, EGG].map((food) => createFoodDraft({ food, amount: getServingAmount(food) }));
+const drafts = createDrafts([OATS, EGG]);
 
 async function seed(store) {
   await saveCustomFood(store, WEIGHTLESS_BAR);

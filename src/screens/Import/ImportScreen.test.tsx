@@ -1,5 +1,6 @@
+import { listEntries } from "@test/helpers/logFood";
+import { openSetting } from "@test/helpers/navigation";
 import { screen } from "@testing-library/react-native";
-import { createEntryRepo } from "@/db/repositories/entryRepo";
 import { createImportRepo } from "@/db/repositories/importRepo";
 import { createWeightRepo } from "@/db/repositories/weightRepo";
 import { convertToKg } from "@/domain/weight";
@@ -16,8 +17,7 @@ const WEIGHTS = readImportFixture("loseit-weights.csv");
 
 async function openImport(options) {
   const app = await renderApp(options);
-  await press("Settings", "tab");
-  await press(/^Import from another app/);
+  await openSetting("Import from another app");
   return app;
 }
 
@@ -33,7 +33,7 @@ const seedImport = async (store) =>
     fileName: "export.csv",
     records: await convertContent(FOOD_LOG),
   });
-const listEntries = (store) => createEntryRepo(store).listEntries("2026-08-05");
+const listImportedEntries = (store) => listEntries(store, "2026-08-05");
 
 /** Delays the app's next query until the returned function is called. */
 function blockDatabase({ databases: { connection } }) {
@@ -62,7 +62,7 @@ describe("the preview", () => {
   test("shows the date range and writes nothing", async () => {
     const { store } = await openFile(FOOD_LOG);
     expect(await screen.findByText("Aug 5, 2026 – Aug 27, 2026")).toBeOnTheScreen();
-    expect(await listEntries(store)).toEqual([]);
+    expect(await listImportedEntries(store)).toEqual([]);
   });
 
   test("shows each skipped row with its line and reason", async () => {
@@ -129,7 +129,7 @@ describe("saving", () => {
     await press("Cancel");
     unblockDatabase();
     await screen.findByRole("button", { name: "Add to diary" });
-    expect(await listEntries(store)).toEqual([]);
+    expect(await listImportedEntries(store)).toEqual([]);
   });
 });
 
@@ -157,7 +157,7 @@ describe("undoing a past import", () => {
     await press("Undo import of export.csv");
     await press("Undo import");
     await flushUpdates();
-    expect(await listEntries(store)).toEqual([]);
+    expect(await listImportedEntries(store)).toEqual([]);
     expect(screen.queryByText("Past imports")).toBeNull();
   });
 
@@ -165,6 +165,6 @@ describe("undoing a past import", () => {
     const { store } = await openImport({ seed: seedImport });
     await press("Undo import of export.csv");
     await press("Keep it");
-    expect(await listEntries(store)).toHaveLength(1);
+    expect(await listImportedEntries(store)).toHaveLength(1);
   });
 });

@@ -1,8 +1,9 @@
+import { listEntries } from "@test/helpers/logFood";
+import { openFoodsTab } from "@test/helpers/navigation";
+import { listOwnFoods, saveCustomFood } from "@test/helpers/ownFoods";
 import { screen } from "@testing-library/react-native";
 import { createTestFood } from "@test/helpers/foods";
-import { fillFields, listOwnFoods, openFoodsTab, saveCustomFood } from "@test/helpers/foodsTab";
-import { press, typeInto } from "@test/helpers/renderApp";
-import { createEntryRepo } from "@/db/repositories/entryRepo";
+import { fillFields, press, typeInto } from "@test/helpers/renderApp";
 import { createNutrients } from "@/domain/nutrients";
 
 async function openIngredientPicker(options) {
@@ -34,8 +35,6 @@ async function saveAndLogFourServings() {
   await press("Log 225 kcal");
   return app;
 }
-
-const listEntries = (store) => createEntryRepo(store).listEntries("2027-01-08");
 
 test("a recipe with servings logs as one food", async () => {
   const { store } = await saveAndLogFourServings();

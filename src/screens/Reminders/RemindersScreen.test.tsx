@@ -1,3 +1,4 @@
+import { openSetting } from "@test/helpers/navigation";
 import { act, screen } from "@testing-library/react-native";
 import { createWaterRepo } from "@/db/repositories/waterRepo";
 import { listPendingTimes, seedReminders } from "@test/helpers/reminders";
@@ -7,8 +8,7 @@ const TODAY = "2027-01-08";
 
 async function openReminders(options = {}) {
   const app = await renderApp(options);
-  await press("Settings", "tab");
-  await press(/^Reminders/);
+  await openSetting("Reminders");
   return app;
 }
 
@@ -158,8 +158,7 @@ test("the window is refilled on foreground", async () => {
 test("tapping a reminder opens Today on the current day", async () => {
   const { services } = await renderApp({ seed: seedReminders });
   await press("Previous day");
-  await press("Settings", "tab");
-  await press(/^Reminders/);
+  await openSetting("Reminders");
 
   act(() => services.notifications.emitTap());
   await flushUpdates();

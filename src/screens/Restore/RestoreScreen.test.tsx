@@ -1,3 +1,4 @@
+import { openSetting } from "@test/helpers/navigation";
 import { screen } from "@testing-library/react-native";
 import { createFakeFiles } from "@test/fakes/createFakeFiles";
 import { createTestStore } from "@test/helpers/createTestStore";
@@ -14,8 +15,7 @@ async function createBackupText() {
 }
 
 async function openRestore() {
-  await press("Settings", "tab");
-  await press(/^Your data/);
+  await openSetting("Your data");
   await press(/^Restore from a backup/);
 }
 

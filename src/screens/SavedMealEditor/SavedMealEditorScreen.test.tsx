@@ -1,6 +1,7 @@
+import { listEntries } from "@test/helpers/logFood";
+import { openFoodsTab } from "@test/helpers/navigation";
 import { screen } from "@testing-library/react-native";
 import { EGG } from "@test/helpers/foods";
-import { openFoodsTab } from "@test/helpers/foodsTab";
 import { press, typeInto } from "@test/helpers/renderApp";
 import { createEntryRepo } from "@/db/repositories/entryRepo";
 import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
@@ -70,7 +71,7 @@ test("editing a meal leaves past days unchanged", async () => {
   await typeInto("Name", "Three eggs");
   await saveQuantity("3");
 
-  expect(await createEntryRepo(store).listEntries("2027-01-07")).toEqual(entries);
+  expect(await listEntries(store, "2027-01-07")).toEqual(entries);
 });
 
 test("a meal with no food is refused", async () => {

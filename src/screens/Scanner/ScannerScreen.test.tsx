@@ -1,7 +1,7 @@
+import { listOwnFoods, saveCustomFood } from "@test/helpers/ownFoods";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
 import { COLA, OATS } from "@test/helpers/foods";
-import { listOwnFoods, saveCustomFood } from "@test/helpers/foodsTab";
 import { flushUpdates, press, renderApp, resumeAt, typeInto } from "@test/helpers/renderApp";
 import {
   exceedLatchTimeout,

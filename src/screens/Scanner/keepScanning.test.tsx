@@ -1,19 +1,16 @@
+import { listEntries } from "@test/helpers/logFood";
 import { screen } from "@testing-library/react-native";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
 import { COLA, createTestFood } from "@test/helpers/foods";
-import { fillFields } from "@test/helpers/foodsTab";
-import { press, typeInto } from "@test/helpers/renderApp";
+import { fillFields, press, typeInto } from "@test/helpers/renderApp";
 import {
   exceedLatchTimeout,
   openScanner,
   scanBarcode,
   UNKNOWN_BARCODE,
 } from "@test/helpers/scanner";
-import { createEntryRepo } from "@/db/repositories/entryRepo";
 
 const CEREAL = createTestFood({ id: "cereal", name: "Cereal", brand: "O", gtin: "0016000275287" });
-
-const listEntries = (store) => createEntryRepo(store).listEntries("2027-01-08");
 
 async function scanTwoProducts() {
   const app = await openScanner({ openCatalog: createTestCatalog([COLA, CEREAL]) });
