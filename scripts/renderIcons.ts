@@ -27,7 +27,6 @@ const ICONS: Icon[] = [
   { name: "notification-icon", size: 96, scale: 1, colors: WHITE },
   { name: "splash-light", size: 1024, scale: 0.8, colors: ["#3ABF84", "#1F6F4A"] },
   { name: "splash-dark", size: 1024, scale: 0.8, colors: ["#7FDDAE", "#3ABF84"] },
-  { name: "logo", size: 384, scale: 1, colors: LOGO_COLORS },
 ];
 
 async function renderIcon(logoSvg: string, { name, size, scale, colors, background }: Icon) {

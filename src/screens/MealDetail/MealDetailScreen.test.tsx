@@ -1,19 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createEntryRepo } from "@/db/repositories/entryRepo";
 import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
-import { getServingAmount } from "@/domain/amount";
-import { createFoodDraft } from "@/domain/entry";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
-import { EGG, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import { createDrafts, EGG, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { CHICKEN_PLATE, OATS_AND_EGGS } from "@test/helpers/meals";
 import { flushUpdates, press, renderApp, typeInto } from "@test/helpers/renderApp";
 
 const SAVED_MEAL = {
   id: "saved-snack",
   name: "Desk snack",
-  items: [EGG, WEIGHTLESS_BAR].map((food) =>
-    createFoodDraft({ food, amount: getServingAmount(food) }),
-  ),
+  items: createDrafts([EGG, WEIGHTLESS_BAR]),
   createdAt: "2027-01-01T00:00:00.000Z",
 };
 
