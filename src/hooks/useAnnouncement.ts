@@ -1,5 +1,9 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { AccessibilityInfo } from "react-native";
+
+// Without `queue`, each of several simultaneous messages interrupts the previous one.
+const announceMessage = (message: string) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 
 /**
  * Makes the screen reader speak `message` when it appears or changes. iOS has no live regions,
@@ -7,7 +11,17 @@ import { AccessibilityInfo } from "react-native";
  */
 export function useAnnouncement(message: string | undefined) {
   useEffect(() => {
-    // Without `queue`, each of several simultaneous messages interrupts the previous one.
-    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    if (message) announceMessage(message);
+  }, [message]);
+}
+
+/** For a value that a nearby button changes: speaks `message` only when it replaces another. */
+export function useChangeAnnouncement(message: string | undefined) {
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    if (message && previousMessage.current && message !== previousMessage.current) {
+      announceMessage(message);
+    }
+    previousMessage.current = message;
   }, [message]);
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Touchable } from "@/components/buttons/Touchable";
 import { Icon, type IconName } from "@/components/media/Icon";
 import { AppText } from "@/components/typography/AppText";
@@ -22,6 +22,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? "primary" : "secondaryText";
+        // iOS has no trait for the tab role.
+        const valueText = Platform.select({ ios: `tab, ${index + 1} of ${state.routes.length}` });
         function selectTab() {
           navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
           if (!isSelected) navigation.navigate(name);
@@ -32,6 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             label={name}
             aria-selected={isSelected}
+            aria-valuetext={valueText}
             onPress={selectTab}
             style={styles.tab}
           >

@@ -10,6 +10,7 @@ import {
   type DayKey,
 } from "@/domain/dates";
 import { findGoalsOnDay, isOnTarget } from "@/domain/goals";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useToday } from "@/hooks/useToday";
 import { useDayTotals } from "@/queries/entries";
 import { useGoalHistory } from "@/queries/goals";
@@ -43,6 +44,8 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps) {
   const lastDay = toDayKey(endOfMonth(month));
   const { data: dayTotals } = useDayTotals({ firstDay, lastDay });
   const gridDays = listDays({ firstDay: getWeekRange(firstDay).firstDay, lastDay });
+  const title = formatDay(firstDay, "MMMM yyyy");
+  useChangeAnnouncement(title);
 
   function findStatus(day: DayKey): DayStatus | undefined {
     const totals = dayTotals?.find(({ date }) => date === day);
@@ -60,9 +63,7 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps) {
           label="Previous month"
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <AppText variant="label" aria-live="polite">
-          {formatDay(firstDay, "MMMM yyyy")}
-        </AppText>
+        <AppText variant="label">{title}</AppText>
         <IconButton
           icon="chevron-right"
           label="Next month"

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { formatAmountWithWeight, isMeasure, isSameUnit, parsePortionLabel } from "@/domain/amount";
 import type { BaseUnit, Unit } from "@/domain/food";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import type { AmountInput } from "@/hooks/useAmountInput";
 import { SPACING } from "@/theme/tokens";
 import { COMPACT_FONT_SCALE, FONT_FAMILIES } from "@/theme/typography";
@@ -36,6 +37,9 @@ export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditor
     value: unit,
     label: isMeasure(unit) ? unit.label : formatAmountWithWeight({ quantity: 1, unit }, baseUnit),
   }));
+  const unitSuffix = formatUnitSuffix(input.unit);
+  // The keyboard speaks what is typed.
+  useChangeAnnouncement(isFocused ? undefined : `${input.text} ${unitSuffix}`);
 
   return (
     <>
@@ -65,7 +69,7 @@ export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditor
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.unit}
           >
-            {formatUnitSuffix(input.unit)}
+            {unitSuffix}
           </AppText>
         </FieldFrame>
         <IconButton

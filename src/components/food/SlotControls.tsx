@@ -1,6 +1,8 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import type { MealSlot } from "@/domain/meals";
 import { SPACING } from "@/theme/tokens";
+import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { Button } from "../buttons/Button";
 import { DateButton } from "../forms/DateButton";
 import { Row } from "../layout/Row";
@@ -22,9 +24,15 @@ export function SlotControls({
   isSubmitDisabled,
   onSubmit,
 }: SlotControlsProps) {
+  const { fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // With large text, the keyboard would push the quantity field off the top of a small screen.
+  const showsMealPicker = !isKeyboardVisible || fontScale <= COMPACT_FONT_SCALE;
   return (
     <>
-      <MealPicker meal={slot.meal} onChange={(meal) => onChange({ ...slot, meal })} />
+      {showsMealPicker && (
+        <MealPicker meal={slot.meal} onChange={(meal) => onChange({ ...slot, meal })} />
+      )}
       <Row wraps style={styles.actions}>
         <DateButton date={slot.date} onChange={(date) => onChange({ ...slot, date })} />
         <Button

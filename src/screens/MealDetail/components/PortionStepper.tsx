@@ -3,6 +3,7 @@ import { IconButton } from "@/components/buttons/IconButton";
 import { Row } from "@/components/layout/Row";
 import { AppText } from "@/components/typography/AppText";
 import { PORTION_FACTOR } from "@/domain/portionFactor";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { COMPACT_FONT_SCALE } from "@/theme/typography";
 
 interface PortionStepperProps {
@@ -12,6 +13,7 @@ interface PortionStepperProps {
 
 export function PortionStepper({ factor, onChange }: PortionStepperProps) {
   const { min, max, step } = PORTION_FACTOR;
+  useChangeAnnouncement(`${factor}× portion`);
   return (
     <Row gap="md">
       <IconButton
@@ -22,7 +24,7 @@ export function PortionStepper({ factor, onChange }: PortionStepperProps) {
         disabled={factor <= min}
         onPress={() => onChange(factor - step)}
       />
-      <Row accessible aria-live="polite" style={styles.value}>
+      <Row accessible style={styles.value}>
         <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {factor}×
         </AppText>

@@ -1,11 +1,11 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { Icon } from "@/components/media/Icon";
 import { IconTile } from "@/components/media/IconTile";
 import { AppText } from "@/components/typography/AppText";
 import { formatCount } from "@/domain/format";
 import { getNextMilestone } from "@/domain/streak";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { FLOATING_SHADOW, RADII, SPACING } from "@/theme/tokens";
 
@@ -18,7 +18,7 @@ const SPARKLES = [
 export function MilestoneBanner({ dayCount }: { dayCount: number }) {
   const styles = useStyles();
   const title = `${formatCount(dayCount, "day")} in a row`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <View style={styles.banner}>
       <IconTile icon="fire" tone="warning" />

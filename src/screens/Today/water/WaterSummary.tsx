@@ -6,6 +6,7 @@ import { AppText } from "@/components/typography/AppText";
 import { formatNumber } from "@/domain/format";
 import { calculateProgress } from "@/domain/goals";
 import { convertFromMl, formatVolume, isWaterGoalMet } from "@/domain/water";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { useFlags } from "@/queries/flags";
 import { SPACING } from "@/theme/tokens";
 
@@ -20,14 +21,10 @@ export function WaterSummary({ totalMl, goalMl }: WaterSummaryProps) {
   const total = formatNumber(totalMl && convertFromMl(totalMl, volumeUnit));
   const goal = formatVolume(goalMl, volumeUnit);
   const isGoalMet = isWaterGoalMet(totalMl ?? 0, goalMl, volumeUnit);
+  const label = `Water, ${total} of ${goal}${isGoalMet ? ", goal reached" : ""}`;
+  useChangeAnnouncement(totalMl === null ? undefined : label);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Water, ${total} of ${goal}${isGoalMet ? ", goal reached" : ""}`}
-      aria-live="polite"
-      style={styles.summary}
-    >
+    <View accessible role="img" aria-label={label} style={styles.summary}>
       <Row gap="xs" wraps>
         <Icon name={isGoalMet ? "check-circle" : "water"} size={18} color="water" />
         <AppText weight="bold">{total}</AppText>
