@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { buildAssets } from "./assets/buildAssets";
 import { readManifest } from "./assets/manifest";
 import { GENERATED_DIRECTORY } from "./assets/paths";
+import { reportFailure } from "./lib/reportFailure";
 
 const DEFAULT_PORT = "8081";
 
@@ -41,7 +42,4 @@ async function runDevServer() {
   startExpo(process.argv.slice(2));
 }
 
-runDevServer().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runDevServer().catch(reportFailure);

@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { createFoodRepo } from "@/db/repositories/foodRepo";
 import { formatFixed } from "@/domain/format";
 import { openScriptStore } from "./lib/openScriptStore";
+import { reportFailure } from "./lib/reportFailure";
 import { CASE_SETS, listFailures, readCases } from "./searchEvaluation/evaluateCases";
 
 const TARGET_PERCENT = 95;
@@ -29,7 +30,4 @@ async function runCommand() {
   }
 }
 
-runCommand().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand().catch(reportFailure);

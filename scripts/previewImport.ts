@@ -8,6 +8,7 @@ import { DATE_ORDERS } from "@/domain/import/dateCells";
 import { readImportFile } from "@/domain/import/readImportFile";
 import { roundNutrients } from "@/domain/nutrients";
 import { weightUnitSchema } from "@/domain/weight";
+import { reportFailure } from "./lib/reportFailure";
 
 const USAGE = `Usage: npm run -s import:preview -- FILE [options]
   --date-order day-first|month-first
@@ -64,7 +65,4 @@ async function printPreview() {
   console.log(JSON.stringify(createReport(conversion), null, 2));
 }
 
-printPreview().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+printPreview().catch(reportFailure);

@@ -6,6 +6,7 @@ import { formatAmountWithWeight, getBaseAmount } from "@/domain/amount";
 import { roundHalfUp } from "@/domain/numbers";
 import type { FoodMatch, LineInterpretation } from "@/domain/typedLine/lineInterpretation";
 import { openScriptStore } from "./lib/openScriptStore";
+import { reportFailure } from "./lib/reportFailure";
 
 const TEXT_RESULT_COUNT = 10;
 
@@ -58,7 +59,4 @@ async function runCommand() {
   }
 }
 
-runCommand().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand().catch(reportFailure);

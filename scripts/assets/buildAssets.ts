@@ -10,7 +10,7 @@ import { CATALOG_FILE_NAME, findDataDirectory, GENERATED_DIRECTORY } from "./pat
 import { replaceDirectory } from "./replaceDirectory";
 import { buildTemplates } from "./templates/buildTemplates";
 
-export interface BuildOptions {
+interface BuildOptions {
   /** Ignores the data directory. */
   isStarter?: boolean;
   outputDirectory?: string;

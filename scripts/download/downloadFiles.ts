@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
+import { BYTES_PER_MEGABYTE } from "@/domain/bytes";
 
 export interface Download {
   url: string;
@@ -15,9 +16,9 @@ interface DownloadOptions {
   idleTimeoutMs?: number;
 }
 
-const PROGRESS_STEP_BYTES = 20e6;
+const PROGRESS_STEP_BYTES = 20 * BYTES_PER_MEGABYTE;
 
-const formatMegabytes = (byteCount: number) => `${Math.round(byteCount / 1e6)} MB`;
+const formatMegabytes = (byteCount: number) => `${Math.round(byteCount / BYTES_PER_MEGABYTE)} MB`;
 
 async function saveResponse(url: string, filePath: string, options: Required<DownloadOptions>) {
   const { log, idleTimeoutMs } = options;
@@ -61,7 +62,7 @@ async function downloadFile(download: Download, options: Required<DownloadOption
 }
 
 /** `fetch` rejects with "fetch failed" or "terminated", and gives the reason as the cause. */
-function describeError({ name, message, cause }: Error): string {
+function describeFetchError({ name, message, cause }: Error): string {
   return name === "TypeError" && cause ? `${message}: ${(cause as Error).message}` : message;
 }
 
@@ -79,7 +80,7 @@ export async function downloadFiles(
     try {
       await downloadFile(download, { log, idleTimeoutMs });
     } catch (error) {
-      failures.push(`${fileName} from ${download.url}: ${describeError(error as Error)}`);
+      failures.push(`${fileName} from ${download.url}: ${describeFetchError(error as Error)}`);
     }
   }
   return failures;

@@ -8,7 +8,7 @@ import { CATALOG_PATH } from "../assets/paths";
 import { openNodeConnection } from "./nodeSqlite";
 
 /** A directory that is removed when the process exits. */
-export function createTemporaryDirectory(): string {
+function createTemporaryDirectory(): string {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), "gramleaf-"));
   process.once("exit", () => fs.rmSync(directory, { recursive: true, force: true }));
   return directory;

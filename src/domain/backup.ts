@@ -17,7 +17,7 @@ import { weightLogSchema } from "./weight";
 
 export const BACKUP_FORMAT = "gramleaf-backup";
 export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_MEGABYTES = 200;
+const MAX_BACKUP_MEGABYTES = 200;
 
 function createRecordList<Schema extends z.ZodObject>(schema: Schema, key: keyof z.infer<Schema>) {
   return z

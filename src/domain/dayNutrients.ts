@@ -2,7 +2,7 @@ import type { Entry } from "./entry";
 import { roundHalfUp } from "./numbers";
 import type { NutrientKey } from "./nutrients";
 
-export interface NutrientSum {
+interface NutrientSum {
   /** Null if there are entries and none has a value. */
   total: number | null;
   /** The number of entries that have no value. */

@@ -14,7 +14,7 @@ import { mealSchema, type MealSlot } from "./meals";
 import { nutrientsSchema, sumMacros, type MacroTotals, type Nutrients } from "./nutrients";
 
 /** Marks the entries from one logging of a template or a saved meal. */
-export const entryGroupSchema = z.object({
+const entryGroupSchema = z.object({
   id: z.string().min(1),
   /** The id of the template or saved meal. */
   templateId: z.string().min(1),

@@ -4,7 +4,7 @@ import { weightUnitSchema } from "./weight";
 
 const timeOfDaySchema = z.iso.time({ precision: -1 });
 
-export const reminderSettingsSchema = z.object({
+const reminderSettingsSchema = z.object({
   enabled: z.boolean(),
   intervalHours: z.number().int().min(1).max(4),
   /** `HH:mm` in local time. */

@@ -38,5 +38,5 @@ export const FOOD_CATEGORY_LABELS = {
 } as const;
 
 export type FoodCategory = keyof typeof FOOD_CATEGORY_LABELS;
-export const FOOD_CATEGORIES = Object.keys(FOOD_CATEGORY_LABELS) as FoodCategory[];
+const FOOD_CATEGORIES = Object.keys(FOOD_CATEGORY_LABELS) as FoodCategory[];
 export const foodCategorySchema = z.enum(FOOD_CATEGORIES);

@@ -6,7 +6,7 @@ import type { Activity, BodyMeasurements, GoalType } from "./profile";
 
 const goalValue = z.number().int().nonnegative();
 
-export const goalsSchema = z.object({
+const goalsSchema = z.object({
   kcal: goalValue,
   protein: goalValue,
   carb: goalValue,

@@ -7,7 +7,7 @@ import { convertFromMl, type VolumeUnit } from "./water";
 import { createWaterGoalField, type WaterGoalFieldOptions } from "./waterFields";
 
 /** `water` is in the display unit. */
-export type GoalsFormInput = Record<keyof MacroTotals | "water", string>;
+type GoalsFormInput = Record<keyof MacroTotals | "water", string>;
 
 export function createGoalsFormInput(goals: Goals, volumeUnit: VolumeUnit): GoalsFormInput {
   return {

@@ -5,7 +5,7 @@ import type { WeightUnit } from "./weight";
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 
-export interface ImperialHeight {
+interface ImperialHeight {
   feet: number;
   inches: number;
 }

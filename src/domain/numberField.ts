@@ -2,7 +2,7 @@ import { z } from "zod";
 import { formatNumber } from "./format";
 import { isInRange, parseNumber, type DecimalSeparator, type NumberRange } from "./numbers";
 
-export interface NumberFieldRule {
+interface NumberFieldRule {
   range: NumberRange;
   isInteger?: boolean;
   /** Shown after the range in the error message. */

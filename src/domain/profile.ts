@@ -2,7 +2,7 @@ import { z } from "zod";
 import { timestampSchema } from "./dates";
 import type { NumberRange } from "./numbers";
 
-export const goalTypeSchema = z.enum(["lose", "maintain", "gain"]);
+const goalTypeSchema = z.enum(["lose", "maintain", "gain"]);
 export type GoalType = z.infer<typeof goalTypeSchema>;
 
 export const sexSchema = z.enum(["m", "f"]);

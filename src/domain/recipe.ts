@@ -11,7 +11,7 @@ export const recipeSchema = z.object({
   servingCount: z.number().positive().nullable(),
   cookedGrams: z.number().positive().nullable(),
 });
-export type Recipe = z.infer<typeof recipeSchema>;
+type Recipe = z.infer<typeof recipeSchema>;
 
 /** The unrounded nutrients of all ingredients. One that any ingredient lacks is unknown. */
 export function sumIngredients(ingredients: readonly EntryDraft[]): Nutrients {

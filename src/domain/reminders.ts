@@ -3,7 +3,7 @@ import type { ReminderSettings } from "./flags";
 import { parseTimeOfDay } from "./timeOfDay";
 
 /** iOS keeps 64 pending notifications. */
-export const MAX_PENDING_REMINDER_COUNT = 60;
+const MAX_PENDING_REMINDER_COUNT = 60;
 
 const TITLE = "Time for some water";
 const BODY = "Have a glass, then tap here to log it.";

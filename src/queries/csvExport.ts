@@ -8,7 +8,7 @@ import { useServices } from "@/services/ServicesContext";
 import { useFlags } from "./flags";
 import { useStoreMutation, type WriteOptions } from "./useStoreMutation";
 
-export type CsvExportKind = "entries" | "weights";
+type CsvExportKind = "entries" | "weights";
 
 async function createEntriesCsv(store: Store): Promise<string> {
   const writer = createEntriesCsvWriter(store.locale.decimalSeparator);

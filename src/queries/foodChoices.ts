@@ -5,7 +5,7 @@ import type { FoodAmount } from "@/domain/amount";
 import type { FoodMatch } from "@/domain/typedLine/lineInterpretation";
 import { useStoreQuery } from "./useStoreQuery";
 
-export type FoodChoice = FoodAmount & Partial<FoodMatch>;
+type FoodChoice = FoodAmount & Partial<FoodMatch>;
 
 export interface FoodChoices {
   /** `list` is the best match for each item of a line that names several foods. */

@@ -11,7 +11,7 @@ export interface Clock {
   getNow(): Date;
 }
 
-export interface KeyValueStore {
+interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   clear(): Promise<void>;
@@ -33,7 +33,7 @@ export interface DateTimePickerProps {
 }
 
 /** Haptics are best effort: these functions never throw. */
-export interface HapticsService {
+interface HapticsService {
   playTap(): void;
   playSuccess(): void;
 }

@@ -1,7 +1,7 @@
 import { openNodeConnection } from "../../scripts/lib/nodeSqlite";
 
 /** A Friday, at lunch time. */
-export const DEFAULT_NOW = "2027-01-08T12:41";
+const DEFAULT_NOW = "2027-01-08T12:41";
 
 /**
  * The services of the data layer, on an in-memory SQLite that stays open across app restarts.

@@ -29,7 +29,7 @@ export function writeCsvArchive(archivePath, tables) {
   return archivePath;
 }
 
-export const createUpc = (number) => {
+const createUpc = (number) => {
   const digits = String(number).padStart(11, "0");
   return digits + calculateCheckDigit(digits);
 };

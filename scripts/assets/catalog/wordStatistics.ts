@@ -12,7 +12,7 @@ const TIER_WEIGHTS: Record<CatalogTier, number> = {
 const MIN_BRAND_SHARE = 0.4;
 
 /** Weighted counts of the foods that have a word, and of those that have it in their brand. */
-export type WordStatistics = Map<string, { frequency: number; brandFrequency: number }>;
+type WordStatistics = Map<string, { frequency: number; brandFrequency: number }>;
 
 /** The distinct words that find `food`. */
 export function listIndexedWords({ name, brand, aliases }: CatalogFood): string[] {

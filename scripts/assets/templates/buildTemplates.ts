@@ -8,7 +8,7 @@ import { writePhoto } from "./writePhoto";
 const MIN_TEMPLATE_COUNT = 13;
 const STAPLE_IDS_BY_NAME = new Map(STAPLE_FOODS.map(({ name, id }) => [name, id]));
 
-export interface BuiltTemplate extends Omit<MealTemplate, "photo"> {
+interface BuiltTemplate extends Omit<MealTemplate, "photo"> {
   /** Relative to the output directory, with forward slashes. */
   photoPath: string;
 }
@@ -31,7 +31,10 @@ function findSourcePhoto(template: SourcedTemplate, dataDirectory: string | null
   return existsSync(sourcePath) ? sourcePath : null;
 }
 
-function resolveTemplate(template: SourcedTemplate, catalogFoodIds: Set<string>): BuiltTemplate {
+function createBuiltTemplate(
+  template: SourcedTemplate,
+  catalogFoodIds: Set<string>,
+): BuiltTemplate {
   const { id, name, mealTags, isVegetarian, components, credit } = template;
   const items = components.map(([stapleName, baseAmount]) => {
     const foodId = STAPLE_IDS_BY_NAME.get(stapleName);
@@ -54,7 +57,9 @@ export async function buildTemplates(
 ): Promise<BuiltTemplate[]> {
   const available = templates.flatMap((definition) => {
     const sourcePath = findSourcePhoto(definition, dataDirectory);
-    return sourcePath ? { sourcePath, template: resolveTemplate(definition, catalogFoodIds) } : [];
+    return sourcePath
+      ? { sourcePath, template: createBuiltTemplate(definition, catalogFoodIds) }
+      : [];
   });
   if (available.length < MIN_TEMPLATE_COUNT) {
     throw new Error(

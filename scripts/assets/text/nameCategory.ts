@@ -66,10 +66,7 @@ function findLastNounCategory(phrase: string, candidates?: FoodCategory[]) {
  * The category among `candidates` (all, if omitted) that the main noun of `name` belongs to: the
  * last known noun of the first phrase that has one. `Chicken soup with rice` is a soup.
  */
-export function findNameCategory(
-  name: string,
-  candidates?: FoodCategory[],
-): FoodCategory | undefined {
+function findNameCategory(name: string, candidates?: FoodCategory[]): FoodCategory | undefined {
   for (const phrase of name.split(/,| (?:with|in|on) /i)) {
     const category = findLastNounCategory(phrase, candidates);
     if (category) return category;

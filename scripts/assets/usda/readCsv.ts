@@ -6,7 +6,7 @@ import Papa from "papaparse";
 import yauzl, { type Entry, type Options, type ZipFile } from "yauzl";
 import { appendToGroup, type Group } from "../groups";
 
-export interface CsvTable<Key extends string> {
+interface CsvTable<Key extends string> {
   fileName: string;
   /** For each key of a row, its column's header, or a pattern if the header varies by release. */
   columns: Record<Key, string | RegExp>;

@@ -1,4 +1,4 @@
-import type { NutrientKey } from "@/domain/nutrients";
+import { NUTRIENT_KEYS, type NutrientKey } from "@/domain/nutrients";
 import { readCsv } from "./readCsv";
 
 /** Per 100 g or ml, as USDA lists them. Null is unknown. */
@@ -15,7 +15,6 @@ const NUTRIENT_IDS: Record<NutrientKey, [id: string, number: string]> = {
   saturatedFat: ["1258", "606"],
   sodium: ["1093", "307"],
 };
-const NUTRIENT_KEYS = Object.keys(NUTRIENT_IDS) as NutrientKey[];
 const OFFSETS_BY_NUTRIENT_ID = new Map(
   NUTRIENT_KEYS.flatMap((key, offset) => NUTRIENT_IDS[key].map((id) => [id, offset] as const)),
 );

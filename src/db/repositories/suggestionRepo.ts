@@ -15,7 +15,7 @@ import { createEntryRepo } from "./entryRepo";
 import { createTemplateRepo } from "./templateRepo";
 import { createUserFoodRepo } from "./userFoodRepo";
 
-export interface SuggestionRequest extends MealSlot {
+interface SuggestionRequest extends MealSlot {
   goals: MacroTotals;
 }
 

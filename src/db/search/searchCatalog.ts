@@ -10,7 +10,7 @@ import { selectCatalogCandidates, selectSimilarWords } from "./catalogCandidates
 
 const LONG_WORD_LENGTH = 8;
 
-export interface CatalogSearchResult {
+interface CatalogSearchResult {
   catalogHits: CatalogHit[];
   /** The readings of the query, with those that correct its spelling. */
   variants: QueryVariant[];

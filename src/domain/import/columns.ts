@@ -30,7 +30,7 @@ const MEASURED_HEADERS: Record<MeasuredField, string[]> = {
 
 export type Field = keyof typeof TEXT_HEADERS | MeasuredField;
 
-export interface Column {
+interface Column {
   index: number;
   /** The unit in the header, which is a key of the field's `UNIT_FACTORS`. */
   unit?: string;

@@ -29,7 +29,7 @@ export async function decodeText(
   return normalizeLineEnds(parts.join(""));
 }
 
-export interface CsvSource {
+interface CsvSource {
   fileName: string;
   text: string;
   delimiter: string;

@@ -17,7 +17,7 @@ export interface CellSample extends RowLocation {
 }
 
 /** The first cell of each kind that shows, or leaves open, how a table writes its values. */
-export interface Evidence {
+interface Evidence {
   dates: Partial<Record<DateOrder | "ambiguous", CellSample>>;
   numbers: Partial<Record<DecimalSeparator | "ambiguous", CellSample>>;
   weightWithoutUnit?: CellSample;

@@ -10,7 +10,7 @@ import { ignoreProgress, scaleProgress, type ProgressReporter } from "./progress
 import { readTable } from "./readTable";
 import type { SkippedRow } from "./skippedRow";
 
-export interface ImportFile {
+interface ImportFile {
   name: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;

@@ -2,7 +2,7 @@ import type { NutrientKey } from "../nutrients";
 import { convertToKg } from "../weight";
 
 /** Maps the lowercase name of a unit to its size in the unit that Gramleaf stores. */
-export type UnitFactors = ReadonlyMap<string, number>;
+type UnitFactors = ReadonlyMap<string, number>;
 
 const createFactors = (factors: Record<string, number>) => new Map(Object.entries(factors));
 

@@ -23,7 +23,7 @@ const GOAL_UNCERTAINTY = 0.25;
 /** A lower result means that much food went unlogged. */
 const MIN_EXPENDITURE_KCAL = 1000;
 
-export interface ExpenditureInput {
+interface ExpenditureInput {
   dayTotals: readonly DayTotals[];
   /** In ascending order. */
   weights: readonly WeightLog[];

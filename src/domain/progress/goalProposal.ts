@@ -5,7 +5,7 @@ import { clampToRange } from "../numbers";
 import type { GoalType } from "../profile";
 import type { ExpenditureEstimate } from "./expenditure";
 
-export const MAX_WEEKLY_KCAL_CHANGE = 150;
+const MAX_WEEKLY_KCAL_CHANGE = 150;
 /** A smaller change is within the estimate's noise. */
 const MIN_KCAL_CHANGE = 30;
 const CHECK_IN_INTERVAL_DAY_COUNT = 7;

@@ -5,7 +5,7 @@ import { calculateProteinShare, getServingLimits, isWithinLimits } from "./servi
 
 const PROTEIN_SOURCE_GRAMS = 15;
 
-export interface Candidate {
+interface Candidate {
   /** At one serving. */
   totals: MacroTotals;
   /** False for something that few people would eat at this meal. */

@@ -6,7 +6,7 @@ import { parseMeasurement } from "@/domain/import/numberCells";
 import { quoteCell } from "@/domain/import/skippedRow";
 import type { DecimalSeparator } from "@/domain/numbers";
 
-export interface Question {
+interface Question {
   title: string;
   /** Each label shows what the sample means with that answer. */
   choices: (Option<Conventions[keyof Conventions]> & { hint: string })[];
