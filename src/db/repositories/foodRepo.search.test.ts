@@ -129,6 +129,19 @@ describe("the user's foods", () => {
   });
 });
 
+test.each([
+  ["an alias", "egg", createNamedFood("Fried rice", { aliases: ["egg fried rice"] })],
+  ["a qualifier", "water", createNamedFood("Tuna, canned in water")],
+  ["a second ingredient", "cheese", createNamedFood("Macaroni and cheese")],
+])(
+  "a recent food that matches by %s follows the food that the query names",
+  async (_, query, food) => {
+    const fixture = await createSearchFixture([createNamedFood(query), food]);
+    await fixture.logFood(food);
+    expect(await fixture.searchNames(query)).toEqual([query, food.name]);
+  },
+);
+
 test("custom foods are found with no catalog", async () => {
   const fixture = await createSearchFixture(null);
   await fixture.saveCustomFood("Berry mix");

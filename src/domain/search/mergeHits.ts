@@ -1,3 +1,4 @@
+import { parseLabel } from "./labels";
 import { matchName, type NameMatch } from "./matchName";
 import type { QueryVariant } from "./queryVariants";
 import { isExactHit, MAX_RESULT_COUNT, type CatalogHit, type Tier } from "./rankCatalogFoods";
@@ -54,6 +55,17 @@ function matchUserFoods(
   return hits.sort((first, second) => getStrength(second) - getStrength(first));
 }
 
+/**
+ * False if the query matches a catalog food only by an alias, a qualifier or a second ingredient:
+ * `water` for "Tuna, canned in water", `cheese` for "Macaroni and cheese".
+ */
+function isSubjectMatch({ name, catalogId }: UserCandidate, { variant }: NameMatch): boolean {
+  if (catalogId === null) return true;
+  const { words, subjectLength } = parseLabel(name.replace(/ (?:and|&) .*/i, ""));
+  const subject = words.slice(0, subjectLength);
+  return variant.terms.some(({ forms }) => forms.some((form) => subject.includes(form)));
+}
+
 interface MergeInput {
   userCandidates: UserCandidate[];
   catalogHits: CatalogHit[];
@@ -75,8 +87,11 @@ export function mergeHits(input: MergeInput, purpose: SearchPurpose): SearchHit[
 
   const directHits = userHits.filter((hit) => !hit.match.variant.isLoose);
   const namedHits = rankedHits.slice(0, 1).filter((hit) => hit.isExact);
+  const isCloseMatch = ({ id, match }: SearchHit) =>
+    match.isWholeWords &&
+    userCandidates.some((food) => food.id === id && isSubjectMatch(food, match));
   const leadingHits = directHits
-    .filter((hit) => hit.isExact || (purpose === "browse" && hit.match.isWholeWords))
+    .filter((hit) => hit.isExact || (purpose === "browse" && isCloseMatch(hit)))
     .slice(0, MAX_LEADING_USER_FOODS);
   const hits = new Set([...leadingHits, ...namedHits, ...directHits, ...rankedHits]);
   return [...hits].slice(0, MAX_RESULT_COUNT);
