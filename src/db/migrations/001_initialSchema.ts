@@ -80,7 +80,9 @@ CREATE TABLE entries (
 ) STRICT;
 -- Covers the daily sums, which then read no table row.
 CREATE INDEX entries_by_date ON entries (date, kcal, protein, carb, fat);
-CREATE INDEX entries_by_food ON entries (food_id, created_at) WHERE food_id IS NOT NULL;
+-- Recent foods and default amounts ignore the components of templates and saved meals.
+CREATE INDEX entries_by_food ON entries (food_id, created_at)
+  WHERE food_id IS NOT NULL AND group_id IS NULL;
 
 CREATE TABLE water_logs (
   id TEXT PRIMARY KEY,

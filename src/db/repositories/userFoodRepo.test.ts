@@ -2,6 +2,7 @@ import { createTestStore } from "@test/helpers/createTestStore";
 import { createTestFood, createUserFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { listEntries, logFood } from "@test/helpers/logFood";
 import { GRAM } from "@/domain/amount";
+import { createFoodDraft } from "@/domain/entry";
 import { createEntryRepo } from "./entryRepo";
 import { createUserFoodRepo } from "./userFoodRepo";
 
@@ -61,6 +62,36 @@ test("usual foods are those eaten at the same meal on at least two days", async 
   expect(listNames(await repo.listUsualFoods({ date: "2027-01-08", meal: "breakfast" }))).toEqual([
     OATS.name,
   ]);
+});
+
+describe("a template's component", () => {
+  const logTemplate = (date) =>
+    createEntryRepo(store).logEntries({
+      date,
+      meal: "breakfast",
+      drafts: [createFoodDraft({ food: OATS, amount: { quantity: 5, unit: GRAM } })],
+      template: { templateId: "porridge", name: "Porridge" },
+    });
+
+  test("is not a recent food", async () => {
+    await logTemplate("2027-01-08");
+
+    expect(await repo.listRecentFoods()).toEqual([]);
+  });
+
+  test("is not a usual food", async () => {
+    for (const date of ["2027-01-05", "2027-01-06"]) await logTemplate(date);
+
+    expect(await repo.listUsualFoods({ date: "2027-01-08", meal: "breakfast" })).toEqual([]);
+  });
+
+  test("leaves the amount that the user last chose", async () => {
+    await logFood(store, OATS, { grams: 65 });
+
+    await logTemplate("2027-01-08");
+
+    expect((await repo.listRecentFoods())[0].amount).toEqual({ quantity: 65, unit: GRAM });
+  });
 });
 
 test("logging a favorite keeps it a favorite", async () => {

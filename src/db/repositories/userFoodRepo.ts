@@ -14,6 +14,14 @@ const USUAL_FOODS = { maxCount: 5, windowDayCount: 28, minDayCount: 2 };
 export const IS_ACTIVE_FOOD = `foods.deleted_at IS NULL AND foods.id NOT IN (
   SELECT replaces_food_id FROM foods WHERE replaces_food_id IS NOT NULL AND deleted_at IS NULL)`;
 
+/**
+ * A SQL subquery on `foods` for `column` of the food's last entry. The user did not choose the
+ * components of a template or a saved meal, or their amounts, one by one, so they do not count.
+ */
+export const createLastEntryQuery = (column: "rowid" | "created_at") => `(
+  SELECT ${column} FROM entries WHERE food_id = foods.id AND group_id IS NULL
+  ORDER BY created_at DESC, rowid DESC LIMIT 1)`;
+
 async function findUserFood(executor: SqlExecutor, id: string): Promise<UserFood | null> {
   const [food] = await selectRecords(executor, foodsTable, "WHERE id = ?", [id]);
   return food ?? null;
@@ -32,15 +40,14 @@ export async function keepCatalogFoods(transaction: SqlExecutor, foods: readonly
 export function createUserFoodRepo({ database, clock }: Store) {
   async function getLastAmounts(foods: readonly Food[]): Promise<Map<string, Amount>> {
     const rows = await database.queryRows(
-      `SELECT food_id, quantity, unit_label, unit_base_amount
-       FROM json_each(?) AS food_ids JOIN entries ON entries.rowid = (
-         SELECT rowid FROM entries WHERE food_id = food_ids.value
-         ORDER BY created_at DESC, rowid DESC LIMIT 1)`,
+      `SELECT foods.id, quantity, unit_label, unit_base_amount
+       FROM foods JOIN entries ON entries.rowid = ${createLastEntryQuery("rowid")}
+       WHERE foods.id IN (SELECT value FROM json_each(?))`,
       [JSON.stringify(foods.map((food) => food.id))],
     );
     return new Map(
       rows.map((row) => [
-        String(row.food_id),
+        String(row.id),
         amountSchema.parse({
           quantity: row.quantity,
           unit: { label: row.unit_label, baseAmount: row.unit_base_amount },
@@ -70,9 +77,7 @@ export function createUserFoodRepo({ database, clock }: Store) {
 
     listRecentFoods: () =>
       selectFoodAmounts(
-        `JOIN entries ON entries.rowid = (
-           SELECT rowid FROM entries WHERE food_id = foods.id
-           ORDER BY created_at DESC, rowid DESC LIMIT 1)
+        `JOIN entries ON entries.rowid = ${createLastEntryQuery("rowid")}
          WHERE ${IS_ACTIVE_FOOD} ORDER BY entries.created_at DESC, entries.rowid DESC LIMIT ?`,
         [RECENT_FOOD_COUNT],
       ),
@@ -83,7 +88,7 @@ export function createUserFoodRepo({ database, clock }: Store) {
         `JOIN (
            SELECT food_id, count(DISTINCT date) AS day_count, max(date) AS last_day
            FROM entries INDEXED BY entries_by_date
-           WHERE date >= ? AND date < ? AND meal = ? GROUP BY food_id
+           WHERE date >= ? AND date < ? AND meal = ? AND group_id IS NULL GROUP BY food_id
          ) AS usage ON usage.food_id = foods.id
          WHERE day_count >= ? AND ${IS_ACTIVE_FOOD} ORDER BY day_count DESC, last_day DESC LIMIT ?`,
         [

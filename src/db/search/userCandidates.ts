@@ -1,7 +1,7 @@
 import type { UserCandidate } from "@/domain/search/mergeHits";
 import type { QueryTerm, QueryVariant } from "@/domain/search/queryVariants";
 import type { SqlExecutor } from "@/services/sql";
-import { IS_ACTIVE_FOOD } from "../repositories/userFoodRepo";
+import { createLastEntryQuery, IS_ACTIVE_FOOD } from "../repositories/userFoodRepo";
 
 const TEXT_MATCH_LIMIT = 50;
 /** A name at most this much longer than the query may be an exact match, so the limit keeps it. */
@@ -38,7 +38,7 @@ export async function selectUserCandidates(
   const rows = await database.queryRows(
     `WITH catalog_ids AS (SELECT value FROM json_each(?))
      SELECT id, name, brand, iif(source = 'usda', id, replaces_food_id) AS catalog_id,
-       (SELECT max(created_at) FROM entries WHERE food_id = foods.id) AS logged_at
+       ${createLastEntryQuery("created_at")} AS logged_at
      FROM foods WHERE rowid IN (
        SELECT rowid FROM foods WHERE id IN catalog_ids UNION ALL
        SELECT rowid FROM foods WHERE replaces_food_id IN catalog_ids UNION ALL
