@@ -42,13 +42,40 @@ describe("recent foods", () => {
 
     expect(await repo.listRecentFoods()).toEqual([]);
   });
+});
 
-  test("omit a catalog food that an edited copy replaces", async () => {
-    await logFood(store, OATS);
+describe("an edited copy", () => {
+  const COPY = createUserFood(OATS, {
+    id: "custom-oats",
+    source: "custom",
+    name: "My oats",
+    replacesFoodId: OATS.id,
+  });
 
-    await repo.saveFood({ ...OWN_BAR, replacesFoodId: OATS.id });
+  test("replaces its original in the recent foods", async () => {
+    for (const food of [OATS, EGG]) await logFood(store, food);
 
-    expect(await repo.listRecentFoods()).toEqual([]);
+    await repo.saveFood(COPY);
+
+    expect(listNames(await repo.listRecentFoods())).toEqual([EGG.name, COPY.name]);
+  });
+
+  test("has the amount last logged of either food", async () => {
+    await repo.saveFood(COPY);
+    await logFood(store, COPY, { grams: 50 });
+    await logFood(store, OATS, { grams: 65 });
+
+    expect((await repo.listRecentFoods())[0].amount).toEqual({ quantity: 65, unit: GRAM });
+  });
+
+  test("is a usual food by the days of both foods", async () => {
+    await logFood(store, OATS, { date: "2027-01-05" });
+    await repo.saveFood(COPY);
+    await logFood(store, COPY, { date: "2027-01-06" });
+
+    const usualFoods = await repo.listUsualFoods({ date: "2027-01-08", meal: "breakfast" });
+
+    expect(listNames(usualFoods)).toEqual([COPY.name]);
   });
 });
 

@@ -15,12 +15,18 @@ export const IS_ACTIVE_FOOD = `foods.deleted_at IS NULL AND foods.id NOT IN (
   SELECT replaces_food_id FROM foods WHERE replaces_food_id IS NOT NULL AND deleted_at IS NULL)`;
 
 /**
- * A SQL subquery on `foods` for `column` of the food's last entry. The user did not choose the
- * components of a template or a saved meal, or their amounts, one by one, so they do not count.
+ * A SQL expression on `foods` for `column` of the food's last entry. An edited copy inherits the
+ * entries of the food that it replaces. The user did not choose the components of a template or a
+ * saved meal, or their amounts, one by one, so they do not count.
  */
-export const createLastEntryQuery = (column: "rowid" | "created_at") => `(
-  SELECT ${column} FROM entries WHERE food_id = foods.id AND group_id IS NULL
-  ORDER BY created_at DESC, rowid DESC LIMIT 1)`;
+export function createLastEntryQuery(column: "rowid" | "created_at"): string {
+  const selectLast = (foodIds: string) => `(
+    SELECT ${column} FROM entries WHERE food_id IN (${foodIds}) AND group_id IS NULL
+    ORDER BY created_at DESC, rowid DESC LIMIT 1)`;
+  // Two ids need a sort, which the other foods avoid.
+  return `iif(foods.replaces_food_id IS NULL,
+    ${selectLast("foods.id")}, ${selectLast("foods.id, foods.replaces_food_id")})`;
+}
 
 async function findUserFood(executor: SqlExecutor, id: string): Promise<UserFood | null> {
   const [food] = await selectRecords(executor, foodsTable, "WHERE id = ?", [id]);
@@ -86,10 +92,12 @@ export function createUserFoodRepo({ database, clock }: Store) {
     listUsualFoods: ({ date, meal }: MealSlot) =>
       selectFoodAmounts(
         `JOIN (
-           SELECT food_id, count(DISTINCT date) AS day_count, max(date) AS last_day
+           SELECT coalesce(copy.id, food_id) AS current_id,
+             count(DISTINCT date) AS day_count, max(date) AS last_day
            FROM entries INDEXED BY entries_by_date
-           WHERE date >= ? AND date < ? AND meal = ? AND group_id IS NULL GROUP BY food_id
-         ) AS usage ON usage.food_id = foods.id
+           LEFT JOIN foods AS copy ON copy.replaces_food_id = food_id AND copy.deleted_at IS NULL
+           WHERE date >= ? AND date < ? AND meal = ? AND group_id IS NULL GROUP BY current_id
+         ) AS usage ON usage.current_id = foods.id
          WHERE day_count >= ? AND ${IS_ACTIVE_FOOD} ORDER BY day_count DESC, last_day DESC LIMIT ?`,
         [
           shiftDay(date, -USUAL_FOODS.windowDayCount),
