@@ -12,6 +12,8 @@ const COOKIES = createFood({ "3 cookies": 34 });
 const ALMONDS = createFood({ "23 almonds": 27.6 });
 const BANANA = createFood({ "1 cup": 150, "1 medium": 118, "1 extra large": 152, "1 large": 136 });
 const BACON = createFood({ "2 slices": 23, "1 slice": 11.5 });
+const RAISINS = createFood({ "1 small box": 43 });
+const EDAMAME = createFood({ "1 cup": 155 });
 const WHOLE_MILK = createFood({ "1 cup": 236.7 }, { id: "usda-ndb-01077", baseUnit: "ml" });
 
 function resolve(text, food) {
@@ -23,6 +25,8 @@ test.each([
   ["2 oreos", "2 cookies", COOKIES],
   ["1 almond", "1.2 g", ALMONDS],
   ["30 almonds", "30 almonds", ALMONDS],
+  ["2 edamame", "2 cups", EDAMAME],
+  ["5 boxes of raisins", "5 small boxes", RAISINS],
   ["a banana", "1 medium", BANANA],
   ["a large banana", "1 large", BANANA],
   ["3 rashers of bacon", "3 slices", BACON],
@@ -49,6 +53,8 @@ test.each([
   ["a handful of almonds", "handful", ALMONDS],
   ["2 small eggs", "small", EGG],
   ["5 oats", "piece", OATS],
+  ["20 raisins", "piece", RAISINS],
+  ["10 edamame", "piece", EDAMAME],
   ["50 g homemade bar", "g", WEIGHTLESS_BAR],
 ])("%s keeps the default amount and reports the missing %s", (text, missingUnit, food) => {
   expect(resolve(text, food)).toMatchObject({ amount: getServingAmount(food), missingUnit });

@@ -26,6 +26,9 @@ type Measure = NonNullable<Portion["measure"]>;
 
 /** From this number up, `chicken 150` is g or ml and not a count. */
 const MIN_BARE_MEASURE = 20;
+/** Above this number, a bare count means pieces, not servings or packages: `20 raisins`. */
+const MAX_BARE_SERVING_COUNT = 4;
+const PACKAGE_NOUN = /^(?:box|bag|pack|packet|package|pouch)(?:e?s)?$/;
 const SERVING_UNITS = ["serving", "portion", "helping", "order"];
 /** Foods whose plural counts servings: `2 coffees`. */
 const SERVED_CATEGORIES: FoodCategory[] = ["alcohol", "coffee", "dish", "drink", "milk", "soup"];
@@ -84,6 +87,11 @@ function findCountablePortion(portions: Portion[], name: string): Portion | unde
   return named ?? findNamedPortion(countable, countable[0]?.words.join(" ") ?? "") ?? countable[0];
 }
 
+function isUnnamedPackage(portion: Portion, name: string): boolean {
+  const hasPackageNoun = (words: string[]) => words.some((word) => PACKAGE_NOUN.test(word));
+  return hasPackageNoun(portion.words) && !hasPackageNoun(splitWords(name));
+}
+
 function resolveCount(food: Food, portions: Portion[], name: string, typed: TypedAmount) {
   const { quantity, isAfterName } = typed;
   const isPlural = splitWords(name).some((word) => /[^su]s$/.test(word));
@@ -93,9 +101,13 @@ function resolveCount(food: Food, portions: Portion[], name: string, typed: Type
     return createBaseAmount(food, quantity);
   }
   if (food.baseUnit === "ml" && portions[0]?.measure) return countServings(food, quantity);
-  if (portion) return countPortion(portion, quantity);
-  const isServed = !isPlural || SERVED_CATEGORIES.includes(food.category) || !food.baseUnit;
-  return isServed ? countServings(food, quantity) : null;
+
+  const isServed = SERVED_CATEGORIES.includes(food.category) || !food.baseUnit;
+  const countsPieces = !isServed && quantity > MAX_BARE_SERVING_COUNT;
+  if (!portion) {
+    return isServed || !(isPlural || countsPieces) ? countServings(food, quantity) : null;
+  }
+  return countsPieces && isUnnamedPackage(portion, name) ? null : countPortion(portion, quantity);
 }
 
 function resolvePortion(
