@@ -27,6 +27,8 @@ export const databases: DatabaseService = {
     ),
   copyUserDatabase: async (copyName) =>
     blobStore.saveBytes(`safetyCopies/${copyName}`, await readUserDatabase()),
+  openUserDatabaseCopy: async (copyName) =>
+    openWasmConnection(await blobStore.findBytes(`safetyCopies/${copyName}`)),
   shareUserDatabase: async () =>
     downloadFile(USER_DATABASE_NAME, await readUserDatabase(), "application/vnd.sqlite3"),
 };

@@ -5,6 +5,7 @@ import path from "node:path";
 import { openStore, type Store } from "@/db/store";
 import type { SqlConnection } from "@/services/sql";
 import { CATALOG_PATH } from "../assets/paths";
+import { createNodeDatabaseCopies } from "./nodeDatabaseCopies";
 import { openNodeConnection } from "./nodeSqlite";
 
 /** A directory that is removed when the process exits. */
@@ -30,12 +31,13 @@ export async function openCatalogCopy(catalogPath = CATALOG_PATH): Promise<SqlCo
 /** The app's store, on the built catalog and an empty user database in memory. */
 export async function openScriptStore(catalogPath = CATALOG_PATH): Promise<Store> {
   const catalogConnection = await openCatalogCopy(catalogPath);
+  const userConnection = openNodeConnection();
   const items = new Map<string, string>();
   const store = await openStore({
     databases: {
       openCatalog: async () => catalogConnection,
-      openUserDatabase: async () => openNodeConnection(),
-      copyUserDatabase: async () => undefined,
+      openUserDatabase: async () => userConnection,
+      ...createNodeDatabaseCopies(userConnection),
       shareUserDatabase: async () => undefined,
     },
     keyValueStore: {

@@ -3,9 +3,11 @@ import type { DatabaseService } from "@/services/sql";
 import { MIGRATIONS } from "./migrations/migrations";
 import { createUserDatabase, type UserDatabase } from "./userDatabase";
 
+type DatabaseSource = Pick<DatabaseService, "openUserDatabase" | "copyUserDatabase">;
+
 async function migrateDatabase(
   database: UserDatabase,
-  databases: DatabaseService,
+  databases: DatabaseSource,
   migrations: readonly string[],
 ) {
   const [versionRow] = await database.queryRows("PRAGMA user_version");
@@ -30,7 +32,7 @@ async function migrateDatabase(
 
 /** Opens and migrates the user database. On failure it rejects and leaves the data unchanged. */
 export async function openUserDatabase(
-  databases: DatabaseService,
+  databases: DatabaseSource,
   migrations = MIGRATIONS,
 ): Promise<UserDatabase> {
   const database = createUserDatabase(await databases.openUserDatabase());

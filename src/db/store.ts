@@ -9,7 +9,7 @@ export type StoreServices = Pick<
 >;
 
 /** What every repository is created from. */
-export interface Store extends Omit<StoreServices, "databases"> {
+export interface Store extends StoreServices {
   database: UserDatabase;
   /** Resolves to null if the catalog cannot be opened. */
   catalog: Promise<CatalogRepo | null>;
@@ -23,5 +23,5 @@ export async function openStore(services: StoreServices): Promise<Store> {
     .openCatalog()
     .then(createCatalogRepo)
     .catch(() => null);
-  return { database, catalog, keyValueStore, clock, createId, locale };
+  return { database, databases, catalog, keyValueStore, clock, createId, locale };
 }

@@ -52,7 +52,7 @@ const backupSchema = z.object({
 });
 export type Backup = z.infer<typeof backupSchema>;
 
-/** The data from just before a restore, in the backup format. */
+/** The data from just before a restore. */
 export interface SafetyCopy {
   name: string;
   createdAt: Date;

@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { createBackupRepo } from "@/db/repositories/backupRepo";
 import { createMetadataRepo } from "@/db/repositories/metadataRepo";
+import { createSafetyCopyRepo } from "@/db/repositories/safetyCopyRepo";
 import type { Store } from "@/db/store";
 import { readBackupFile, type Backup, type RecordCounts, type SafetyCopy } from "@/domain/backup";
 import { useServices } from "@/services/ServicesContext";
@@ -27,7 +28,7 @@ export function useSafetyCopies() {
   return useStoreQuery({
     key: ["safetyCopies"],
     topics: ["safetyCopies"],
-    read: (store) => createBackupRepo(store, files).listSafetyCopies(),
+    read: (store) => createSafetyCopyRepo(store, files).listCopies(),
   });
 }
 
@@ -52,9 +53,12 @@ export function usePreviewRestore(options: WriteOptions<RestorePreview | null, S
   return useStoreMutation({
     topics: [],
     async write(store, safetyCopy: SafetyCopy | null) {
-      const backupRepo = createBackupRepo(store, files);
-      const backup = await (safetyCopy ? backupRepo.readSafetyCopy(safetyCopy.name) : pickBackup());
-      return backup && { backup, currentCounts: await backupRepo.countRecords() };
+      const backup = await (safetyCopy
+        ? createSafetyCopyRepo(store, files).readCopy(safetyCopy)
+        : pickBackup());
+      return (
+        backup && { backup, currentCounts: await createBackupRepo(store, files).countRecords() }
+      );
     },
     ...options,
   });

@@ -20,6 +20,7 @@ export interface DatabaseService {
   openUserDatabase(): Promise<SqlConnection>;
   /** Copies the checkpointed user database file into the `safetyCopies` directory. */
   copyUserDatabase(copyName: string): Promise<void>;
+  openUserDatabaseCopy(copyName: string): Promise<SqlConnection>;
   /** Opens the share sheet with the user database file, which need not be readable. */
   shareUserDatabase(): Promise<void>;
 }

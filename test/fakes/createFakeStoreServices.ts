@@ -1,3 +1,4 @@
+import { createNodeDatabaseCopies } from "../../scripts/lib/nodeDatabaseCopies";
 import { openNodeConnection } from "../../scripts/lib/nodeSqlite";
 
 /** A Friday, at lunch time. */
@@ -9,6 +10,7 @@ const DEFAULT_NOW = "2027-01-08T12:41";
  */
 export function createFakeStoreServices({ now = DEFAULT_NOW, openCatalog, locale } = {}) {
   const connection = openNodeConnection();
+  const copies = createNodeDatabaseCopies(connection);
   const items = new Map();
   let currentTime = new Date(now);
   let idCount = 0;
@@ -22,7 +24,8 @@ export function createFakeStoreServices({ now = DEFAULT_NOW, openCatalog, locale
         executeScript: (sql) => connection.executeScript(sql),
         close: async () => undefined,
       }),
-      copyUserDatabase: jest.fn(async () => undefined),
+      copyUserDatabase: jest.fn(copies.copyUserDatabase),
+      openUserDatabaseCopy: copies.openUserDatabaseCopy,
       shareUserDatabase: jest.fn(async () => undefined),
     },
     keyValueStore: {

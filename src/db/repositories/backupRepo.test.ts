@@ -17,6 +17,7 @@ import { openStore } from "../store";
 import { createBackupRepo } from "./backupRepo";
 import { createEntryRepo } from "./entryRepo";
 import { createFlagRepo } from "./flagRepo";
+import { createSafetyCopyRepo } from "./safetyCopyRepo";
 import { createWaterRepo } from "./waterRepo";
 import { createWeightRepo } from "./weightRepo";
 
@@ -112,8 +113,23 @@ test("deleting all data leaves no trace in the database file or its WAL", async 
   fs.rmSync(directory, { recursive: true });
 });
 
+test("a safety copy holds all data and flags from before the restore", async () => {
+  const { store, files, repo } = await createFilledRepo(await createTestStore());
+  const safetyCopyRepo = createSafetyCopyRepo(store, files);
+  const expected = await repo.createBackup();
+
+  await repo.restoreBackup({
+    ...expected,
+    entries: [],
+    flags: { ...expected.flags, theme: "light" },
+  });
+
+  const [copy] = await safetyCopyRepo.listCopies();
+  expect(await safetyCopyRepo.readCopy(copy)).toEqual(expected);
+});
+
 test("the three newest safety copies are kept", async () => {
-  const { store, repo } = await createFilledRepo(await createTestStore());
+  const { store, files, repo } = await createFilledRepo(await createTestStore());
   const backup = await repo.createBackup();
 
   for (const day of [9, 10, 11, 12]) {
@@ -121,9 +137,11 @@ test("the three newest safety copies are kept", async () => {
     await repo.restoreBackup(backup);
   }
 
-  expect((await repo.listSafetyCopies()).map(({ createdAt }) => createdAt.getDate())).toEqual([
-    12, 11, 10,
-  ]);
+  expect(
+    (await createSafetyCopyRepo(store, files).listCopies()).map(({ createdAt }) =>
+      createdAt.getDate(),
+    ),
+  ).toEqual([12, 11, 10]);
 });
 
 test.each([

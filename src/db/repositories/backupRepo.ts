@@ -1,11 +1,9 @@
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
-  parseBackup,
   recordCountsSchema,
   type Backup,
   type RecordCounts,
-  type SafetyCopy,
 } from "@/domain/backup";
 import { toDayKey } from "@/domain/dates";
 import type { FileService } from "@/services/files";
@@ -14,12 +12,12 @@ import type { Store } from "../store";
 import { createFlagRepo } from "./flagRepo";
 import { createMetadataRepo } from "./metadataRepo";
 import { createProfileRepo } from "./profileRepo";
+import { createSafetyCopyRepo } from "./safetyCopyRepo";
 
-const SAFETY_COPY_NAME = /^before-restore-(\d+)-.+\.json$/;
 const KEPT_SAFETY_COPY_COUNT = 3;
 
 export function createBackupRepo(store: Store, files: FileService) {
-  const { database, clock, createId, keyValueStore } = store;
+  const { database, clock, keyValueStore } = store;
   const flagRepo = createFlagRepo(store);
 
   async function createBackup(): Promise<Backup> {
@@ -30,14 +28,6 @@ export function createBackupRepo(store: Store, files: FileService) {
       flags: await flagRepo.getFlags(),
       ...(await database.runTransaction(readDiary)),
     };
-  }
-
-  /** The newest first. */
-  async function listSafetyCopies(): Promise<SafetyCopy[]> {
-    return (await files.listNames("safetyCopies"))
-      .filter((name) => SAFETY_COPY_NAME.test(name))
-      .map((name) => ({ name, createdAt: new Date(Number(SAFETY_COPY_NAME.exec(name)?.[1])) }))
-      .sort((first, second) => second.createdAt.getTime() - first.createdAt.getTime());
   }
 
   /** The flags are written inside the transaction, so that a failure of either undoes both. */
@@ -54,16 +44,8 @@ export function createBackupRepo(store: Store, files: FileService) {
     }
   }
 
-  /** Cleanup is best effort: a leftover copy must not turn into a failed restore. */
-  async function deleteSafetyCopies(names: string[]) {
-    await Promise.allSettled(names.map((name) => files.deleteFile("safetyCopies", name)));
-  }
-
   return {
     createBackup,
-    listSafetyCopies,
-
-    readSafetyCopy: async (name: string) => parseBackup(await files.readText("safetyCopies", name)),
 
     async countRecords(): Promise<RecordCounts> {
       const [row] = await database.queryRows(
@@ -94,18 +76,16 @@ export function createBackupRepo(store: Store, files: FileService) {
     async restoreBackup(backup: Backup): Promise<void> {
       if (!(await createProfileRepo(store).findProfile())) return replaceData(backup);
 
-      const olderCopies = await listSafetyCopies();
-      const copyName = `before-restore-${clock.getNow().getTime()}-${createId()}.json`;
-      await files.writeText("safetyCopies", copyName, JSON.stringify(await createBackup()));
+      const safetyCopyRepo = createSafetyCopyRepo(store, files);
+      const olderCopies = await safetyCopyRepo.listCopies();
+      const copy = await safetyCopyRepo.createCopy();
       try {
         await replaceData(backup);
       } catch (error) {
-        await deleteSafetyCopies([copyName]);
+        await safetyCopyRepo.deleteCopies([copy]);
         throw error;
       }
-      await deleteSafetyCopies(
-        olderCopies.slice(KEPT_SAFETY_COPY_COUNT - 1).map(({ name }) => name),
-      );
+      await safetyCopyRepo.deleteCopies(olderCopies.slice(KEPT_SAFETY_COPY_COUNT - 1));
     },
 
     /** The diary goes last, so that after a failure the user can still reach this action. */

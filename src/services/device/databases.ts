@@ -34,6 +34,7 @@ export function createDatabaseService(catalog: BundledCatalog): DatabaseService 
     openUserDatabase: async () => openSqliteFile(getUserDatabaseFile()),
     copyUserDatabase: async (copyName) =>
       replaceFile(getFile("safetyCopies", copyName), (file) => getUserDatabaseFile().copy(file)),
+    openUserDatabaseCopy: async (copyName) => openSqliteFile(getFile("safetyCopies", copyName)),
     shareUserDatabase,
   };
 }
