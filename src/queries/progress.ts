@@ -1,7 +1,6 @@
 import { createProgressRepo, type CheckInAnswer } from "@/db/repositories/progressRepo";
 import type { DayKey } from "@/domain/dates";
 import { WEEKS_PER_PAGE } from "@/domain/progress/progressReport";
-import type { WeightTarget } from "@/domain/progress/trendWeight";
 import { useStoreMutation, type WriteOptions } from "./useStoreMutation";
 import { useStoreQuery } from "./useStoreQuery";
 
@@ -18,10 +17,10 @@ export function useProgressReport(
   });
 }
 
-export function useSaveTarget(options?: WriteOptions<void, WeightTarget | null>) {
+export function useSaveTarget(options?: WriteOptions<void, number | null>) {
   return useStoreMutation({
     topics: ["profile", "metadata"],
-    write: (store, target: WeightTarget | null) => createProgressRepo(store).saveTarget(target),
+    write: (store, targetKg: number | null) => createProgressRepo(store).saveTarget(targetKg),
     ...options,
   });
 }

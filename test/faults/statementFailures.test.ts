@@ -46,8 +46,7 @@ const WRITES = {
   "saving goals": (store) => createGoalsRepo(store).saveGoals({ ...DEFAULT_GOALS, kcal: 1500 }),
   "moving a weight": (store) =>
     createWeightRepo(store).saveWeight({ date: SLOT.date, kg: 70, importId: null }, "2027-01-08"),
-  "setting a target": (store) =>
-    createProgressRepo(store).saveTarget({ targetKg: 70, startKg: 79 }),
+  "setting a target": (store) => createProgressRepo(store).saveTarget(70),
   "a check-in": (store) =>
     createProgressRepo(store).answerCheckIn({
       ...CHECK_IN_ANSWER,

@@ -74,7 +74,7 @@ export async function fillDiary(store) {
   });
   await createWaterRepo(store).logWater({ date, ml: 250 });
   await createImportRepo(store).saveImport(createImportRequest("2026-12-01"));
-  await createProgressRepo(store).saveTarget({ targetKg: 75, startKg: 80 });
+  await createProgressRepo(store).saveTarget(75);
   await createProgressRepo(store).answerCheckIn(CHECK_IN_ANSWER);
   await createFlagRepo(store).saveFlags({ isOnboardingDone: true, theme: "dark", bestStreak: 21 });
 }

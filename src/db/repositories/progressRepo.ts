@@ -4,11 +4,7 @@ import { findGoalsOnDay } from "@/domain/goals";
 import { estimateExpenditure, EXPENDITURE_WINDOW_DAY_COUNT } from "@/domain/progress/expenditure";
 import { getNextCheckInDay, proposeGoals, type GoalProposal } from "@/domain/progress/goalProposal";
 import type { ProgressReport } from "@/domain/progress/progressReport";
-import {
-  calculateTrend,
-  calculateWeeklyRate,
-  type WeightTarget,
-} from "@/domain/progress/trendWeight";
+import { calculateTrend, calculateWeeklyRate, findTarget } from "@/domain/progress/trendWeight";
 import { summarizeWeeks } from "@/domain/progress/weeklySummary";
 import { checkInsTable, metadataTable } from "../schemas/tables";
 import type { Store } from "../store";
@@ -66,7 +62,8 @@ export function createProgressRepo(store: Store) {
         "WHERE date <= ? ORDER BY date DESC LIMIT 1",
         [today],
       );
-      const startKg = Number(await createMetadataRepo(store).findValue("targetStartKg"));
+      const targetStartDay = await createMetadataRepo(store).findValue("targetStartDay");
+      const trend = calculateTrend(weights);
 
       const goals = findGoalsOnDay(goalHistory, today);
       const expenditure = estimateExpenditure({
@@ -78,10 +75,9 @@ export function createProgressRepo(store: Store) {
       });
       const isCheckInDue = !lastCheckIn || getNextCheckInDay(lastCheckIn) <= today;
       return {
-        trend: calculateTrend(weights),
+        trend,
         weeklyRate: calculateWeeklyRate(weights, today),
-        target:
-          profile.targetWeightKg && startKg ? { targetKg: profile.targetWeightKg, startKg } : null,
+        target: findTarget(profile.targetWeightKg, targetStartDay, trend),
         dayTotals,
         expenditure,
         proposal:
@@ -95,17 +91,11 @@ export function createProgressRepo(store: Store) {
     },
 
     /** Null removes the target. */
-    saveTarget: (target: WeightTarget | null) =>
+    saveTarget: (targetKg: number | null) =>
       database.runTransaction(async (transaction) => {
-        await transaction.execute("UPDATE profile SET target_weight_kg = ?", [
-          target?.targetKg ?? null,
-        ]);
-        await transaction.execute("DELETE FROM metadata WHERE name = 'targetStartKg'");
-        if (target) {
-          await insertRecords(transaction, metadataTable, [
-            { name: "targetStartKg", value: String(target.startKg) },
-          ]);
-        }
+        const startDay = { name: "targetStartDay", value: toDayKey(clock.getNow()) } as const;
+        await transaction.execute("UPDATE profile SET target_weight_kg = ?", [targetKg]);
+        await insertRecords(transaction, metadataTable, [startDay], "update");
       }),
 
     answerCheckIn: ({ proposal, decision }: CheckInAnswer) =>

@@ -1,5 +1,10 @@
 import { createSequence, createWeights } from "@test/helpers/series";
-import { calculateTargetProgress, calculateTrend, calculateWeeklyRate } from "./trendWeight";
+import {
+  calculateTargetProgress,
+  calculateTrend,
+  calculateWeeklyRate,
+  findTarget,
+} from "./trendWeight";
 
 const TODAY = "2027-01-08";
 
@@ -19,6 +24,12 @@ test("the weekly rate is the slope of the last four weeks", () => {
 
 test("there is no weekly rate until the weights span a week", () => {
   expect(calculateWeeklyRate(createWeights([80, 79.5, 79]), TODAY)).toBeNull();
+});
+
+test("a target starts from the trend on the day it was set", () => {
+  const trend = calculateTrend(createWeights([80, 70, 60]));
+
+  expect(findTarget(55, "2027-01-07", trend).startKg).toBeCloseTo(79);
 });
 
 describe("a target of 76 kg from 80 kg", () => {

@@ -42,6 +42,16 @@ export interface WeightTarget {
   startKg: number;
 }
 
+/** The start is read from `trend`, so correcting a mistyped weight corrects it too. */
+export function findTarget(
+  targetKg: number | null,
+  startDay: DayKey | null,
+  trend: readonly TrendPoint[],
+): WeightTarget | null {
+  const start = trend.findLast(({ date }) => startDay !== null && date <= startDay) ?? trend[0];
+  return targetKg !== null && start ? { targetKg, startKg: start.trendKg } : null;
+}
+
 export interface TargetProgress {
   /** From 0 to 1. At 1 the target is reached. */
   fraction: number;

@@ -52,7 +52,7 @@ export function TargetRow({ target, trend }: TargetRowProps) {
     const isUnchanged =
       target && formatWeight(targetKg, weightUnit) === formatWeight(target.targetKg, weightUnit);
     if (isUnchanged) closeSheet();
-    else saveTarget.run({ targetKg, startKg: trend.kg });
+    else saveTarget.run(targetKg);
   }
 
   return (
