@@ -15,6 +15,7 @@ test("a swipe deletes an entry, and Undo restores it", async ({ page }) => {
   await page.mouse.move(x + 60, y + height / 2, { steps: 12 });
   await page.mouse.up();
   await expect(row).toBeHidden();
+  await expect(page.getByText("Edit entry")).toBeHidden();
   await pressButton(page, "Undo");
 
   await expect(row).toBeVisible();
