@@ -36,6 +36,8 @@ const NOUN_REWRITES: Rewrite[] = [
   [/^(serving|item|portion)\b[^[]*/, "$1 "],
   [/(\w)\/[a-z]+( size)?/g, "$1"],
   [/ (for|from|of|with|in|per|about|makes|(?<=s )serving) *$/, ""],
+  // The size would be wrong for any other count of cups.
+  [/^(cups?) \[8 fl oz\].*/, "$1"],
   [/\[(.*)\].*/, "($1)"],
   [/^(\w+) (?=(chopped|sliced|diced|mashed|cubes|pieces|slices|halves|whole|shredded)\b)/, "$1, "],
 ];
@@ -57,7 +59,7 @@ export function parsePortions(portions: SourcePortion[]): WeighedPortion[] {
 
 /** Grams per ml, from the weight of a cup or a fluid ounce. Null if `portions` has neither. */
 export function findDensity(portions: WeighedPortion[]): number | null {
-  const cup = portions.find(({ noun }) => /^cups?( \(8 fl oz\))?$/.test(noun));
+  const cup = portions.find(({ noun }) => /^cups?$/.test(noun));
   if (cup) return cup.grams / (cup.count * MILLILITERS_PER_CUP);
   const ounces = portions.find(({ noun }) => noun === FLUID_OUNCE.label);
   return ounces ? ounces.grams / (ounces.count * FLUID_OUNCE.baseAmount) : null;
