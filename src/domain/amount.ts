@@ -77,7 +77,7 @@ export function calculateNutrients(referenceNutrients: Nutrients, amount: Amount
 // The library turns "cookies" into "cooky".
 pluralize.addSingularRule(/(cookie|brownie|smoothie|veggie|hoagie|quiche)s$/i, "$1");
 
-const PORTION_LABEL = /^(\d*[¼-¾⅐-⅞]|\d+(?:\.\d+)?)\s+(.+)$/;
+const PORTION_LABEL = /^((?:\d+ )?\d+\/\d+|(?:\d+ ?)?[¼-¾⅐-⅞]|\d+(?:\.\d+)?)\s+([^×].*)$/;
 const FRACTION_GLYPHS: Record<string, string> = {
   "0.25": "¼",
   "0.33": "⅓",

@@ -79,6 +79,11 @@ export function calculateProgress(value: number, goal: number): number {
   return goal > 0 ? Math.min(1, value / goal) : 0;
 }
 
+/** A goal of 0 is no goal, so it is never exceeded. */
+export function isOverGoal(value: number, goal: number): boolean {
+  return goal > 0 && value > goal;
+}
+
 /** Energy within ±10% of the goal and protein at 90% of the goal or more. */
 export function isOnTarget(intake: MacroTotals, goals: MacroTotals): boolean {
   return (

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { isSameUnit, QUANTITY_RANGE, type Amount } from "@/domain/amount";
+import { isMeasure, isSameUnit, QUANTITY_RANGE, type Amount } from "@/domain/amount";
 import { convertQuantity, stepQuantity } from "@/domain/amountEditing";
 import type { Unit } from "@/domain/food";
 import { formatInputNumber } from "@/domain/format";
@@ -36,11 +36,13 @@ export function useAmountInput(initialAmount: Amount) {
       });
     },
 
-    /** Keeps a typed number, so that the user can type 50 and then choose g. */
+    /** A number typed for a portion is kept for a measure, so the user can type 50, then choose g. */
     changeUnit(newUnit: Unit) {
       if (isSameUnit(unit, newUnit)) return;
       setUnit(newUnit);
-      if (amount && !isTyped) setInput({ quantity: convertQuantity(amount, newUnit) });
+      if (!amount) return;
+      const keepsNumber = isTyped && !isMeasure(unit) && isMeasure(newUnit);
+      setInput({ quantity: keepsNumber ? amount.quantity : convertQuantity(amount, newUnit) });
     },
   };
 }

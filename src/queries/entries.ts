@@ -12,6 +12,8 @@ export function useDayEntries(date: DayKey) {
     topics: ["entries"],
     read: async (store) => ({ date, entries: await createEntryRepo(store).listEntries(date) }),
     keepsPreviousData: true,
+    // A cached day could have changed while it was not shown.
+    gcTime: 0,
   });
 }
 

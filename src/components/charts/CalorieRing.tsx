@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AnimatedCircularProgress } from "react-native-circular-progress";
 import { useReducedMotion } from "react-native-reanimated";
 import { formatNumber } from "@/domain/format";
-import { calculateProgress } from "@/domain/goals";
+import { calculateProgress, isOverGoal } from "@/domain/goals";
 import { useTheme } from "@/theme/ThemeContext";
 import { SPACING } from "@/theme/tokens";
 import { COMPACT_FONT_SCALE } from "@/theme/typography";
@@ -13,8 +13,15 @@ const RING_SIZES = { regular: 132, narrow: 112 };
 const NARROW_SCREEN_WIDTH = 360;
 
 export function describeKcalProgress(eaten: number, goal: number): string {
+  if (goal === 0) return `${formatNumber(eaten)} kcal eaten`;
   const balance = `${formatNumber(Math.abs(goal - eaten))} ${eaten > goal ? "over" : "left"}`;
   return `${formatNumber(eaten)} of ${formatNumber(goal)} kcal, ${balance}`;
+}
+
+function getCenterTexts(eaten: number, goal: number): [figure: string, caption: string] {
+  if (goal === 0) return [formatNumber(eaten), "kcal eaten"];
+  if (eaten > goal) return [`+${formatNumber(eaten - goal)}`, "over"];
+  return [formatNumber(goal - eaten), "kcal left"];
 }
 
 /** The day's energy against its goal, with the remainder in the center. */
@@ -22,7 +29,8 @@ export function CalorieRing({ eaten, goal }: { eaten: number; goal: number }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
-  const isOver = eaten > goal;
+  const isOver = isOverGoal(eaten, goal);
+  const [figure, caption] = getCenterTexts(eaten, goal);
   return (
     <View style={styles.container}>
       <View>
@@ -42,14 +50,14 @@ export function CalorieRing({ eaten, goal }: { eaten: number; goal: number }) {
             color={isOver ? "warning" : "text"}
             maxFontSizeMultiplier={1.1}
           >
-            {isOver ? `+${formatNumber(eaten - goal)}` : formatNumber(goal - eaten)}
+            {figure}
           </AppText>
           <AppText
             variant="caption"
             color="secondaryText"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
-            {isOver ? "over" : "kcal left"}
+            {caption}
           </AppText>
         </View>
       </View>

@@ -6,13 +6,22 @@ import { SlotControls } from "./SlotControls";
 interface SlotSheetProps {
   title: string;
   initialSlot: MealSlot;
+  /** The slot that the entries are in, which cannot be chosen. */
+  sourceSlot?: MealSlot;
   submitLabel: string;
   onSubmit: (slot: MealSlot) => void;
   onClose: () => void;
 }
 
 /** Asks for a meal and a day. */
-export function SlotSheet({ title, initialSlot, submitLabel, onSubmit, onClose }: SlotSheetProps) {
+export function SlotSheet({
+  title,
+  initialSlot,
+  sourceSlot,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: SlotSheetProps) {
   const [slot, setSlot] = useState(initialSlot);
   return (
     <Sheet title={title} onClose={onClose}>
@@ -20,6 +29,7 @@ export function SlotSheet({ title, initialSlot, submitLabel, onSubmit, onClose }
         slot={slot}
         onChange={setSlot}
         submitLabel={submitLabel}
+        isSubmitDisabled={slot.date === sourceSlot?.date && slot.meal === sourceSlot.meal}
         onSubmit={() => onSubmit(slot)}
       />
     </Sheet>

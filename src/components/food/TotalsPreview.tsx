@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import type { DayKey } from "@/domain/dates";
-import { formatNumber } from "@/domain/format";
-import { calculateProgress } from "@/domain/goals";
-import { sumMacros, type MacroTotals, type MainNutrients } from "@/domain/nutrients";
+import { describeOutcome } from "@/domain/goalTexts";
+import { calculateProgress, isOverGoal } from "@/domain/goals";
+import { sumMacros, type MainNutrients } from "@/domain/nutrients";
 import { useToday } from "@/hooks/useToday";
 import { useDayEntries } from "@/queries/entries";
 import { useGoals } from "@/queries/goals";
@@ -18,14 +18,6 @@ interface TotalsPreviewProps {
   date: DayKey;
   /** The entry that `nutrients` will replace. */
   replacedEntryId?: string;
-}
-
-function describeOutcome(intake: MacroTotals, goals: MacroTotals, dayText: string): string {
-  const kcalLeft = goals.kcal - intake.kcal;
-  const proteinLeft = goals.protein - intake.protein;
-  if (kcalLeft < 0) return `Puts you ${formatNumber(-kcalLeft)} kcal over ${dayText}`;
-  if (proteinLeft <= 0) return `Leaves ${formatNumber(kcalLeft)} kcal ${dayText}, with protein met`;
-  return `Leaves ${formatNumber(kcalLeft)} kcal and ${formatNumber(Math.ceil(proteinLeft))} g protein ${dayText}`;
 }
 
 /** The live totals of an amount, and what they leave of the day's goals. */
@@ -45,7 +37,7 @@ export function TotalsPreview({ nutrients, date, replacedEntryId }: TotalsPrevie
         <ProgressBar
           progress={calculateProgress(before.kcal, goals.kcal)}
           previewProgress={calculateProgress(after.kcal, goals.kcal)}
-          color={after.kcal > goals.kcal ? "warning" : "primary"}
+          color={isOverGoal(after.kcal, goals.kcal) ? "warning" : "primary"}
         />
         <AppText variant="caption" color="secondaryText">
           {dayEntries ? describeOutcome(after, goals, dayText) : " "}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import type { FoodAmount } from "@/domain/amount";
 import { describeIgnoredAmount } from "@/domain/foodListItems";
@@ -12,6 +11,7 @@ import { StateMessage } from "../feedback/StateMessage";
 import { CatalogNotice } from "../food/CatalogNotice";
 import { FoodRow } from "../food/FoodRow";
 import { Divider } from "../layout/Divider";
+import { VirtualList } from "../layout/VirtualList";
 import { SectionTitle } from "../typography/SectionTitle";
 
 export interface FoodSelection {
@@ -35,11 +35,10 @@ export function FoodChoiceList({
 }: FoodChoiceListProps) {
   const hasChoices = choices.length > 0;
   return (
-    <FlashList
+    <VirtualList
       data={choices}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Divider}
       renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { MealSlot } from "@/domain/meals";
@@ -14,6 +13,7 @@ import { CATALOG_UNAVAILABLE_TITLE, CatalogNotice } from "../food/CatalogNotice"
 import { MEAL_OPTIONS } from "../food/MealPicker";
 import { ChipGroup } from "../forms/ChipGroup";
 import type { Option } from "../forms/options";
+import { VirtualList } from "../layout/VirtualList";
 import { TemplateCard } from "./TemplateCard";
 
 const FILTER_OPTIONS: Option<TemplateFilter>[] = [
@@ -60,7 +60,7 @@ export function TemplateGrid({ slot }: { slot: MealSlot }) {
           <CatalogNotice message="Only templates made of foods you have logged are shown." />
         )}
       </View>
-      <FlashList
+      <VirtualList
         // A new filter starts at the top.
         key={filter}
         data={filterTemplates(query.data, filter, slot.meal)}
@@ -68,7 +68,6 @@ export function TemplateGrid({ slot }: { slot: MealSlot }) {
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.grid}
         renderItem={({ item }) => (
           <View style={styles.cell}>

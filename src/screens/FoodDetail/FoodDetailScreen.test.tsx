@@ -34,6 +34,16 @@ test("a typed quantity is kept when the unit is chosen after it", async () => {
   expect(screen.getByRole("button", { name: "Log 190 kcal" })).toBeOnTheScreen();
 });
 
+test("a weight typed in grams does not become that many portions", async () => {
+  await openFood();
+  await press("g", "radio");
+  await typeInto("Quantity", "200");
+
+  await press("½ cup · 40 g", "radio");
+
+  expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("1");
+});
+
 test.each(["0", "5001", "abc", ""])(
   "the quantity %j names the range and cannot be logged",
   async (text) => {

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { AmountEditor } from "@/components/food/AmountEditor";
 import { FoodHeading } from "@/components/food/FoodHeading";
 import { CATEGORY_ICONS } from "@/components/food/foodIcons";
@@ -13,6 +12,7 @@ import { createFoodDraft } from "@/domain/entry";
 import type { Food } from "@/domain/food";
 import { FOOD_CATEGORY_LABELS } from "@/domain/foodCategories";
 import { formatNumber } from "@/domain/format";
+import type { MealSlot } from "@/domain/meals";
 import { useAmountInput } from "@/hooks/useAmountInput";
 import type { RootRoutes, RootScreenProps } from "@/navigation/routes";
 import { useUserFood } from "@/queries/userFoods";
@@ -24,7 +24,7 @@ function describeOrigin(food: Food): string {
   return food.brand ? `${food.brand} · USDA` : `USDA · ${FOOD_CATEGORY_LABELS[food.category]}`;
 }
 
-export function FoodDetailScreen({ route: { params } }: RootScreenProps<"FoodDetail">) {
+export function FoodDetailScreen({ route: { params }, navigation }: RootScreenProps<"FoodDetail">) {
   const storedFood = useUserFood(params.food.id).data;
   // The user's own food can be edited while this screen is in the stack.
   const food = storedFood && storedFood.source !== "usda" ? storedFood : params.food;
@@ -37,19 +37,26 @@ export function FoodDetailScreen({ route: { params } }: RootScreenProps<"FoodDet
       {...params}
       food={food}
       amount={amount}
+      onChangeSlot={(slot) => navigation.setParams({ slot })}
       isFavorite={storedFood?.isFavorite ?? false}
     />
   );
 }
 
+type FoodDetailFormProps = RootRoutes["FoodDetail"] & {
+  isFavorite: boolean;
+  onChangeSlot: (slot: MealSlot) => void;
+};
+
 function FoodDetailForm({
   food,
   isFavorite,
   focusesAmount,
-  ...initial
-}: RootRoutes["FoodDetail"] & { isFavorite: boolean }) {
-  const [slot, setSlot] = useState(initial.slot);
-  const input = useAmountInput(initial.amount);
+  slot,
+  amount: initialAmount,
+  onChangeSlot,
+}: FoodDetailFormProps) {
+  const input = useAmountInput(initialAmount);
   const logAndReturn = useLogAndReturn();
 
   const { amount } = input;
@@ -74,7 +81,7 @@ function FoodDetailForm({
           />
           <SlotControls
             slot={slot}
-            onChange={setSlot}
+            onChange={onChangeSlot}
             submitLabel={amount ? `Log ${formatNumber(nutrients.kcal)} kcal` : "Log"}
             isSubmitDisabled={amount === null}
             onSubmit={() =>

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/Button";
@@ -9,6 +8,7 @@ import { StateMessage } from "@/components/feedback/StateMessage";
 import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
+import { VirtualList } from "@/components/layout/VirtualList";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import { CheckInCard } from "@/components/weight/CheckInCard";
 import { WeightSheet } from "@/components/weight/WeightSheet";
@@ -44,12 +44,11 @@ export function ProgressScreen() {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={report?.weeks}
         keyExtractor={(week) => week.firstDay}
         renderItem={({ item }) => <WeekCard week={item} />}
         onEndReached={loadEarlierWeeks}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           report ? (
@@ -83,7 +82,7 @@ function Overview({ report, onLogWeight }: { report: ProgressReport; onLogWeight
       )}
       <ProgressLinks report={report} />
       {report.proposal && <CheckInCard proposal={report.proposal} />}
-      {report.dayTotals.length > 0 && <IntakeCard dayTotals={report.dayTotals} />}
+      <IntakeCard dayTotals={report.dayTotals} />
       {report.weeks.length > 0 && <SectionTitle>Weekly summaries</SectionTitle>}
     </View>
   );

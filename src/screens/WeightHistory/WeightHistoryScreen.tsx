@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/buttons/Button";
@@ -9,6 +8,7 @@ import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { SwipeRow } from "@/components/layout/SwipeRow";
+import { VirtualList } from "@/components/layout/VirtualList";
 import { useWeightRemoval } from "@/components/weight/useWeightRemoval";
 import { WeightSheet } from "@/components/weight/WeightSheet";
 import { formatRelativeDay } from "@/domain/dates";
@@ -50,11 +50,10 @@ export function WeightHistoryScreen() {
       header={<ScreenHeader title="All weights" />}
       footer={<Button label="Log weight" icon="plus" onPress={() => setSheet({})} />}
     >
-      <FlashList
+      <VirtualList
         data={weights}
         keyExtractor={(weight) => weight.date}
         renderItem={({ item, index }) => renderWeight(item, weights[index + 1])}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <View style={styles.row}>
             {query.data ? (

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "@/components/layout/Divider";
+import { VirtualList } from "@/components/layout/VirtualList";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import type { FoodListItem } from "@/domain/foodListItems";
 import { SPACING } from "@/theme/tokens";
@@ -22,14 +23,13 @@ export function FoodList({ items, target, scrollKey, header, footer }: FoodListP
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollKey]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={items}
       keyExtractor={(item) => `${item.kind}:${item.id}`}
       getItemType={(item) => item.kind}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

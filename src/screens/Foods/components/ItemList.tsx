@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { MenuSheet } from "@/components/layout/MenuSheet";
+import { VirtualList } from "@/components/layout/VirtualList";
 import type { SegmentItem } from "../hooks/useSegmentItems";
 import { ItemRow } from "./ItemRow";
 
@@ -8,12 +8,11 @@ export function ItemList({ items }: { items: SegmentItem[] }) {
   const [menuItem, setMenuItem] = useState<SegmentItem | null>(null);
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <ItemRow item={item} hasDivider={index > 0} onOpenMenu={() => setMenuItem(item)} />
         )}

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { Divider } from "@/components/layout/Divider";
+import { VirtualList } from "@/components/layout/VirtualList";
 import { AppText } from "@/components/typography/AppText";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import { describeError } from "@/domain/errors";
@@ -68,7 +68,7 @@ export function PreviewStep(props: PreviewStepProps) {
 
   return (
     <StepScreen hasOwnScroll footer={footer}>
-      <FlashList
+      <VirtualList
         tabIndex={0}
         data={skippedRows}
         renderItem={({ item }) => <SkippedRowItem row={item} />}

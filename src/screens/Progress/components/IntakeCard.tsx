@@ -37,6 +37,8 @@ export function IntakeCard({ dayTotals }: { dayTotals: DayTotals[] }) {
     value: dayTotals.find((totals) => totals.date === date)?.[nutrient] ?? null,
     goal: findGoalsOnDay(goalHistory, date)[nutrient],
   }));
+  if (days.every(({ value }) => value === null)) return null;
+
   // Today is still incomplete, so it is left out of the average.
   const pastValues = days.slice(0, -1).flatMap(({ value }) => value ?? []);
   const average = pastValues.length > 0 ? calculateMean(pastValues) : null;

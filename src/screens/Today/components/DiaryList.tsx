@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { useEntryRemoval } from "@/components/food/useEntryRemoval";
+import { VirtualList } from "@/components/layout/VirtualList";
 import { AppText } from "@/components/typography/AppText";
 import { shiftDay, type DayKey } from "@/domain/dates";
 import { useDayEntries } from "@/queries/entries";
@@ -66,7 +66,7 @@ export function DiaryList({ date, onChangeDate }: DiaryListProps) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -78,7 +78,6 @@ export function DiaryList({ date, onChangeDate }: DiaryListProps) {
             {renderRow(item)}
           </CardSlice>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

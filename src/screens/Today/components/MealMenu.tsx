@@ -77,6 +77,7 @@ export function MealMenu({
           key={step}
           title={`Copy ${title} to`}
           initialSlot={{ ...slot, date: today }}
+          sourceSlot={slot}
           submitLabel="Copy"
           onSubmit={(destination) => copyEntries({ entries, ...destination })}
           onClose={onClose}
@@ -88,6 +89,7 @@ export function MealMenu({
           key={step}
           title={`Move ${title} to`}
           initialSlot={slot}
+          sourceSlot={slot}
           submitLabel="Move"
           onSubmit={(destination) =>
             moveEntries.run(entries.map((entry) => ({ ...entry, ...destination })))

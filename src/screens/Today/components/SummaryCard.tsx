@@ -9,7 +9,7 @@ import { Icon } from "@/components/media/Icon";
 import { AppText } from "@/components/typography/AppText";
 import type { DayKey } from "@/domain/dates";
 import type { Entry } from "@/domain/entry";
-import { formatNumber } from "@/domain/format";
+import { describeProteinLeft } from "@/domain/goalTexts";
 import { sumMacros } from "@/domain/nutrients";
 import { useToday } from "@/hooks/useToday";
 import { useGoals } from "@/queries/goals";
@@ -20,11 +20,7 @@ export function SummaryCard({ date, entries }: { date: DayKey; entries: Entry[] 
   const isToday = date === useToday();
   const goals = useGoals(date);
   const intake = sumMacros(entries.map((entry) => entry.nutrients));
-  const proteinLeft = goals.protein - intake.protein;
-  const proteinText =
-    proteinLeft > 0
-      ? `${formatNumber(Math.max(1, proteinLeft))} g protein to go`
-      : "Protein goal met";
+  const proteinText = describeProteinLeft(intake, goals);
 
   return (
     <Card isList>
