@@ -3,7 +3,7 @@ import { STOCK_PHOTO_TEMPLATES } from "./templates/stockPhotoTemplates";
 import type { TemplateDefinition } from "./templates/templateDefinition";
 
 /** `stock` photographs are in the data directory; `howToCook` ones are in the npm package. */
-export type PhotoSource = "stock" | "howToCook";
+type PhotoSource = "stock" | "howToCook";
 
 export interface SourcedTemplate extends TemplateDefinition {
   photoSource: PhotoSource;

@@ -15,7 +15,7 @@ export const CASE_SETS = [
   { fileName: "tuningLines.csv", kind: "lines" },
   { fileName: "heldOutLines.csv", kind: "lines" },
 ] as const;
-export type CaseSet = (typeof CASE_SETS)[number];
+type CaseSet = (typeof CASE_SETS)[number];
 
 /** A single expected number allows for USDA's several weights of one portion. */
 const TOLERANCE = 0.1;
@@ -27,7 +27,7 @@ const caseSchema = z.object({
   /** `full` if the starter build lacks the food. */
   build: z.literal("full").optional(),
 });
-export type EvaluationCase = z.infer<typeof caseSchema>;
+type EvaluationCase = z.infer<typeof caseSchema>;
 
 type Item = Pick<MealItem, "matches" | "quickAdd">;
 

@@ -5,9 +5,8 @@ import { createNumberField, createOptionalNumberField } from "./numberField";
 import type { DecimalSeparator } from "./numbers";
 import { createNutrients } from "./nutrients";
 import type { QuickAdd } from "./typedLine/lineInterpretation";
+import { QUICK_ADD_KCAL_RANGE, QUICK_ADD_MACRO_RANGE } from "./typedLine/parseQuickAdd";
 
-const KCAL_RANGE = { min: 0, max: 10000 };
-const MACRO_RANGE = { min: 0, max: 1000 };
 const DEFAULT_NAME = "Quick add";
 
 export function createQuickAddDraft({ name, nutrients }: QuickAdd): EntryDraft {
@@ -16,11 +15,11 @@ export function createQuickAddDraft({ name, nutrients }: QuickAdd): EntryDraft {
 
 /** A blank macro is unknown, not 0. */
 export function createQuickAddSchema(decimalSeparator: DecimalSeparator) {
-  const macroField = createOptionalNumberField({ range: MACRO_RANGE }, decimalSeparator);
+  const macroField = createOptionalNumberField({ range: QUICK_ADD_MACRO_RANGE }, decimalSeparator);
   return z
     .object({
       name: z.string().trim(),
-      kcal: createNumberField({ range: KCAL_RANGE, unit: "kcal" }, decimalSeparator),
+      kcal: createNumberField({ range: QUICK_ADD_KCAL_RANGE, unit: "kcal" }, decimalSeparator),
       protein: macroField,
       carb: macroField,
       fat: macroField,

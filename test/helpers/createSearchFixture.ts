@@ -16,10 +16,12 @@ export async function createSearchFixture(foods) {
   const store = await createTestStore({ openCatalog: foods && createTestCatalog(foods) });
   const foodRepo = createFoodRepo(store);
   const userFoodRepo = createUserFoodRepo(store);
+  const searchFoods = async (query) => (await foodRepo.interpretLine(query)).matches;
   return {
     ...foodRepo,
+    searchFoods,
     userFoodRepo,
-    searchNames: async (query) => (await foodRepo.searchFoods(query)).map(({ food }) => food.name),
+    searchNames: async (query) => (await searchFoods(query)).map(({ food }) => food.name),
     saveCustomFood: (name, fields) =>
       saveCustomFood(store, createNamedFood(name, { id: `custom ${name}`, ...fields })),
     logFood: (food, amount = getServingAmount(food)) =>

@@ -30,7 +30,7 @@ test("a copy keeps the category and the favorite state", async () => {
 test("a copy replaces the original in search", async () => {
   const copy = await customFoodRepo.saveFood({ fields, original: COLA });
 
-  expect(await foodRepo.searchFoods("cola")).toMatchObject([{ food: { id: copy.id } }]);
+  expect((await foodRepo.interpretLine("cola")).matches).toMatchObject([{ food: { id: copy.id } }]);
 });
 
 test("a copy with another barcode still answers the original's", async () => {

@@ -16,8 +16,6 @@ const MEAL_ITEM_MATCH_COUNT = 15;
 
 /** Reads both databases. If the catalog is unavailable, each method uses the user's foods alone. */
 export interface FoodRepo {
-  /** At most 50 foods, best first. `query` is a name or a barcode's digits, with no amount. */
-  searchFoods(query: string): Promise<FoodAmount[]>;
   /** `gtins` comes from `normalizeBarcode`. The food's `gtin` is the one that matched. */
   findFoodByBarcode(gtins: string[]): Promise<FoodAmount | null>;
   /** Catalog foods by id. Unknown ids are omitted. */
@@ -79,14 +77,6 @@ export function createFoodRepo(store: Store): FoodRepo {
   }
 
   return {
-    async searchFoods(query) {
-      const search = createFoodSearch(store);
-      const scanned = await lookUpBarcode(search, normalizeBarcode(query));
-      if (scanned.length > 0) return scanned;
-      const hits = await search.findHits(query, "browse");
-      return (await loadFoodAmounts(search, hits))(hits);
-    },
-
     async findFoodByBarcode(gtins) {
       const [scanned] = await lookUpBarcode(createFoodSearch(store), gtins);
       return scanned ?? null;

@@ -1,6 +1,6 @@
 import { parseItem } from "./parseItem";
 
-function parse(text, decimalSeparator = ".") {
+function parseTestItem(text, decimalSeparator = ".") {
   const [{ name, amount }] = parseItem(text, decimalSeparator);
   return [name, amount?.quantity, amount?.unit?.name ?? amount?.size ?? undefined];
 }
@@ -22,7 +22,7 @@ test.each([
   ["1 cup 2% milk", "2% milk", 1, "cup"],
   ["I had 2 eggs", "eggs", 2, undefined],
 ])("%s has the name %s and the amount %s %s", (text, ...expected) => {
-  expect(parse(text)).toEqual(expected);
+  expect(parseTestItem(text)).toEqual(expected);
 });
 
 test.each([
@@ -35,7 +35,7 @@ test.each([
   ["half a dozen eggs", 6],
   ["a couple of eggs", 2],
 ])("the dictated %s is %s", (text, expectedQuantity) => {
-  expect(parse(text)[1]).toBe(expectedQuantity);
+  expect(parseTestItem(text)[1]).toBe(expectedQuantity);
 });
 
 test.each([
@@ -49,20 +49,20 @@ test.each([
   "big mac",
   "1/0 cup rice",
 ])("%s has no amount", (text) => {
-  expect(parse(text)).toEqual([text, undefined, undefined]);
+  expect(parseTestItem(text)).toEqual([text, undefined, undefined]);
 });
 
 test.each([
   [".", 1500],
   [",", 1.5],
 ])("with the decimal separator %s, 1,500 is %s", (decimalSeparator, expectedQuantity) => {
-  expect(parse("1,500 ml water", decimalSeparator)[1]).toBe(expectedQuantity);
+  expect(parseTestItem("1,500 ml water", decimalSeparator)[1]).toBe(expectedQuantity);
 });
 
 test("an unfinished unit after the name is completed", () => {
-  expect(parse("rice 1 cu")).toEqual(["rice", 1, "cup"]);
+  expect(parseTestItem("rice 1 cu")).toEqual(["rice", 1, "cup"]);
 });
 
 test("a single letter after a count starts the name", () => {
-  expect(parse("2 c")).toEqual(["c", 2, undefined]);
+  expect(parseTestItem("2 c")).toEqual(["c", 2, undefined]);
 });

@@ -4,8 +4,8 @@ import type { QuickAdd } from "./lineInterpretation";
 
 type Key = "kcal" | Macro;
 
-const KCAL_RANGE: NumberRange = { min: 0, max: 10000 };
-const MACRO_RANGE: NumberRange = { min: 0, max: 1000 };
+export const QUICK_ADD_KCAL_RANGE: NumberRange = { min: 0, max: 10000 };
+export const QUICK_ADD_MACRO_RANGE: NumberRange = { min: 0, max: 1000 };
 
 const NUMBER = "(\\d+(?:[.,]\\d+)*)";
 const NEGATIVE_NUMBER = /(?:^|\s)[-−]\d/;
@@ -31,7 +31,7 @@ export function extractNutrients(text: string, decimalSeparator: DecimalSeparato
   for (const match of text.matchAll(NUTRIENT_VALUE)) {
     const key = getKey(match[2] ?? match[3] ?? "");
     const value = parseNumber(match[1] ?? match[4] ?? "", decimalSeparator);
-    const range = key === "kcal" ? KCAL_RANGE : MACRO_RANGE;
+    const range = key === "kcal" ? QUICK_ADD_KCAL_RANGE : QUICK_ADD_MACRO_RANGE;
     if (value === null || key in values || !isInRange(value, range)) return null;
     values[key] = value;
   }

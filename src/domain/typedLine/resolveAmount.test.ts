@@ -16,7 +16,7 @@ const RAISINS = createFood({ "1 small box": 43 });
 const EDAMAME = createFood({ "1 cup": 155 });
 const WHOLE_MILK = createFood({ "1 cup": 236.7 }, { id: "usda-ndb-01077", baseUnit: "ml" });
 
-function resolve(text, food) {
+function resolveText(text, food) {
   return resolveAmount({ food, amount: getServingAmount(food) }, parseItem(text, ".")[0]);
 }
 
@@ -42,7 +42,7 @@ test.each([
   ["103.1 g milk", "100 ml", WHOLE_MILK],
   ["2 homemade bars", "2 bars", WEIGHTLESS_BAR],
 ])("%s logs %s", (text, expectedAmount, food) => {
-  const { amount, missingUnit } = resolve(text, food);
+  const { amount, missingUnit } = resolveText(text, food);
   expect([formatAmount(amount), missingUnit]).toEqual([expectedAmount, null]);
 });
 
@@ -57,7 +57,7 @@ test.each([
   ["10 edamame", "piece", EDAMAME],
   ["50 g homemade bar", "g", WEIGHTLESS_BAR],
 ])("%s keeps the default amount and reports the missing %s", (text, missingUnit, food) => {
-  expect(resolve(text, food)).toMatchObject({ amount: getServingAmount(food), missingUnit });
+  expect(resolveText(text, food)).toMatchObject({ amount: getServingAmount(food), missingUnit });
 });
 
 test.each([
@@ -66,5 +66,8 @@ test.each([
   ["0 g oats", "0 g"],
   ["0.01 cup oats", "0.01 cup"],
 ])("%s keeps the default amount and reports %s as out of range", (text, outOfRangeAmount) => {
-  expect(resolve(text, OATS)).toMatchObject({ amount: getServingAmount(OATS), outOfRangeAmount });
+  expect(resolveText(text, OATS)).toMatchObject({
+    amount: getServingAmount(OATS),
+    outOfRangeAmount,
+  });
 });

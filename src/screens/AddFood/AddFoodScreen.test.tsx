@@ -3,7 +3,14 @@ import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
 import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
 import { logFoods, listLoggedFoods, listRowNames, openAddFood } from "@test/helpers/addFood";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
-import { CHICKEN, createDrafts, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
+import {
+  CHICKEN,
+  createDrafts,
+  createUserFood,
+  EGG,
+  OATS,
+  WEIGHTLESS_BAR,
+} from "@test/helpers/foods";
 import { listEntries } from "@test/helpers/logFood";
 import { flushUpdates, press, typeInto } from "@test/helpers/renderApp";
 
@@ -155,7 +162,7 @@ describe("before typing", () => {
   });
 
   test("Saved lists saved meals and custom foods", async () => {
-    const bar = { ...WEIGHTLESS_BAR, isFavorite: false, replacesFoodId: null, deletedAt: null };
+    const bar = createUserFood(WEIGHTLESS_BAR);
     async function seed(store) {
       await saveMeal(store);
       await createUserFoodRepo(store).saveFood(bar);

@@ -1,15 +1,15 @@
 import { Fragment, useState } from "react";
 import { View } from "react-native";
+import { useLogAndReturn } from "@/components/food/useLogAndReturn";
 import { Divider } from "@/components/layout/Divider";
 import { AppText } from "@/components/typography/AppText";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import type { LoggableItem } from "@/domain/foodListItems";
 import { listMealRows, splitMealRows, type MealChoice } from "@/domain/mealLine";
-import { useReturnToToday } from "@/hooks/useReturnToToday";
 import { useLogEntries } from "@/queries/entries";
 import type { InterpretedLine } from "@/queries/search";
 import type { LoggingTarget } from "../loggingTarget";
-import { CatalogNotice } from "./CatalogNotice";
+import { FinderCatalogNotice } from "./FinderCatalogNotice";
 import { LoggableRow } from "./LoggableRow";
 import { MealLineFooter } from "./MealLineFooter";
 import { MealLineRow } from "./MealLineRow";
@@ -27,15 +27,11 @@ interface MealLineProps {
 
 /** A meal typed in one line: a row for each item, and one button that logs them. */
 export function MealLine({ line, isStale, namedMeals, target, onChangeText }: MealLineProps) {
-  const returnToToday = useReturnToToday();
   const [edits, setEdits] = useState<Record<string, MealChoice>>({});
   const rows = listMealRows(line.items, edits);
   const { drafts, unmatchedTexts } = splitMealRows(rows);
 
-  const logAndLeave = useLogEntries({
-    runsOnce: true,
-    onSuccess: (_, { date }) => returnToToday(date),
-  });
+  const logAndReturn = useLogAndReturn();
   const logAndKeepUnmatched = useLogEntries({
     onSuccess(entries) {
       target.recordAddition(entries);
@@ -45,14 +41,14 @@ export function MealLine({ line, isStale, namedMeals, target, onChangeText }: Me
 
   function logMeal() {
     if (isStale || logAndKeepUnmatched.isPending) return;
-    const mutation = unmatchedTexts.length === 0 ? logAndLeave : logAndKeepUnmatched;
-    mutation.run({ ...target.slot, drafts });
+    const logEntries = unmatchedTexts.length === 0 ? logAndReturn : logAndKeepUnmatched.run;
+    logEntries({ ...target.slot, drafts });
   }
 
   return (
     <>
       <ScrollArea>
-        {line.isCatalogUnavailable && <CatalogNotice />}
+        {line.isCatalogUnavailable && <FinderCatalogNotice />}
         <View>
           {rows.map((row) => (
             <Fragment key={row.key}>

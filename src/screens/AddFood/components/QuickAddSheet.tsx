@@ -5,6 +5,7 @@ import { Button } from "@/components/buttons/Button";
 import { FormField } from "@/components/forms/FormField";
 import { Row } from "@/components/layout/Row";
 import { Sheet } from "@/components/layout/Sheet";
+import { UNKNOWN_VALUE } from "@/domain/format";
 import { MACROS, NUTRIENT_LABELS } from "@/domain/nutrients";
 import {
   createQuickAddDraft,
@@ -85,7 +86,7 @@ function QuickAddForm({ initialValues, onSubmit }: QuickAddFormProps) {
             control={control}
             name={macro}
             label={NUTRIENT_LABELS[macro]}
-            placeholder="—"
+            placeholder={UNKNOWN_VALUE}
             unit="g"
             numeric="decimal"
             style={getFieldStyle(MIN_FIELD_WIDTHS.macro)}

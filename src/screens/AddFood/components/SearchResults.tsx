@@ -4,7 +4,7 @@ import { normalizeBarcode } from "@/domain/barcode";
 import { listSearchItems, type MealSources } from "@/domain/foodListItems";
 import type { InterpretedLine } from "@/queries/search";
 import type { LoggingTarget } from "../loggingTarget";
-import { CatalogNotice } from "./CatalogNotice";
+import { FinderCatalogNotice } from "./FinderCatalogNotice";
 import { FoodList } from "./FoodList";
 import { ManualEntryActions } from "./ManualEntryActions";
 import { ScrollArea } from "./ScrollArea";
@@ -31,7 +31,7 @@ export function SearchResults({ line, mealSources, target }: SearchResultsProps)
   }
 
   const items = listSearchItems(line.text, line.matches, mealSources);
-  const notice = line.isCatalogUnavailable ? <CatalogNotice /> : undefined;
+  const notice = line.isCatalogUnavailable ? <FinderCatalogNotice /> : undefined;
   const [gtin] = normalizeBarcode(line.text);
   const actions = (
     <ManualEntryActions
