@@ -91,6 +91,11 @@ export function roundNutrients(nutrients: Nutrients): Nutrients {
   );
 }
 
+/** False for no `items`, whose sum is 0. */
+export function isUnknownInAll(items: readonly Nutrients[], key: NutrientKey): boolean {
+  return items.length > 0 && items.every((item) => item[key] === null);
+}
+
 /** Sums rounded values. An unknown macro adds nothing. */
 export function sumMacros(items: readonly MainNutrients[]): MacroTotals {
   const sumKey = (key: keyof MacroTotals) =>

@@ -29,10 +29,22 @@ test("an ingredient with no weight counts by its servings", () => {
   expect(sumIngredients([bar, weighFood(OATS, 100)]).kcal).toBe(589);
 });
 
-test("a nutrient that one ingredient lacks is unknown", () => {
-  const sauce = createTestFood({ referenceNutrients: createNutrients({ kcal: 50, fat: 1 }) });
+describe("with an ingredient that lacks values", () => {
+  const referenceNutrients = createNutrients({ kcal: 50, fat: 1, fiber: 2 });
+  const sauce = weighFood(createTestFood({ referenceNutrients }), 100);
 
-  const totals = sumIngredients([weighFood(OATS, 100), weighFood(sauce, 100)]);
+  test("a macro is the sum of the known values", () => {
+    expect(sumIngredients([weighFood(OATS, 100), sauce])).toMatchObject({
+      fat: 7.5,
+      protein: 13.2,
+    });
+  });
 
-  expect(totals).toMatchObject({ kcal: 429, fat: 7.5, protein: null, carb: null });
+  test("a macro that every ingredient lacks is unknown", () => {
+    expect(sumIngredients([sauce, sauce]).protein).toBeNull();
+  });
+
+  test("another nutrient that one ingredient lacks is unknown", () => {
+    expect(sumIngredients([weighFood(OATS, 100), sauce]).fiber).toBeNull();
+  });
 });

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { calculateExactNutrients, WEIGHTLESS_SERVING } from "./amount";
 import { entryDraftSchema, type EntryDraft } from "./entry";
 import type { Food } from "./food";
-import { scaleNutrients, type NutrientKey, type Nutrients } from "./nutrients";
+import { isUnknownInAll, scaleNutrients, type NutrientKey, type Nutrients } from "./nutrients";
 
 /** The ingredients behind the user food `foodId`. It has a serving count or a cooked weight. */
 export const recipeSchema = z.object({
@@ -13,7 +13,10 @@ export const recipeSchema = z.object({
 });
 type Recipe = z.infer<typeof recipeSchema>;
 
-/** The unrounded nutrients of all ingredients. One that any ingredient lacks is unknown. */
+/**
+ * The unrounded nutrients of all ingredients. A macro is unknown only if every ingredient lacks it,
+ * so that it counts toward the day as it would singly. Any other nutrient needs every ingredient.
+ */
 export function sumIngredients(ingredients: readonly EntryDraft[]): Nutrients {
   const parts = ingredients.map(({ referenceNutrients, amount }) =>
     calculateExactNutrients(referenceNutrients, amount),
@@ -21,11 +24,12 @@ export function sumIngredients(ingredients: readonly EntryDraft[]): Nutrients {
   const sumKnown = (key: NutrientKey) => parts.reduce((sum, part) => sum + (part[key] ?? 0), 0);
   const sumComplete = (key: NutrientKey) =>
     parts.some((part) => part[key] === null) ? null : sumKnown(key);
+  const sumPartial = (key: NutrientKey) => (isUnknownInAll(parts, key) ? null : sumKnown(key));
   return {
     kcal: sumKnown("kcal"),
-    protein: sumComplete("protein"),
-    carb: sumComplete("carb"),
-    fat: sumComplete("fat"),
+    protein: sumPartial("protein"),
+    carb: sumPartial("carb"),
+    fat: sumPartial("fat"),
     fiber: sumComplete("fiber"),
     sugars: sumComplete("sugars"),
     saturatedFat: sumComplete("saturatedFat"),

@@ -87,7 +87,7 @@ test("a recipe needs an ingredient", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent("Add at least one ingredient");
 });
 
-test("a macro that an ingredient lacks is shown as unknown", async () => {
+test("an ingredient that lacks a macro says so, and the others still count", async () => {
   const referenceNutrients = createNutrients({ kcal: 50, carb: 10, fat: 1 });
   await fillIngredients({
     seed: (store) => saveCustomFood(store, createTestFood({ name: "Sauce", referenceNutrients })),
@@ -98,7 +98,8 @@ test("a macro that an ingredient lacks is shown as unknown", async () => {
   await press("Add Sauce");
   await press("Done");
 
-  expect(screen.getByLabelText(/^951 kcal, Protein unknown/)).toBeOnTheScreen();
+  expect(screen.getByText("Unknown: protein")).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^951 kcal, Protein \d/)).toBeOnTheScreen();
 });
 
 test("one typed line adds several ingredients", async () => {
