@@ -10,7 +10,6 @@ interface StoreQueryOptions<Data> {
   read: (store: Store) => Promise<Data>;
   /** Returns the previous key's data while a new key loads, so that the screen never flashes. */
   keepsPreviousData?: boolean;
-  enabled?: boolean;
   /** False for a hidden screen, whose query then waits until the screen is shown again. */
   subscribed?: boolean;
   gcTime?: number;

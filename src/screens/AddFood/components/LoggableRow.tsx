@@ -1,18 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
 import { FoodRow } from "@/components/food/FoodRow";
 import { NutritionRow } from "@/components/food/NutritionRow";
 import { IconTile } from "@/components/media/IconTile";
 import { TemplateRow } from "@/components/templates/TemplateRow";
 import { sumDrafts } from "@/domain/entry";
 import { describeIgnoredAmount, type LoggableItem } from "@/domain/foodListItems";
-import { formatCount, formatNumber } from "@/domain/format";
-import { NUTRIENT_LABELS } from "@/domain/nutrients";
-import { createQuickAddDraft } from "@/domain/quickAddForm";
-import type { QuickAdd } from "@/domain/typedLine/lineInterpretation";
+import { formatCount } from "@/domain/format";
 import type { LoggingTarget } from "../loggingTarget";
 import { AddButton } from "./AddButton";
-import { QuickAddSheet } from "./QuickAddSheet";
+import { QuickAddRow } from "./QuickAddRow";
 
 interface LoggableRowProps {
   item: LoggableItem;
@@ -64,43 +60,4 @@ export function LoggableRow({ item, target }: LoggableRowProps) {
     case "quickAdd":
       return <QuickAddRow quickAdd={item.quickAdd} target={target} action={action} />;
   }
-}
-
-interface QuickAddRowProps {
-  quickAdd: QuickAdd;
-  target: LoggingTarget;
-  action: ReactNode;
-}
-
-/** `40 g carbs · 12 g fat`, without the values that were not typed. */
-function formatCarbAndFat({ nutrients }: QuickAdd): string {
-  return (["carb", "fat"] as const)
-    .filter((macro) => nutrients[macro] !== null)
-    .map(
-      (macro) => `${formatNumber(nutrients[macro], 1)} g ${NUTRIENT_LABELS[macro].toLowerCase()}`,
-    )
-    .join(" · ");
-}
-
-function QuickAddRow({ quickAdd, target, action }: QuickAddRowProps) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <NutritionRow
-        leading={<IconTile icon="lightning-bolt" />}
-        name={createQuickAddDraft(quickAdd).name}
-        nutrients={quickAdd.nutrients}
-        detail={formatCarbAndFat(quickAdd)}
-        action={action}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <QuickAddSheet
-          target={target}
-          initialValues={quickAdd}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
 }
