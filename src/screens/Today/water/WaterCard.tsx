@@ -26,7 +26,7 @@ export function WaterCard({ date }: { date: DayKey }) {
     <Card style={styles.card}>
       <Row wraps style={styles.row}>
         <View style={styles.summary}>
-          <WaterSummary totalMl={logs ? sumWaterMl(logs) : null} goalMl={goalMl} />
+          <WaterSummary totalMl={logs ? sumWaterMl(logs) : null} goalMl={goalMl} announcesChanges />
         </View>
         <Row gap="xs" wraps style={styles.buttons}>
           {QUICK_WATER_AMOUNTS[volumeUnit].map((amount) => (

@@ -14,15 +14,17 @@ interface WaterSummaryProps {
   /** Null while the logs load or if they cannot be read. */
   totalMl: number | null;
   goalMl: number;
+  /** Set on one summary only, since the card stays mounted behind the sheet. */
+  announcesChanges?: boolean;
 }
 
-export function WaterSummary({ totalMl, goalMl }: WaterSummaryProps) {
+export function WaterSummary({ totalMl, goalMl, announcesChanges }: WaterSummaryProps) {
   const { volumeUnit } = useFlags();
   const total = formatNumber(totalMl && convertFromMl(totalMl, volumeUnit));
   const goal = formatVolume(goalMl, volumeUnit);
   const isGoalMet = isWaterGoalMet(totalMl ?? 0, goalMl, volumeUnit);
   const label = `Water, ${total} of ${goal}${isGoalMet ? ", goal reached" : ""}`;
-  useChangeAnnouncement(totalMl === null ? undefined : label);
+  useChangeAnnouncement(announcesChanges && totalMl !== null ? label : undefined);
   return (
     <View accessible role="img" aria-label={label} style={styles.summary}>
       <Row gap="xs" wraps>
