@@ -1,7 +1,12 @@
 import { pressButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
 import { openSetting, openTab } from "../support/navigation";
-import { pickDateTime, resumeApp, setPreviewOptions } from "../support/preview";
+import {
+  answerPermissionPrompt,
+  pickDateTime,
+  resumeApp,
+  setPreviewOptions,
+} from "../support/preview";
 import { turnOnReminders } from "../support/settingsSteps";
 
 defineScreenshot("settings", { demo: "1" }, (page) => openTab(page, "Settings"));
@@ -58,6 +63,12 @@ defineScreenshot(
     await page.getByText("Next reminder").waitFor();
   },
 );
+
+defineScreenshot("settings-reminders-refused-once", { demo: "empty" }, async (page) => {
+  await turnOnReminders(page);
+  await answerPermissionPrompt(page, "Don't allow");
+  await page.getByText("Notifications are turned off").waitFor();
+});
 
 defineScreenshot(
   "settings-reminders-denied-invalid",

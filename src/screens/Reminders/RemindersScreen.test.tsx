@@ -99,18 +99,21 @@ test("reminders start on return from allowing them in the system settings", asyn
   expect(services.notifications.pending.size).toBe(60);
 });
 
-test("restored settings offer the permission request on a new phone", async () => {
-  const { services } = await openReminders({
-    async seed(store, seedServices) {
-      await seedReminders(store, seedServices);
-      seedServices.notifications.permission.state = "undetermined";
-    },
-  });
+test.each(["undetermined", "denied"])(
+  "restored settings offer the permission request on a new phone that reports %s",
+  async (state) => {
+    const { services } = await openReminders({
+      async seed(store, seedServices) {
+        await seedReminders(store, seedServices);
+        seedServices.notifications.permission.state = state;
+      },
+    });
 
-  await press("Allow notifications");
+    await press("Allow notifications");
 
-  expect(services.notifications.pending.size).toBe(60);
-});
+    expect(services.notifications.pending.size).toBe(60);
+  },
+);
 
 test("a scheduling failure is shown, and Try again recovers", async () => {
   const { services } = await openReminders({ seed: seedReminders });

@@ -1,6 +1,7 @@
 import { Chip } from "@/components/buttons/Chip";
 import { Notice } from "@/components/feedback/Notice";
 import { showErrorToast } from "@/components/feedback/toasts";
+import { Row } from "@/components/layout/Row";
 import { toDayKey } from "@/domain/dates";
 import { UserFacingError } from "@/domain/errors";
 import { formatTime } from "@/domain/timeOfDay";
@@ -39,9 +40,15 @@ export function ReminderStatus({ onRequestPermission }: { onRequestPermission: (
         tone="warning"
         icon="bell-off-outline"
         title="Notifications are turned off"
-        message="Allow them for Gramleaf in your phone’s settings, and your reminders will start."
+        message="Allow them for Gramleaf, and your reminders will start."
       >
-        <Chip tone="inverse" label="Open settings" onPress={openSettings} />
+        <Row wraps>
+          {/* Android 13 also reports a permission that was never requested as denied. */}
+          {permission === "denied" && (
+            <Chip tone="solid" label="Allow notifications" onPress={onRequestPermission} />
+          )}
+          <Chip tone="inverse" label="Open settings" onPress={openSettings} />
+        </Row>
       </Notice>
     );
   }
