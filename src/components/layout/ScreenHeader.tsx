@@ -40,7 +40,7 @@ export function ScreenHeader({ title, isModal, actions }: ScreenHeaderProps) {
           title
         )}
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions]}>{actions ?? <View style={styles.spacer} />}</View>
     </Row>
   );
 }
@@ -50,4 +50,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexShrink: 0, minWidth: MIN_TOUCH_SIZE + SPACING.lg },
   title: { flexShrink: 1 },
   actions: { flexDirection: "row", justifyContent: "flex-end" },
+  // As wide as the back button, so that the title is centered.
+  spacer: { width: MIN_TOUCH_SIZE },
 });
