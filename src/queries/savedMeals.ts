@@ -6,7 +6,7 @@ import { useStoreQuery } from "./useStoreQuery";
 export function useSavedMeals() {
   return useStoreQuery({
     key: ["savedMeals"],
-    topics: ["savedMeals"],
+    topics: ["savedMeals", "foods"],
     read: (store) => createSavedMealRepo(store).listMeals(),
   });
 }

@@ -2,6 +2,7 @@ import { MIGRATIONS } from "@/db/migrations/migrations";
 import { openUserDatabase } from "@/db/openUserDatabase";
 import { createBackupRepo } from "@/db/repositories/backupRepo";
 import { createBodyRepo } from "@/db/repositories/bodyRepo";
+import { createCustomFoodRepo } from "@/db/repositories/customFoodRepo";
 import { createEntryRepo } from "@/db/repositories/entryRepo";
 import { createGoalsRepo } from "@/db/repositories/goalsRepo";
 import { createImportRepo } from "@/db/repositories/importRepo";
@@ -23,7 +24,7 @@ import {
   fillDiary,
   ONBOARDING_RESULT,
 } from "../helpers/fillDiary";
-import { COLA } from "../helpers/foods";
+import { COLA, OATS } from "../helpers/foods";
 
 const SLOT = { date: "2027-01-07", meal: "dinner" };
 
@@ -39,6 +40,8 @@ const WRITES = {
   "marking a favorite": (store) => createUserFoodRepo(store).setFavorite(COLA, true),
   "saving a recipe": (store, { recipes }) =>
     createRecipeRepo(store).saveRecipe({ name: "Soup", content: recipes[0] }),
+  "correcting a food that a recipe contains": (store) =>
+    createCustomFoodRepo(store).saveFood({ fields: { ...OATS, name: "My oats" }, original: OATS }),
   onboarding: (store) =>
     createProfileRepo(store).completeOnboarding({ ...ONBOARDING_RESULT, weightKg: 70 }),
   "saving the profile": (store, { profile }) =>

@@ -3,6 +3,7 @@ import type { Food, UserFood } from "@/domain/food";
 import { foodsTable } from "../schemas/foodsTable";
 import type { Store } from "../store";
 import { insertRecords, selectRecords } from "../table";
+import { updateDependentRecipes } from "./recipeRepo";
 import { createUserFoodRepo } from "./userFoodRepo";
 
 export interface SaveFoodRequest {
@@ -50,6 +51,7 @@ export function createCustomFoodRepo(store: Store) {
           [food.gtin],
         );
         await insertRecords(transaction, foodsTable, [food], "update");
+        await updateDependentRecipes(transaction, food);
       });
       return food;
     },

@@ -28,7 +28,7 @@ export function createLastEntryQuery(column: "rowid" | "created_at"): string {
     ${selectLast("foods.id")}, ${selectLast("foods.id, foods.replaces_food_id")})`;
 }
 
-async function findUserFood(executor: SqlExecutor, id: string): Promise<UserFood | null> {
+export async function findUserFood(executor: SqlExecutor, id: string): Promise<UserFood | null> {
   const [food] = await selectRecords(executor, foodsTable, "WHERE id = ?", [id]);
   return food ?? null;
 }
