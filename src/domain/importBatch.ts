@@ -7,6 +7,8 @@ export const importBatchSchema = z.object({
   fileName: z.string().min(1),
   entryCount: z.number().int().nonnegative(),
   weightCount: z.number().int().nonnegative(),
+  /** The stored best streak before the import, which an undo returns to. */
+  previousBestStreak: z.number().int().nonnegative(),
   createdAt: timestampSchema,
 });
 export type ImportBatch = z.infer<typeof importBatchSchema>;

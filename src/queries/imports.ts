@@ -77,7 +77,7 @@ export function useSaveImport(options: WriteOptions<ImportBatch, SaveRequest>) {
 
 export function useUndoImport(options: WriteOptions<void, ImportBatch>) {
   return useStoreMutation({
-    topics: IMPORT_TOPICS,
+    topics: [...IMPORT_TOPICS, "flags"],
     write: (store, batch: ImportBatch) => createImportRepo(store).undoImport(batch.id),
     ...options,
   });

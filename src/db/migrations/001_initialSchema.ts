@@ -111,6 +111,7 @@ CREATE TABLE import_batches (
   file_name TEXT NOT NULL,
   entry_count INTEGER NOT NULL,
   weight_count INTEGER NOT NULL,
+  previous_best_streak INTEGER NOT NULL,
   created_at TEXT NOT NULL
 ) STRICT;
 

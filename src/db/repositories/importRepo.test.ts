@@ -3,7 +3,9 @@ import { createNutrients } from "@/domain/nutrients";
 import { createTestStore } from "@test/helpers/createTestStore";
 import { convertContent, createZip, readImportFixture } from "@test/helpers/importFiles";
 import { createEntryRepo } from "./entryRepo";
+import { createFlagRepo } from "./flagRepo";
 import { createImportRepo } from "./importRepo";
+import { createStreakRepo } from "./streakRepo";
 import { createWeightRepo } from "./weightRepo";
 
 const DATE = "2026-10-05";
@@ -137,4 +139,42 @@ test("readEntryPages passes all entries in date order", async () => {
   const names = [];
   await importRepo.readEntryPages((entries) => names.push(...entries.map(({ name }) => name)));
   expect(names).toEqual(["A", "B", "C"]);
+});
+
+describe("the best streak after an undo", () => {
+  const getBestStreak = async () =>
+    (await createStreakRepo(store).getStreaks("2027-01-08")).bestDayCount;
+
+  /** Imports consecutive days, and reads the streak, which stores it. */
+  async function importRun(month, dayCount) {
+    const rows = Array.from({ length: dayCount }, (_, day) => `${month}-1${day},Lunch,Soup,90\n`);
+    const batch = await importContent(HEADER + rows.join(""));
+    await getBestStreak();
+    return batch.id;
+  }
+
+  test("is the best from before the import, even if its entries are gone", async () => {
+    await createFlagRepo(store).saveFlags({ bestStreak: 4 });
+
+    await importRepo.undoImport(await importRun("2026-09", 9));
+
+    expect(await getBestStreak()).toBe(4);
+  });
+
+  test("includes the run of another import", async () => {
+    const firstId = await importRun("2026-08", 9);
+    await importRun("2026-09", 3);
+
+    await importRepo.undoImport(firstId);
+
+    expect(await getBestStreak()).toBe(3);
+  });
+
+  test("does not return to the run of an import that was undone earlier", async () => {
+    const importIds = [await importRun("2026-08", 9), await importRun("2026-09", 3)];
+
+    for (const importId of importIds) await importRepo.undoImport(importId);
+
+    expect(await getBestStreak()).toBe(0);
+  });
 });

@@ -8,6 +8,7 @@ import { entriesTable } from "../schemas/entriesTable";
 import { importBatchesTable, weightLogsTable } from "../schemas/tables";
 import type { Store } from "../store";
 import { insertRecords, selectRecords } from "../table";
+import { createFlagRepo } from "./flagRepo";
 
 export interface ImportRequest {
   fileName: string;
@@ -23,7 +24,25 @@ async function readDiaryIndex(executor: SqlExecutor): Promise<DiaryIndex> {
   };
 }
 
-export function createImportRepo({ database, clock, createId }: Store) {
+/** Returns the best streak from before the import, or null if `importId` is unknown. */
+async function deleteImport(transaction: SqlExecutor, importId: string): Promise<number | null> {
+  const [batch] = await selectRecords(transaction, importBatchesTable, "WHERE id = ?", [importId]);
+  if (!batch) return null;
+  // The best that a later import recorded may include the days of this one.
+  await transaction.execute(
+    "UPDATE import_batches SET previous_best_streak = min(previous_best_streak, ?)",
+    [batch.previousBestStreak],
+  );
+  await transaction.execute("DELETE FROM entries WHERE import_id = ?", [importId]);
+  await transaction.execute("DELETE FROM weight_logs WHERE import_id = ?", [importId]);
+  await transaction.execute("DELETE FROM import_batches WHERE id = ?", [importId]);
+  return batch.previousBestStreak;
+}
+
+export function createImportRepo(store: Store) {
+  const { database, clock, createId } = store;
+  const flagRepo = createFlagRepo(store);
+
   return {
     /** The newest first. */
     listImports: () =>
@@ -38,7 +57,8 @@ export function createImportRepo({ database, clock, createId }: Store) {
         const { entries, weights } = planImport(records, await readDiaryIndex(transaction));
         const [importId, createdAt] = [createId(), clock.getNow().toISOString()];
         const counts = { entryCount: entries.length, weightCount: weights.length };
-        const batch = { id: importId, fileName, ...counts, createdAt };
+        const { bestStreak: previousBestStreak } = await flagRepo.getFlags();
+        const batch = { id: importId, fileName, ...counts, previousBestStreak, createdAt };
         if (entries.length + weights.length === 0) return batch;
 
         await insertRecords(transaction, importBatchesTable, [batch]);
@@ -53,12 +73,13 @@ export function createImportRepo({ database, clock, createId }: Store) {
         return batch;
       }),
 
-    undoImport: (importId: string) =>
-      database.runTransaction(async (transaction) => {
-        await transaction.execute("DELETE FROM entries WHERE import_id = ?", [importId]);
-        await transaction.execute("DELETE FROM weight_logs WHERE import_id = ?", [importId]);
-        await transaction.execute("DELETE FROM import_batches WHERE id = ?", [importId]);
-      }),
+    /** Resets the stored best streak. The next read raises it to the longest run that remains. */
+    async undoImport(importId: string): Promise<void> {
+      const bestStreak = await database.runTransaction((transaction) =>
+        deleteImport(transaction, importId),
+      );
+      if (bestStreak !== null) await flagRepo.saveFlags({ bestStreak });
+    },
 
     /** Passes all entries to `handlePage` in diary order, one calendar month at a time. */
     async readEntryPages(handlePage: (entries: Entry[]) => void): Promise<void> {
