@@ -2,6 +2,7 @@ import { TextButton } from "@/components/buttons/TextButton";
 import { SlotTitle } from "@/components/food/SlotTitle";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { useOvernightReset } from "@/hooks/useOvernightReset";
 import { useReturnToToday } from "@/hooks/useReturnToToday";
 import type { RootScreenProps } from "@/navigation/routes";
 import { FoodFinder } from "./components/FoodFinder";
@@ -11,7 +12,11 @@ import { useAdditions } from "./hooks/useAdditions";
 export function AddFoodScreen({ route, navigation }: RootScreenProps<"AddFood">) {
   const { slot } = route.params;
   const returnToToday = useReturnToToday();
-  const { entries, recordAddition, undoLastAddition } = useAdditions();
+  const { entries, recordAddition, undoLastAddition, clearAdditions } = useAdditions();
+  useOvernightReset(slot, (currentSlot) => {
+    navigation.setParams({ slot: currentSlot });
+    clearAdditions();
+  });
 
   return (
     <Screen

@@ -9,6 +9,7 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { CameraPanel } from "@/components/scanner/CameraPanel";
 import type { FoodAmount } from "@/domain/amount";
 import type { Food } from "@/domain/food";
+import { useOvernightReset } from "@/hooks/useOvernightReset";
 import { useReturnToToday } from "@/hooks/useReturnToToday";
 import type { RootScreenProps } from "@/navigation/routes";
 import type { BarcodeMiss } from "@/queries/barcodes";
@@ -35,6 +36,10 @@ export function ScannerScreen({ navigation, route }: RootScreenProps<"Scanner">)
   const [keepsScanning, setKeepsScanning] = useState(false);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const scanned = useScannedEntries(slot);
+  useOvernightReset(slot, (currentSlot) => {
+    navigation.setParams({ slot: currentSlot });
+    scanned.clearList();
+  });
   const reader = useBarcodeReader({
     isPaused: overlay !== null,
     onMatch: keepsScanning ? scanned.addProduct : openFoodDetail,

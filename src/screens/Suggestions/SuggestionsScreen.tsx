@@ -6,6 +6,7 @@ import { CatalogNotice } from "@/components/food/CatalogNotice";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { useCurrentSlot } from "@/hooks/useCurrentSlot";
+import { useOvernightReset } from "@/hooks/useOvernightReset";
 import type { RootScreenProps } from "@/navigation/routes";
 import { useSuggestions } from "@/queries/suggestions";
 import { FoodSuggestions } from "./components/FoodSuggestions";
@@ -17,6 +18,10 @@ export function SuggestionsScreen({ route, navigation }: RootScreenProps<"Sugges
   const getCurrentSlot = useCurrentSlot();
   const [meal, setMeal] = useState(() => getCurrentSlot().meal);
   const slot = { date: route.params.date, meal };
+  useOvernightReset(slot, (currentSlot) => {
+    navigation.setParams({ date: currentSlot.date });
+    setMeal(currentSlot.meal);
+  });
   const query = useSuggestions(slot);
   const header = <ScreenHeader title="What should I eat?" />;
 

@@ -15,6 +15,9 @@ export function useAdditions() {
 
     recordAddition: (entries: Entry[]) => setAdditions((current) => [...current, entries]),
 
+    /** Empties the running total. The entries stay logged. */
+    clearAdditions: () => setAdditions([]),
+
     undoLastAddition() {
       const lastAddition = additions.at(-1);
       if (lastAddition) deleteEntries(lastAddition);

@@ -49,5 +49,8 @@ export function useScannedEntries(slot: MealSlot) {
       saveEntries.run([changeEntryAmount(entry, amount)]),
 
     removeEntry: (entry: Entry) => deleteEntries.run([entry]),
+
+    /** The entries stay logged. */
+    clearList: () => setEntries([]),
   };
 }
