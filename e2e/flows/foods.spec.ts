@@ -22,6 +22,16 @@ test("scans a food that was created from its barcode, after a restart", async ({
   await expect(page.getByRole("heading", { name: "Oat bar" })).toBeVisible();
 });
 
+test("shows the calorie warning without scrolling", async ({ page }) => {
+  await openPreview(page, { demo: "empty" });
+  await pressButton(page, "Add food");
+  await pressButton(page, "Custom food");
+
+  await fillFields(page, { Calories: "1200", Protein: "24", Carbs: "3", Fat: "1" });
+
+  await expect(page.getByText(/about 117 kcal/)).toBeInViewport({ ratio: 1 });
+});
+
 test("creates a recipe and logs one serving", async ({ page }) => {
   await openPreview(page, { demo: "empty" });
   await openFoodsTab(page, "Recipes");

@@ -11,6 +11,8 @@ interface EditorScreenProps {
   /** Completes the labels of the save and delete buttons. */
   noun: "food" | "meal" | "recipe";
   hasChanges: boolean;
+  /** Stays in view above the save button. */
+  warning?: ReactNode;
   onSave: () => void;
   onDelete?: () => void;
   children: ReactNode;
@@ -21,6 +23,7 @@ export function EditorScreen({
   title,
   noun,
   hasChanges,
+  warning,
   onSave,
   onDelete,
   children,
@@ -36,7 +39,12 @@ export function EditorScreen({
   return (
     <Screen
       header={<ScreenHeader title={title} actions={deleteButton} />}
-      footer={<Button label={`Save ${noun}`} onPress={onSave} />}
+      footer={
+        <>
+          {warning}
+          <Button label={`Save ${noun}`} onPress={onSave} />
+        </>
+      }
     >
       {children}
       <DiscardGuard hasChanges={hasChanges} />

@@ -17,6 +17,7 @@ import type { RootRoutes } from "@/navigation/routes";
 import { useSaveCustomFood } from "@/queries/customFoods";
 import { useServices } from "@/services/ServicesContext";
 import { BarcodeField } from "./BarcodeField";
+import { CalorieWarning } from "./CalorieWarning";
 import { NutrientFields } from "./NutrientFields";
 import { ServingFields } from "./ServingFields";
 
@@ -60,6 +61,7 @@ export function FoodForm({ params, food }: FoodFormProps) {
       title={isCopy ? "Edit a copy" : food ? "Edit food" : "New food"}
       noun="food"
       hasChanges={isDirty}
+      warning={<CalorieWarning control={control} />}
       onSave={() => void handleSubmit((fields) => saveFood.run({ fields, original: food }))()}
       onDelete={food && !isCopy ? () => deleteFood(food) : undefined}
     >

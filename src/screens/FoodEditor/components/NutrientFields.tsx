@@ -1,39 +1,26 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { TextButton } from "@/components/buttons/TextButton";
-import { Notice } from "@/components/feedback/Notice";
 import { FormField } from "@/components/forms/FormField";
 import { Card } from "@/components/layout/Card";
 import { AppText } from "@/components/typography/AppText";
-import { findMismatchedMacroKcal } from "@/domain/foodRules";
-import { formatNumber, UNKNOWN_VALUE } from "@/domain/format";
-import { parseNumber } from "@/domain/numbers";
+import { UNKNOWN_VALUE } from "@/domain/format";
 import {
   DETAIL_NUTRIENTS,
   MAIN_NUTRIENTS,
   NUTRIENT_LABELS,
   type NutrientKey,
 } from "@/domain/nutrients";
-import { useServices } from "@/services/ServicesContext";
 import { FieldGrid } from "./FieldGrid";
 import type { FoodFormControl } from "./FoodFormControl";
 
 const UNITS: Partial<Record<NutrientKey, string>> = { kcal: "kcal", sodium: "mg" };
 
 export function NutrientFields({ control }: { control: FoodFormControl }) {
-  const { locale } = useServices();
   const texts = useWatch({ control, name: "nutrients" });
   const [showsDetails, setShowsDetails] = useState(
     DETAIL_NUTRIENTS.some((key) => texts[key] !== ""),
   );
-
-  const parseNutrient = (key: NutrientKey) => parseNumber(texts[key], locale.decimalSeparator);
-  const macroKcal = findMismatchedMacroKcal({
-    kcal: parseNutrient("kcal"),
-    protein: parseNutrient("protein"),
-    carb: parseNutrient("carb"),
-    fat: parseNutrient("fat"),
-  });
 
   const renderField = (key: NutrientKey) => (
     <FormField
@@ -53,13 +40,6 @@ export function NutrientFields({ control }: { control: FoodFormControl }) {
         Nutrition per serving
       </AppText>
       <FieldGrid>{MAIN_NUTRIENTS.map(renderField)}</FieldGrid>
-      {macroKcal !== null && (
-        <Notice
-          tone="warning"
-          title="Check the calories"
-          message={`Protein, carbs and fat add up to about ${formatNumber(macroKcal)} kcal. Alcohol and fiber can explain a gap, so you can still save.`}
-        />
-      )}
       {showsDetails ? (
         <FieldGrid>{DETAIL_NUTRIENTS.map(renderField)}</FieldGrid>
       ) : (
