@@ -80,6 +80,15 @@ defineScreenshot("entry-edit", DEMO, async (page) => {
   await page.getByText("Edit entry").waitFor();
 });
 
+defineScreenshot("entry-edit-quick-add", { demo: "empty" }, async (page) => {
+  await pressFirstButton(page, "Add food");
+  await page.getByRole("searchbox").fill("burrito 450 kcal");
+  await pressFirstButton(page, /^Add burrito/i);
+  await pressFirstButton(page, "Done");
+  await pressFirstButton(page, /^burrito/i);
+  await page.getByRole("textbox", { name: "Protein" }).fill("30");
+});
+
 defineScreenshot("entry-edit-discard", DEMO, async (page) => {
   await pressFirstButton(page, /kcal, .* protein$/);
   await pressFirstButton(page, "Increase quantity");

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createQuickDraft, type EntryDraft } from "./entry";
+import { changeEntryAmount, createQuickDraft, type Entry, type EntryDraft } from "./entry";
 import { formatInputNumber } from "./format";
 import { createNumberField, createOptionalNumberField } from "./numberField";
 import type { DecimalSeparator } from "./numbers";
@@ -39,4 +39,19 @@ export function formatQuickAddFields(quickAdd?: QuickAdd) {
     carb: formatInputNumber(carb),
     fat: formatInputNumber(fat),
   };
+}
+
+export type QuickAddFormValues = ReturnType<typeof formatQuickAddFields>;
+
+/** A quick add, or an imported row with no weight: no food holds its values, so the entry does. */
+export function hasEditableNutrients({ foodId, baseUnit }: Entry): boolean {
+  return foodId === null && baseUnit === null;
+}
+
+/** Replaces the name, and the energy and macros of one serving. The other nutrients stay. */
+export function applyQuickAdd(entry: Entry, quickAdd: QuickAdd): Entry {
+  const { name, referenceNutrients } = createQuickAddDraft(quickAdd);
+  const { kcal, protein, carb, fat } = referenceNutrients;
+  const editedNutrients = { ...entry.referenceNutrients, kcal, protein, carb, fat };
+  return changeEntryAmount({ ...entry, name, referenceNutrients: editedNutrients }, entry.amount);
 }

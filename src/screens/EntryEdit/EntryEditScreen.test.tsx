@@ -2,6 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { OATS } from "@test/helpers/foods";
 import { listEntries, logFood } from "@test/helpers/logFood";
 import { press, renderApp, typeInto } from "@test/helpers/renderApp";
+import { createEntryRepo } from "@/db/repositories/entryRepo";
+import { createQuickDraft } from "@/domain/entry";
+import { createNutrients } from "@/domain/nutrients";
 
 async function openEntry(prepare) {
   const app = await renderApp({
@@ -85,4 +88,36 @@ test("Discard leaves the screen and the entry unchanged", async () => {
   await press("Discard");
 
   expect(screen.getByRole("button", { name: /^Oats, whole grain, 50 g/ })).toBeOnTheScreen();
+});
+
+describe("a quick add", () => {
+  async function openQuickAdd() {
+    const drafts = [createQuickDraft("Burrito", createNutrients({ kcal: 450, sodium: 900 }))];
+    const app = await renderApp({
+      seed: (store) =>
+        createEntryRepo(store).logEntries({ date: "2027-01-08", meal: "lunch", drafts }),
+    });
+    await press(/^Burrito/);
+    return app;
+  }
+
+  test("takes corrected values and keeps the others", async () => {
+    const { store } = await openQuickAdd();
+
+    await typeInto("Calories", "500");
+    await typeInto("Protein", "30");
+    await press("Save");
+
+    expect(await listEntries(store)).toMatchObject([
+      { name: "Burrito", nutrients: { kcal: 500, protein: 30, carb: null, sodium: 900 } },
+    ]);
+  });
+
+  test("cannot be saved without calories", async () => {
+    await openQuickAdd();
+
+    await typeInto("Calories", "");
+
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  });
 });

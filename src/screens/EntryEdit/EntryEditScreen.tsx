@@ -4,21 +4,26 @@ import { AmountEditor } from "@/components/food/AmountEditor";
 import { FoodHeading } from "@/components/food/FoodHeading";
 import { CATEGORY_ICONS } from "@/components/food/foodIcons";
 import { NutritionTable } from "@/components/food/NutritionTable";
+import { QuickAddFields } from "@/components/food/QuickAddFields";
 import { SlotControls } from "@/components/food/SlotControls";
 import { TotalsPreview } from "@/components/food/TotalsPreview";
 import { useEntryRemoval } from "@/components/food/useEntryRemoval";
 import { DiscardGuard } from "@/components/forms/DiscardGuard";
+import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { AppText } from "@/components/typography/AppText";
 import { isSameUnit } from "@/domain/amount";
 import { changeEntryAmount, listUnitsOfDraft, type Entry } from "@/domain/entry";
 import { formatSlot, type MealSlot } from "@/domain/meals";
+import { hasEditableNutrients } from "@/domain/quickAddForm";
 import { useAmountInput } from "@/hooks/useAmountInput";
 import { useReturnToToday } from "@/hooks/useReturnToToday";
 import { useToday } from "@/hooks/useToday";
 import type { RootScreenProps } from "@/navigation/routes";
 import { useSaveEntries } from "@/queries/entries";
 import { useUserFood } from "@/queries/userFoods";
+import { useNutrientForm } from "./hooks/useNutrientForm";
 
 function hasEntryChanged(original: Entry, edited: Entry): boolean {
   return (
@@ -35,6 +40,7 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
   const food = useUserFood(entry.foodId).data;
   const [slot, setSlot] = useState<MealSlot>({ date: entry.date, meal: entry.meal });
   const input = useAmountInput(entry.amount);
+  const { control, correctedEntry, isDirty, isInvalid } = useNutrientForm(entry);
   const returnToToday = useReturnToToday();
   const saveEntries = useSaveEntries({ runsOnce: true, onSuccess: () => returnToToday(slot.date) });
   const removeEntries = useEntryRemoval({
@@ -43,7 +49,7 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
   });
 
   const editedEntry = {
-    ...changeEntryAmount(entry, input.amount ?? { quantity: 0, unit: input.unit }),
+    ...changeEntryAmount(correctedEntry, input.amount ?? { quantity: 0, unit: input.unit }),
     ...slot,
   };
   const caption = [entry.brand, entry.group?.name, formatSlot(entry, today)]
@@ -77,7 +83,7 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
             slot={slot}
             onChange={setSlot}
             submitLabel="Save"
-            isSubmitDisabled={input.amount === null}
+            isSubmitDisabled={input.amount === null || isInvalid}
             onSubmit={() => saveEntries.run([editedEntry])}
           />
         </>
@@ -85,16 +91,24 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
     >
       <FoodHeading
         icon={entry.foodId === null ? "lightning-bolt" : CATEGORY_ICONS[food?.category ?? "other"]}
-        name={entry.name}
+        name={correctedEntry.name}
         caption={caption}
       />
+      {hasEditableNutrients(entry) && (
+        <Card>
+          <AppText variant="section" role="heading">
+            For {entry.amount.unit.label}
+          </AppText>
+          <QuickAddFields control={control} />
+        </Card>
+      )}
       <TotalsPreview
         nutrients={editedEntry.nutrients}
         date={slot.date}
         replacedEntryId={entry.id}
       />
-      <NutritionTable source={entry} amount={input.amount ?? entry.amount} />
-      <DiscardGuard hasChanges={hasEntryChanged(entry, editedEntry)} />
+      <NutritionTable source={correctedEntry} amount={input.amount ?? entry.amount} />
+      <DiscardGuard hasChanges={isDirty || hasEntryChanged(entry, editedEntry)} />
     </Screen>
   );
 }
