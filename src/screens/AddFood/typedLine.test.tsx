@@ -177,3 +177,29 @@ describe("quick add", () => {
     expect(await listEntries(store)).toEqual([]);
   });
 });
+
+describe("the quick add sheet opens again", () => {
+  async function typeCalories() {
+    await openAddFood();
+    await press("Quick add");
+    await typeInto("Calories", "450");
+  }
+
+  test("with the typed text after it was dismissed", async () => {
+    await typeCalories();
+
+    await press("Dismiss");
+    await press("Quick add");
+
+    expect(screen.getByLabelText("Calories")).toHaveDisplayValue("450");
+  });
+
+  test("empty after its text was added", async () => {
+    await typeCalories();
+
+    await press("Add");
+    await press("Quick add");
+
+    expect(screen.getByLabelText("Calories")).toHaveDisplayValue("");
+  });
+});

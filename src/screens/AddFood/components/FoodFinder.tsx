@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
 import { IconButton } from "@/components/buttons/IconButton";
 import { SearchField } from "@/components/forms/SearchField";
 import type { Entry } from "@/domain/entry";
 import { getItemDrafts, type LoggableItem } from "@/domain/foodListItems";
 import type { MealSlot } from "@/domain/meals";
+import type { QuickAddFormValues } from "@/domain/quickAddForm";
 import { useLogEntries } from "@/queries/entries";
 import { SPACING } from "@/theme/tokens";
 import { useSearchText } from "../hooks/useSearchText";
@@ -28,6 +29,7 @@ export function FoodFinder({ slot, addedEntries, onLogged }: FoodFinderProps) {
   const input = useRef<TextInput>(null);
   const { text, changeText, selectText, selection, releaseSelection } = useSearchText();
   const { run: logEntries } = useLogEntries({ onSuccess: onLogged });
+  const [unsavedQuickAdds] = useState(() => new Map<string, QuickAddFormValues>());
   const hasText = text.trim() !== "";
 
   function addItem(item: LoggableItem) {
@@ -62,7 +64,7 @@ export function FoodFinder({ slot, addedEntries, onLogged }: FoodFinderProps) {
       </View>
       <FinderContent
         text={text}
-        target={{ slot, addedEntries, addItem, recordAddition: onLogged }}
+        target={{ slot, addedEntries, unsavedQuickAdds, addItem, recordAddition: onLogged }}
         onChangeText={changeText}
       />
     </>

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/buttons/Button";
 import { QuickAddFields } from "@/components/food/QuickAddFields";
@@ -8,6 +9,7 @@ import {
   createQuickAddDraft,
   createQuickAddSchema,
   formatQuickAddFields,
+  type QuickAddFormValues,
 } from "@/domain/quickAddForm";
 import type { QuickAdd } from "@/domain/typedLine/lineInterpretation";
 import { useLogEntries } from "@/queries/entries";
@@ -20,10 +22,15 @@ interface QuickAddSheetProps {
   onClose: () => void;
 }
 
+/** Text that was typed but not added is still there when the sheet opens again. */
 export function QuickAddSheet({ target, initialValues, onClose }: QuickAddSheetProps) {
+  const { unsavedQuickAdds } = target;
+  const initialFields = formatQuickAddFields(initialValues);
+  const key = JSON.stringify(initialFields);
   const { run: logEntries } = useLogEntries({
     runsOnce: true,
     onSuccess(entries) {
+      unsavedQuickAdds.delete(key);
       target.recordAddition(entries);
       onClose();
     },
@@ -31,7 +38,8 @@ export function QuickAddSheet({ target, initialValues, onClose }: QuickAddSheetP
   return (
     <Sheet title="Quick add" onClose={onClose}>
       <QuickAddForm
-        initialValues={initialValues}
+        defaultValues={unsavedQuickAdds.get(key) ?? initialFields}
+        onChange={(fields) => unsavedQuickAdds.set(key, fields)}
         onSubmit={(values) => logEntries({ ...target.slot, drafts: [createQuickAddDraft(values)] })}
       />
     </Sheet>
@@ -39,19 +47,30 @@ export function QuickAddSheet({ target, initialValues, onClose }: QuickAddSheetP
 }
 
 interface QuickAddFormProps {
-  initialValues?: QuickAdd;
+  defaultValues: QuickAddFormValues;
+  onChange: (fields: QuickAddFormValues) => void;
   onSubmit: (values: QuickAdd) => void;
 }
 
-function QuickAddForm({ initialValues, onSubmit }: QuickAddFormProps) {
+function QuickAddForm({ defaultValues, onChange, onSubmit }: QuickAddFormProps) {
   const { locale } = useServices();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(createQuickAddSchema(locale.decimalSeparator)),
-    defaultValues: formatQuickAddFields(initialValues),
+    defaultValues,
   });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ type, values }) {
+          if (type === "change") onChange({ ...values });
+        },
+      }),
+    [subscribe, onChange],
+  );
   return (
     <>
-      <QuickAddFields control={control} autoFocus={!initialValues} />
+      <QuickAddFields control={control} autoFocus={defaultValues.kcal === ""} />
       <Button label="Add" onPress={() => void handleSubmit(onSubmit)()} />
     </>
   );
