@@ -7,6 +7,7 @@ import {
   createFoodDraft,
   createQuickDraft,
   listUnitsOfDraft,
+  sumDrafts,
 } from "./entry";
 import { createNutrients } from "./nutrients";
 
@@ -42,4 +43,12 @@ test("a quick add has no weight", () => {
 
 test("an entry is not offered the portions of a food whose base unit has changed", () => {
   expect(listUnitsOfDraft(OATS_ENTRY, COLA).map((unit) => unit.label)).toEqual(["g", "oz"]);
+});
+
+test("a sum of drafts is unknown only for a macro that every draft lacks", () => {
+  const drafts = [{ kcal: 100, fat: 2 }, { kcal: 50 }].map((values) =>
+    createQuickDraft("Snack", createNutrients(values)),
+  );
+
+  expect(sumDrafts(drafts)).toEqual({ kcal: 150, protein: null, carb: null, fat: 2 });
 });

@@ -11,7 +11,7 @@ import {
 import { dayKeySchema, timestampSchema } from "./dates";
 import { baseUnitSchema, foodSchema, type Food, type Unit } from "./food";
 import { mealSchema, type MealSlot } from "./meals";
-import { nutrientsSchema, sumMacros, type MacroTotals, type Nutrients } from "./nutrients";
+import { nutrientsSchema, sumMainNutrients, type MainNutrients, type Nutrients } from "./nutrients";
 
 /** Marks the entries from one logging of a template or a saved meal. */
 const entryGroupSchema = z.object({
@@ -115,8 +115,8 @@ export function listUnitsOfDraft({ baseUnit, amount }: EntryDraft, food?: Food |
 }
 
 /** The sum of the entries that logging `drafts` would create. */
-export function sumDrafts(drafts: readonly EntryDraft[]): MacroTotals {
-  return sumMacros(
+export function sumDrafts(drafts: readonly EntryDraft[]): MainNutrients {
+  return sumMainNutrients(
     drafts.map(({ referenceNutrients, amount }) => calculateNutrients(referenceNutrients, amount)),
   );
 }

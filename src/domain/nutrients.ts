@@ -111,6 +111,13 @@ export function sumMacros(items: readonly MainNutrients[]): MacroTotals {
   };
 }
 
+/** As `sumMacros`, but a macro that is unknown in every item stays unknown. */
+export function sumMainNutrients(items: readonly Nutrients[]): MainNutrients {
+  const totals = sumMacros(items);
+  const getTotal = (macro: Macro) => (isUnknownInAll(items, macro) ? null : totals[macro]);
+  return { ...totals, protein: getTotal("protein"), carb: getTotal("carb"), fat: getTotal("fat") };
+}
+
 /** The energy of the macros at 4, 4 and 9 kcal per gram. */
 export function calculateMacroKcal(macros: Record<Macro, number>): number {
   return MACROS.reduce((sum, macro) => sum + macros[macro] * KCAL_PER_GRAM[macro], 0);

@@ -2,7 +2,7 @@ import { GRAM, MILLILITER } from "./amount";
 import { createFoodDraft, sumDrafts, type EntryDraft } from "./entry";
 import type { Food } from "./food";
 import type { MealTemplate } from "./mealTemplate";
-import type { MacroTotals } from "./nutrients";
+import { sumMacros, type MacroTotals } from "./nutrients";
 
 /** A template with its foods looked up. */
 export interface ResolvedTemplate extends MealTemplate {
@@ -23,5 +23,5 @@ export function resolveTemplate(
     const unit = food.baseUnit === "ml" ? MILLILITER : GRAM;
     drafts.push(createFoodDraft({ food, amount: { quantity: baseAmount, unit } }));
   }
-  return { ...template, drafts, totals: sumDrafts(drafts) };
+  return { ...template, drafts, totals: sumMacros([sumDrafts(drafts)]) };
 }

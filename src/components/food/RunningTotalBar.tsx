@@ -1,5 +1,5 @@
 import type { Entry } from "@/domain/entry";
-import { sumMacros } from "@/domain/nutrients";
+import { sumMainNutrients } from "@/domain/nutrients";
 import { MessageBar } from "../feedback/MessageBar";
 import { formatNutritionLine } from "./NutritionLine";
 
@@ -10,9 +10,7 @@ interface RunningTotalBarProps {
 }
 
 export function RunningTotalBar({ entries, onUndo }: RunningTotalBarProps) {
-  const totals = sumMacros(entries.map((entry) => entry.nutrients));
-  const isProteinKnown = entries.some((entry) => entry.nutrients.protein !== null);
-  const nutrition = formatNutritionLine(isProteinKnown ? totals : { ...totals, protein: null });
+  const nutrition = formatNutritionLine(sumMainNutrients(entries.map((entry) => entry.nutrients)));
   return (
     <MessageBar icon="check" message={`${entries.length} added · ${nutrition}`} onUndo={onUndo} />
   );
