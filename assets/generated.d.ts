@@ -1,5 +1,5 @@
 // The exports of generated/index.js, which `npm run assets:build` writes.
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 
 export const catalog: {
   /** The bundler's asset id of the SQLite file. */

@@ -1,4 +1,4 @@
-import type { PhotoCredit } from "@/domain/mealTemplate";
+import type { PhotoCredit } from "@/domain/templates/mealTemplate";
 import type { TemplateDefinition } from "./templateDefinition";
 
 const CREDIT: PhotoCredit = {

@@ -1,4 +1,4 @@
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 
 /** A meal template before the asset build resolves its foods and resizes its photograph. */
 export interface TemplateDefinition extends Omit<MealTemplate, "items" | "photo"> {

@@ -1,6 +1,6 @@
 import { useEffect, type KeyboardEvent } from "react";
 import { createPortal } from "react-dom";
-import type { BarcodeSymbology } from "@/domain/barcode";
+import type { BarcodeSymbology } from "@/domain/barcodes/barcode";
 import type { BarcodeViewProps, CameraService } from "@/services/camera";
 import { getOptions } from "../previewOptions";
 import { createPermissionService } from "./permissions";

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 import { CATALOG_FILE_NAME } from "./paths";
 
 const MANIFEST_FILE_NAME = "manifest.json";

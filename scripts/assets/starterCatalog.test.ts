@@ -1,6 +1,6 @@
 import { createCatalogRepo } from "@/db/repositories/catalogRepo";
 import { parsePortionLabel } from "@/domain/amount";
-import { normalizeBarcode } from "@/domain/barcode";
+import { normalizeBarcode } from "@/domain/barcodes/barcode";
 import { POPULAR_PRODUCTS } from "@data/popularProducts";
 import { loadStarterAssets } from "@test/helpers/starterAssets";
 

@@ -1,13 +1,13 @@
 import { z } from "zod";
 import { BYTES_PER_MEGABYTE } from "./bytes";
-import { checkInSchema } from "./checkIn";
+import { checkInSchema } from "./progress/checkIn";
 import { timestampSchema } from "./dates";
 import { entrySchema } from "./entry";
 import { UserFacingError } from "./errors";
 import { flagsSchema } from "./flags";
 import { userFoodSchema } from "./food";
 import { datedGoalsSchema } from "./goals";
-import { importBatchSchema } from "./importBatch";
+import { importBatchSchema } from "./import/importBatch";
 import { metadataItemSchema } from "./metadata";
 import { profileSchema } from "./profile";
 import { recipeSchema } from "./recipe";

@@ -1,9 +1,9 @@
 import type { FoodAmount } from "./amount";
 import { createFoodDraft, type Entry, type EntryDraft, type EntryGroup } from "./entry";
-import { matchTemplates } from "./matchTemplates";
+import { matchTemplates } from "./templates/matchTemplates";
 import { MEAL_LABELS, type Meal } from "./meals";
-import { createQuickAddDraft } from "./quickAddForm";
-import type { ResolvedTemplate } from "./resolvedTemplate";
+import { createQuickAddDraft } from "./forms/quickAddForm";
+import type { ResolvedTemplate } from "./templates/resolvedTemplate";
 import type { SavedMeal } from "./savedMeal";
 import type { FoodMatch, QuickAdd } from "./typedLine/lineInterpretation";
 

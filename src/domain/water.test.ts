@@ -1,5 +1,5 @@
 import { convertToMl, formatVolume, isWaterGoalMet } from "./water";
-import { createWaterAmountField, createWaterGoalField } from "./waterFields";
+import { createWaterAmountField, createWaterGoalField } from "./forms/waterFields";
 
 function parseGoal(text, volumeUnit) {
   return createWaterGoalField({

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { dayKeySchema } from "./dates";
 import { formatFixed } from "./format";
-import { createNumberField } from "./numberField";
+import { createNumberField } from "./forms/numberField";
 import { roundHalfUp, type DecimalSeparator, type NumberRange } from "./numbers";
 
 export const WEIGHT_KG_RANGE: NumberRange = { min: 20, max: 400 };

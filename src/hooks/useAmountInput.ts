@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { isMeasure, isSameUnit, QUANTITY_RANGE, type Amount } from "@/domain/amount";
-import { convertQuantity, stepQuantity } from "@/domain/amountEditing";
+import { convertQuantity, stepQuantity } from "@/domain/forms/amountEditing";
 import type { Unit } from "@/domain/food";
 import { formatInputNumber } from "@/domain/format";
-import { createNumberField } from "@/domain/numberField";
+import { createNumberField } from "@/domain/forms/numberField";
 import { useServices } from "@/services/ServicesContext";
 
 export type AmountInput = ReturnType<typeof useAmountInput>;

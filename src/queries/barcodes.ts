@@ -1,7 +1,7 @@
 import { createFoodRepo } from "@/db/repositories/foodRepo";
 import type { Store } from "@/db/store";
 import type { FoodAmount } from "@/domain/amount";
-import type { Barcode } from "@/domain/barcodeInput";
+import type { Barcode } from "@/domain/barcodes/barcodeInput";
 import { useStore } from "./StoreContext";
 
 export interface BarcodeMiss {

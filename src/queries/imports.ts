@@ -6,7 +6,7 @@ import { convertSource, type ImportRecords } from "@/domain/import/convertSource
 import type { ImportPlan } from "@/domain/import/importPlan";
 import { scaleProgress, type ProgressReporter } from "@/domain/import/progress";
 import { readImportFile, type ImportSource } from "@/domain/import/readImportFile";
-import type { ImportBatch } from "@/domain/importBatch";
+import type { ImportBatch } from "@/domain/import/importBatch";
 import type { PickedFile } from "@/services/files";
 import { useServices } from "@/services/ServicesContext";
 import { useStoreMutation, type WriteOptions } from "./useStoreMutation";

@@ -1,7 +1,7 @@
 import { createGoalsRepo } from "@/db/repositories/goalsRepo";
 import { createProfileRepo } from "@/db/repositories/profileRepo";
 import { createWaterRepo } from "@/db/repositories/waterRepo";
-import { EMPTY_BODY } from "@/domain/bodyForm";
+import { EMPTY_BODY } from "@/domain/forms/bodyForm";
 import { DEFAULT_GOALS } from "@/domain/goals";
 import { createFakeNotifications } from "@test/fakes/createFakeNotifications";
 import { createTestStore } from "@test/helpers/createTestStore";

@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import type { BarcodeSymbology } from "@/domain/barcode";
+import type { BarcodeSymbology } from "@/domain/barcodes/barcode";
 import type { PermissionService } from "./permissions";
 
 export interface BarcodeRead {

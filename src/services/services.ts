@@ -1,6 +1,6 @@
 import type { ComponentType } from "react";
 import type { Flags } from "@/domain/flags";
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 import type { DecimalSeparator } from "@/domain/numbers";
 import type { CameraService } from "./camera";
 import type { FileService } from "./files";

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { addMilliseconds } from "date-fns";
-import { LATCH_TIMEOUT_MS } from "@/domain/scanLatch";
+import { LATCH_TIMEOUT_MS } from "@/domain/barcodes/scanLatch";
 import { createTestCatalog } from "./createTestCatalog";
 import { flushUpdates, press, renderApp } from "./renderApp";
 

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { Zip, ZipDeflate } from "fflate";
-import { calculateCheckDigit } from "@/domain/barcode";
+import { calculateCheckDigit } from "@/domain/barcodes/barcode";
 
 const CHUNK_LENGTH = 1e6;
 

@@ -1,5 +1,5 @@
 import { GTIN_ID_PREFIX } from "@/db/catalog/catalogSchema";
-import { normalizeBarcode } from "@/domain/barcode";
+import { normalizeBarcode } from "@/domain/barcodes/barcode";
 import { MACROS } from "@/domain/nutrients";
 import type { PopularProduct } from "@data/popularProduct";
 import type { CatalogFood } from "../catalog/catalogFood";

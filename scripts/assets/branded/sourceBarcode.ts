@@ -1,4 +1,8 @@
-import { calculateCheckDigit, hasValidCheckDigit, normalizeBarcode } from "@/domain/barcode";
+import {
+  calculateCheckDigit,
+  hasValidCheckDigit,
+  normalizeBarcode,
+} from "@/domain/barcodes/barcode";
 
 export interface SourceBarcode {
   /** `case` and `inStore` codes do not identify a retail product, so a scan must not find them. */

@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 import { STAPLE_FOODS } from "@data/stapleFoods";
 import { TEMPLATES, type SourcedTemplate } from "@data/templates";
 import { writePhoto } from "./writePhoto";

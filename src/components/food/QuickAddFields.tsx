@@ -2,7 +2,7 @@ import type { Control } from "react-hook-form";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { UNKNOWN_VALUE } from "@/domain/format";
 import { MACROS, NUTRIENT_LABELS } from "@/domain/nutrients";
-import type { QuickAddFormValues } from "@/domain/quickAddForm";
+import type { QuickAddFormValues } from "@/domain/forms/quickAddForm";
 import type { QuickAdd } from "@/domain/typedLine/lineInterpretation";
 import { SPACING } from "@/theme/tokens";
 import { FormField } from "../forms/FormField";

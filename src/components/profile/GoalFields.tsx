@@ -1,7 +1,7 @@
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { formatNumber } from "@/domain/format";
-import { createMacroGoalsSchema } from "@/domain/goalsForm";
+import { createMacroGoalsSchema } from "@/domain/forms/goalsForm";
 import { KCAL_PER_GRAM, MACROS, NUTRIENT_LABELS } from "@/domain/nutrients";
 import { VOLUME_UNITS } from "@/domain/water";
 import { useFlags } from "@/queries/flags";

@@ -1,6 +1,6 @@
 import { formatNumber } from "@/domain/format";
 import { convertFromMl, VOLUME_UNITS } from "@/domain/water";
-import { createWaterGoalField, getWaterGoalRange } from "@/domain/waterFields";
+import { createWaterGoalField, getWaterGoalRange } from "@/domain/forms/waterFields";
 import { useToday } from "@/hooks/useToday";
 import { useFlags } from "@/queries/flags";
 import { useGoals, useSaveGoals } from "@/queries/goals";

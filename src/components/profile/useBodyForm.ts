@@ -7,7 +7,7 @@ import {
   createBodyFormSchema,
   type BodyFormInput,
   type PartialBody,
-} from "@/domain/bodyForm";
+} from "@/domain/forms/bodyForm";
 import type { BodyMeasurements } from "@/domain/profile";
 import type { WeightUnit } from "@/domain/weight";
 import { useFlags, useSaveFlags } from "@/queries/flags";

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import type { Goals } from "@/domain/goals";
-import { createGoalsFormInput, createGoalsFormSchema } from "@/domain/goalsForm";
+import { createGoalsFormInput, createGoalsFormSchema } from "@/domain/forms/goalsForm";
 import { MAIN_NUTRIENTS, type MacroTotals } from "@/domain/nutrients";
 import { useFlags } from "@/queries/flags";
 import { useServices } from "@/services/ServicesContext";

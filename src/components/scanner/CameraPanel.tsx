@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { parseBarcode, type Barcode } from "@/domain/barcodeInput";
+import { parseBarcode, type Barcode } from "@/domain/barcodes/barcodeInput";
 import { usePermission } from "@/hooks/usePermission";
 import type { BarcodeRead } from "@/services/camera";
 import { useServices } from "@/services/ServicesContext";

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import type { ResolvedTemplate } from "@/domain/resolvedTemplate";
+import type { ResolvedTemplate } from "@/domain/templates/resolvedTemplate";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { Touchable } from "../buttons/Touchable";

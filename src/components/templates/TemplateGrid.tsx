@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { MealSlot } from "@/domain/meals";
-import { filterTemplates, type TemplateFilter } from "@/domain/templateFilters";
+import { filterTemplates, type TemplateFilter } from "@/domain/templates/templateFilters";
 import { useTemplates } from "@/queries/templates";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";

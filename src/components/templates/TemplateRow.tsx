@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import type { ResolvedTemplate } from "@/domain/resolvedTemplate";
+import type { ResolvedTemplate } from "@/domain/templates/resolvedTemplate";
 import { RADII } from "@/theme/tokens";
 import { NutritionRow, type NutritionRowProps } from "../food/NutritionRow";
 import { TemplatePhoto } from "./TemplatePhoto";

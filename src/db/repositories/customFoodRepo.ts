@@ -1,4 +1,4 @@
-import type { FoodFields } from "@/domain/customFoodForm";
+import type { FoodFields } from "@/domain/forms/customFoodForm";
 import type { Food, UserFood } from "@/domain/food";
 import { foodsTable } from "../schemas/foodsTable";
 import type { Store } from "../store";

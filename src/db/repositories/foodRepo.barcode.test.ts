@@ -1,4 +1,4 @@
-import { normalizeBarcode } from "@/domain/barcode";
+import { normalizeBarcode } from "@/domain/barcodes/barcode";
 import { createSearchFixture } from "@test/helpers/createSearchFixture";
 import { COLA, OATS } from "@test/helpers/foods";
 

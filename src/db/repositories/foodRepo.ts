@@ -1,5 +1,5 @@
 import type { FoodAmount } from "@/domain/amount";
-import { normalizeBarcode } from "@/domain/barcode";
+import { normalizeBarcode } from "@/domain/barcodes/barcode";
 import type { Food } from "@/domain/food";
 import type { SearchHit } from "@/domain/search/mergeHits";
 import type { LineInterpretation, MealItem } from "@/domain/typedLine/lineInterpretation";

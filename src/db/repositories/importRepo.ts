@@ -2,7 +2,7 @@ import { createEntry, type Entry } from "@/domain/entry";
 import type { ImportRecords } from "@/domain/import/convertSource";
 import { planImport, type DiaryIndex } from "@/domain/import/importPlan";
 import { ignoreProgress, processInChunks } from "@/domain/import/progress";
-import type { ImportBatch } from "@/domain/importBatch";
+import type { ImportBatch } from "@/domain/import/importBatch";
 import type { SqlExecutor } from "@/services/sql";
 import { entriesTable } from "../schemas/entriesTable";
 import { importBatchesTable, weightLogsTable } from "../schemas/tables";

@@ -1,4 +1,4 @@
-import type { CheckIn } from "@/domain/checkIn";
+import type { CheckIn } from "@/domain/progress/checkIn";
 import { getWeekRange, shiftDay, toDayKey, type DayKey } from "@/domain/dates";
 import { findGoalsOnDay } from "@/domain/goals";
 import { estimateExpenditure, EXPENDITURE_WINDOW_DAY_COUNT } from "@/domain/progress/expenditure";

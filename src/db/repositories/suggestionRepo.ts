@@ -1,6 +1,6 @@
 import type { Food } from "@/domain/food";
 import type { MealSlot } from "@/domain/meals";
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 import { ZERO_TOTALS, type MacroTotals } from "@/domain/nutrients";
 import { calculateNeeds, type Needs } from "@/domain/suggestions/needs";
 import {

@@ -1,5 +1,5 @@
-import type { MealTemplate } from "@/domain/mealTemplate";
-import { resolveTemplate, type ResolvedTemplate } from "@/domain/resolvedTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
+import { resolveTemplate, type ResolvedTemplate } from "@/domain/templates/resolvedTemplate";
 import { foodsTable } from "../schemas/foodsTable";
 import type { Store } from "../store";
 import { selectRecords } from "../table";

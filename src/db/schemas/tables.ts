@@ -1,6 +1,6 @@
-import { checkInSchema } from "@/domain/checkIn";
+import { checkInSchema } from "@/domain/progress/checkIn";
 import { datedGoalsSchema } from "@/domain/goals";
-import { importBatchSchema } from "@/domain/importBatch";
+import { importBatchSchema } from "@/domain/import/importBatch";
 import { metadataItemSchema } from "@/domain/metadata";
 import { profileSchema } from "@/domain/profile";
 import { recipeSchema } from "@/domain/recipe";

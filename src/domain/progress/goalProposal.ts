@@ -1,4 +1,4 @@
-import type { CheckIn } from "../checkIn";
+import type { CheckIn } from "./checkIn";
 import { shiftDay, type DayKey } from "../dates";
 import { calculateKcalGoal, MIN_SUGGESTED_KCAL, splitKcalGoal, type Goals } from "../goals";
 import { clampToRange } from "../numbers";

@@ -1,4 +1,4 @@
-import type { CheckIn } from "../checkIn";
+import type { CheckIn } from "./checkIn";
 import type { DayTotals } from "../dayTotals";
 import type { Expenditure } from "./expenditure";
 import type { GoalProposal } from "./goalProposal";

@@ -1,7 +1,7 @@
 import { calculateNutrients, getServingAmount, type FoodAmount } from "../amount";
 import type { Food } from "../food";
 import { sumMacros, type MacroTotals } from "../nutrients";
-import type { ResolvedTemplate } from "../resolvedTemplate";
+import type { ResolvedTemplate } from "../templates/resolvedTemplate";
 import { describeFit } from "./describeFit";
 import { isFoodForMeal, isTemplateForMeal } from "./mealSuitability";
 import type { Needs } from "./needs";

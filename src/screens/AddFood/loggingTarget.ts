@@ -1,7 +1,7 @@
 import type { Entry } from "@/domain/entry";
 import type { LoggableItem } from "@/domain/foodListItems";
 import type { MealSlot } from "@/domain/meals";
-import type { QuickAddFormValues } from "@/domain/quickAddForm";
+import type { QuickAddFormValues } from "@/domain/forms/quickAddForm";
 
 /** What every list of the screen needs to log a row. */
 export interface LoggingTarget {

@@ -16,7 +16,7 @@ import { AppText } from "@/components/typography/AppText";
 import { isSameUnit } from "@/domain/amount";
 import { changeEntryAmount, listUnitsOfDraft, type Entry } from "@/domain/entry";
 import { formatSlot, type MealSlot } from "@/domain/meals";
-import { hasEditableNutrients } from "@/domain/quickAddForm";
+import { hasEditableNutrients } from "@/domain/forms/quickAddForm";
 import { useAmountInput } from "@/hooks/useAmountInput";
 import { useReturnToToday } from "@/hooks/useReturnToToday";
 import { useToday } from "@/hooks/useToday";

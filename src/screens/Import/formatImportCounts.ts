@@ -1,5 +1,5 @@
 import { formatCount } from "@/domain/format";
-import type { ImportBatch } from "@/domain/importBatch";
+import type { ImportBatch } from "@/domain/import/importBatch";
 
 /** `1,204 entries and 1 weight`. A count of zero is left out. */
 export function formatImportCounts({

@@ -9,7 +9,7 @@ import { IngredientPicker } from "@/components/ingredients/IngredientPicker";
 import { TotalsCard } from "@/components/ingredients/TotalsCard";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import { sumDrafts } from "@/domain/entry";
-import { savedMealFormSchema } from "@/domain/ingredientForms";
+import { savedMealFormSchema } from "@/domain/forms/ingredientForms";
 import { useCloseEditorAndDetail } from "@/hooks/useCloseEditorAndDetail";
 import { useCloseForm } from "@/hooks/useCloseForm";
 import type { RootScreenProps } from "@/navigation/routes";

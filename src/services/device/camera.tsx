@@ -1,6 +1,6 @@
 import { Camera, CameraView, type BarcodeScanningResult } from "expo-camera";
 import { StyleSheet } from "react-native";
-import type { BarcodeSymbology } from "@/domain/barcode";
+import type { BarcodeSymbology } from "@/domain/barcodes/barcode";
 import type { BarcodeViewProps, CameraService } from "../camera";
 import { toPermissionState } from "./permissionState";
 

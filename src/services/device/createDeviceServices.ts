@@ -4,7 +4,7 @@ import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import * as SplashScreen from "expo-splash-screen";
 import { Appearance, AppState, Linking, Platform } from "react-native";
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 import type { Services } from "../services";
 import { AndroidDateTimePicker } from "./AndroidDateTimePicker";
 import { camera } from "./camera";

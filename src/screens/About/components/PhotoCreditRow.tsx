@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/layout/Row";
 import { TemplatePhoto } from "@/components/templates/TemplatePhoto";
 import { AppText } from "@/components/typography/AppText";
-import type { MealTemplate } from "@/domain/mealTemplate";
+import type { MealTemplate } from "@/domain/templates/mealTemplate";
 import { RADII, SPACING } from "@/theme/tokens";
 
 export function PhotoCreditRow({ template: { name, photo, credit } }: { template: MealTemplate }) {

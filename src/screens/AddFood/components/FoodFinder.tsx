@@ -6,7 +6,7 @@ import { SearchField } from "@/components/forms/SearchField";
 import type { Entry } from "@/domain/entry";
 import { getItemDrafts, type LoggableItem } from "@/domain/foodListItems";
 import type { MealSlot } from "@/domain/meals";
-import type { QuickAddFormValues } from "@/domain/quickAddForm";
+import type { QuickAddFormValues } from "@/domain/forms/quickAddForm";
 import { useLogEntries } from "@/queries/entries";
 import { SPACING } from "@/theme/tokens";
 import { useSearchText } from "../hooks/useSearchText";

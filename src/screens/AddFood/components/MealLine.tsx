@@ -5,7 +5,7 @@ import { Divider } from "@/components/layout/Divider";
 import { AppText } from "@/components/typography/AppText";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import type { LoggableItem } from "@/domain/foodListItems";
-import { listMealRows, splitMealRows, type MealChoice } from "@/domain/mealLine";
+import { listMealRows, splitMealRows, type MealChoice } from "@/domain/typedLine/mealLine";
 import { useLogEntries } from "@/queries/entries";
 import type { InterpretedLine } from "@/queries/search";
 import type { LoggingTarget } from "../loggingTarget";

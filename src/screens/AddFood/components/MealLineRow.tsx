@@ -8,7 +8,7 @@ import { ListRow } from "@/components/layout/ListRow";
 import { Row } from "@/components/layout/Row";
 import { IconTile } from "@/components/media/IconTile";
 import { calculateNutrients, formatAmount } from "@/domain/amount";
-import { createMatchChoice, type MealChoice, type MealRow } from "@/domain/mealLine";
+import { createMatchChoice, type MealChoice, type MealRow } from "@/domain/typedLine/mealLine";
 import { SwapSheet } from "./SwapSheet";
 
 interface MealLineRowProps {

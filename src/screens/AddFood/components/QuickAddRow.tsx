@@ -3,7 +3,7 @@ import { NutritionRow } from "@/components/food/NutritionRow";
 import { IconTile } from "@/components/media/IconTile";
 import { formatNumber } from "@/domain/format";
 import { NUTRIENT_LABELS } from "@/domain/nutrients";
-import { createQuickAddDraft } from "@/domain/quickAddForm";
+import { createQuickAddDraft } from "@/domain/forms/quickAddForm";
 import type { QuickAdd } from "@/domain/typedLine/lineInterpretation";
 import type { LoggingTarget } from "../loggingTarget";
 import { QuickAddSheet } from "./QuickAddSheet";

@@ -4,13 +4,12 @@ import { useForm } from "react-hook-form";
 import { Button } from "@/components/buttons/Button";
 import { QuickAddFields } from "@/components/food/QuickAddFields";
 import { Sheet } from "@/components/layout/Sheet";
-import { UNKNOWN_VALUE } from "@/domain/format";
 import {
   createQuickAddDraft,
   createQuickAddSchema,
   formatQuickAddFields,
   type QuickAddFormValues,
-} from "@/domain/quickAddForm";
+} from "@/domain/forms/quickAddForm";
 import type { QuickAdd } from "@/domain/typedLine/lineInterpretation";
 import { useLogEntries } from "@/queries/entries";
 import { useServices } from "@/services/ServicesContext";

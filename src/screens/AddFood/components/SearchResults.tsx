@@ -1,6 +1,6 @@
 import { StateMessage } from "@/components/feedback/StateMessage";
 import { AppText } from "@/components/typography/AppText";
-import { normalizeBarcode } from "@/domain/barcode";
+import { normalizeBarcode } from "@/domain/barcodes/barcode";
 import { listSearchItems, type MealSources } from "@/domain/foodListItems";
 import type { InterpretedLine } from "@/queries/search";
 import type { LoggingTarget } from "../loggingTarget";

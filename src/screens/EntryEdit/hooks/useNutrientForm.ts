@@ -1,7 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import type { Entry } from "@/domain/entry";
-import { applyQuickAdd, createQuickAddSchema, formatQuickAddFields } from "@/domain/quickAddForm";
+import {
+  applyQuickAdd,
+  createQuickAddSchema,
+  formatQuickAddFields,
+} from "@/domain/forms/quickAddForm";
 import { useServices } from "@/services/ServicesContext";
 
 /** The quick add fields of `entry`. `correctedEntry` is `entry` itself until they hold a valid change. */

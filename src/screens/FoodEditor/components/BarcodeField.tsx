@@ -5,7 +5,7 @@ import { Notice } from "@/components/feedback/Notice";
 import { FormField } from "@/components/forms/FormField";
 import { Sheet } from "@/components/layout/Sheet";
 import { CameraPanel } from "@/components/scanner/CameraPanel";
-import { parseBarcode, type Barcode } from "@/domain/barcodeInput";
+import { parseBarcode, type Barcode } from "@/domain/barcodes/barcodeInput";
 import type { Food } from "@/domain/food";
 import { useCustomFoodByBarcode } from "@/queries/customFoods";
 import { useServices } from "@/services/ServicesContext";

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { Notice } from "@/components/feedback/Notice";
-import { findMismatchedMacroKcal } from "@/domain/foodRules";
+import { findMismatchedMacroKcal } from "@/domain/forms/foodRules";
 import { formatNumber } from "@/domain/format";
 import { parseNumber } from "@/domain/numbers";
 import type { NutrientKey } from "@/domain/nutrients";

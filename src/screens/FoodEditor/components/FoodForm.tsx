@@ -8,7 +8,10 @@ import { useFoodRemoval } from "@/components/ingredients/useFoodRemoval";
 import { EditorScreen } from "@/components/ingredients/EditorScreen";
 import { Card } from "@/components/layout/Card";
 import { getServingAmount } from "@/domain/amount";
-import { createCustomFoodFormSchema, createCustomFoodFormValues } from "@/domain/customFoodForm";
+import {
+  createCustomFoodFormSchema,
+  createCustomFoodFormValues,
+} from "@/domain/forms/customFoodForm";
 import type { Food } from "@/domain/food";
 import { useCloseEditorAndDetail } from "@/hooks/useCloseEditorAndDetail";
 import { useCloseForm } from "@/hooks/useCloseForm";

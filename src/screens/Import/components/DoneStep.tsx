@@ -2,7 +2,7 @@ import { Button } from "@/components/buttons/Button";
 import { TextButton } from "@/components/buttons/TextButton";
 import { StateMessage } from "@/components/feedback/StateMessage";
 import type { DayKey } from "@/domain/dates";
-import type { ImportBatch } from "@/domain/importBatch";
+import type { ImportBatch } from "@/domain/import/importBatch";
 import { useReturnToToday } from "@/hooks/useReturnToToday";
 import { useToday } from "@/hooks/useToday";
 import { formatImportCounts } from "../formatImportCounts";

@@ -10,7 +10,7 @@ import { Sheet } from "@/components/layout/Sheet";
 import { AppText } from "@/components/typography/AppText";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import { formatRelativeDay, toDayKey } from "@/domain/dates";
-import type { ImportBatch } from "@/domain/importBatch";
+import type { ImportBatch } from "@/domain/import/importBatch";
 import { useToday } from "@/hooks/useToday";
 import { usePastImports, useUndoImport } from "@/queries/imports";
 import { SPACING } from "@/theme/tokens";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { DayKey } from "@/domain/dates";
 import type { ImportOptions } from "@/domain/import/conventions";
 import { getDayRange } from "@/domain/import/importPlan";
-import type { ImportBatch } from "@/domain/importBatch";
+import type { ImportBatch } from "@/domain/import/importBatch";
 import {
   usePickImportFile,
   usePreviewImport,

@@ -12,7 +12,7 @@ import { SectionTitle } from "@/components/typography/SectionTitle";
 import { sumDrafts, type EntryDraft } from "@/domain/entry";
 import { formatNumber } from "@/domain/format";
 import type { MealSlot } from "@/domain/meals";
-import { scaleDraft } from "@/domain/portionFactor";
+import { scaleDraft } from "@/domain/templates/portionFactor";
 import { ComponentRow } from "./ComponentRow";
 import { PortionStepper } from "./PortionStepper";
 

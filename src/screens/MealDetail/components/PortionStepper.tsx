@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/buttons/IconButton";
 import { Row } from "@/components/layout/Row";
 import { AppText } from "@/components/typography/AppText";
-import { PORTION_FACTOR } from "@/domain/portionFactor";
+import { PORTION_FACTOR } from "@/domain/templates/portionFactor";
 import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import { COMPACT_FONT_SCALE } from "@/theme/typography";
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { BackHandler, Keyboard } from "react-native";
 import { useBodyForm } from "@/components/profile/useBodyForm";
 import { useGoalsForm } from "@/components/profile/useGoalsForm";
-import { EMPTY_BODY, type PartialBody } from "@/domain/bodyForm";
+import { EMPTY_BODY, type PartialBody } from "@/domain/forms/bodyForm";
 import { DEFAULT_GOALS, suggestGoals, type Goals } from "@/domain/goals";
 import { MAIN_NUTRIENTS, ZERO_TOTALS } from "@/domain/nutrients";
 import type { BodyMeasurements, GoalType } from "@/domain/profile";

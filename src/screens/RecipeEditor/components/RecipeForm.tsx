@@ -7,7 +7,7 @@ import { EditorScreen } from "@/components/ingredients/EditorScreen";
 import { IngredientList } from "@/components/ingredients/IngredientList";
 import { IngredientPicker } from "@/components/ingredients/IngredientPicker";
 import { SectionTitle } from "@/components/typography/SectionTitle";
-import { createRecipeFormSchema, createRecipeFormValues } from "@/domain/ingredientForms";
+import { createRecipeFormSchema, createRecipeFormValues } from "@/domain/forms/ingredientForms";
 import type { RecipeWithFood } from "@/domain/recipe";
 import { useCloseEditorAndDetail } from "@/hooks/useCloseEditorAndDetail";
 import { useCloseForm } from "@/hooks/useCloseForm";

@@ -9,7 +9,7 @@ import {
   createRecipeYieldSchema,
   type RecipeFormResult,
   type RecipeFormValues,
-} from "@/domain/ingredientForms";
+} from "@/domain/forms/ingredientForms";
 import { calculateRecipeNutrition, sumIngredients } from "@/domain/recipe";
 import { useServices } from "@/services/ServicesContext";
 

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { Button } from "@/components/buttons/Button";
 import { FormField } from "@/components/forms/FormField";
 import { Sheet } from "@/components/layout/Sheet";
-import { barcodeFormSchema, type Barcode } from "@/domain/barcodeInput";
+import { barcodeFormSchema, type Barcode } from "@/domain/barcodes/barcodeInput";
 
 interface BarcodeEntrySheetProps {
   onSubmit: (barcode: Barcode) => void;

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import type { FoodAmount } from "@/domain/amount";
-import type { Barcode } from "@/domain/barcodeInput";
-import { createScanLatch } from "@/domain/scanLatch";
+import type { Barcode } from "@/domain/barcodes/barcodeInput";
+import { createScanLatch } from "@/domain/barcodes/scanLatch";
 import { useBarcodeLookup, type BarcodeMiss } from "@/queries/barcodes";
 import { useServices } from "@/services/ServicesContext";
 

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
 import { formatRelativeDay, type DayKey } from "@/domain/dates";
 import { formatVolume, sumWaterMl, VOLUME_UNITS } from "@/domain/water";
-import { createWaterAmountField } from "@/domain/waterFields";
+import { createWaterAmountField } from "@/domain/forms/waterFields";
 import { useToday } from "@/hooks/useToday";
 import { useFlags } from "@/queries/flags";
 import { useGoals } from "@/queries/goals";

@@ -1,7 +1,7 @@
 import { EGG } from "@test/helpers/foods";
-import { getServingAmount } from "./amount";
+import { getServingAmount } from "../amount";
 import { listMealRows, splitMealRows } from "./mealLine";
-import { createNutrients } from "./nutrients";
+import { createNutrients } from "../nutrients";
 
 const EGG_MATCH = { food: EGG, amount: getServingAmount(EGG) };
 const EGG_ITEM = { text: "egg", matches: [EGG_MATCH], quickAdd: null };

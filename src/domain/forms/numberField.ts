@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { formatNumber } from "./format";
-import { isInRange, parseNumber, type DecimalSeparator, type NumberRange } from "./numbers";
+import { formatNumber } from "../format";
+import { isInRange, parseNumber, type DecimalSeparator, type NumberRange } from "../numbers";
 
 interface NumberFieldRule {
   range: NumberRange;

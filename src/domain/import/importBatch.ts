@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { timestampSchema } from "./dates";
+import { timestampSchema } from "../dates";
 
 /** One import of a file. Its entries and weights carry its id, so that it can be undone. */
 export const importBatchSchema = z.object({

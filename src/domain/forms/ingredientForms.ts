@@ -1,11 +1,11 @@
 import { z } from "zod";
-import { entryDraftSchema } from "./entry";
+import { entryDraftSchema } from "../entry";
 import { isMacroSumOverweight } from "./foodRules";
-import { formatInputNumber } from "./format";
+import { formatInputNumber } from "../format";
 import { nameField } from "./nameField";
 import { createNumberField } from "./numberField";
-import type { DecimalSeparator } from "./numbers";
-import { calculateRecipeNutrition, type RecipeWithFood } from "./recipe";
+import type { DecimalSeparator } from "../numbers";
+import { calculateRecipeNutrition, type RecipeWithFood } from "../recipe";
 
 export const savedMealFormSchema = z.object({
   name: nameField,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { dayKeySchema } from "./dates";
+import { dayKeySchema } from "../dates";
 
 /** The user's answer to a weekly proposal of new goals. */
 export const checkInSchema = z.object({

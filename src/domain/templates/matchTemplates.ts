@@ -1,5 +1,5 @@
 import pluralize from "pluralize";
-import { removeStopWords, splitWords } from "./search/words";
+import { removeStopWords, splitWords } from "../search/words";
 
 /**
  * The templates in whose name each word of `query` starts a word, in any order and in singular or

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { formatInputNumber } from "./format";
-import { convertToCm, convertToImperialHeight } from "./height";
+import { formatInputNumber } from "../format";
+import { convertToCm, convertToImperialHeight } from "../height";
 import { createNumberField, createOptionalNumberField } from "./numberField";
-import { isInRange, roundHalfUp, type DecimalSeparator } from "./numbers";
+import { isInRange, roundHalfUp, type DecimalSeparator } from "../numbers";
 import {
   activitySchema,
   AGE_RANGE,
@@ -11,8 +11,8 @@ import {
   type Activity,
   type BodyMeasurements,
   type Sex,
-} from "./profile";
-import { convertFromKg, convertToKg, createWeightNumberField, type WeightUnit } from "./weight";
+} from "../profile";
+import { convertFromKg, convertToKg, createWeightNumberField, type WeightUnit } from "../weight";
 
 /**
  * The texts of height and weight are rounded, so each carries the exact value that it was made

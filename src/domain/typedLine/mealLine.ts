@@ -1,7 +1,7 @@
-import { createFoodDraft, type EntryDraft } from "./entry";
-import { describeIgnoredAmount } from "./foodListItems";
-import { createQuickAddDraft } from "./quickAddForm";
-import type { FoodMatch, MealItem } from "./typedLine/lineInterpretation";
+import { createFoodDraft, type EntryDraft } from "../entry";
+import { describeIgnoredAmount } from "../foodListItems";
+import { createQuickAddDraft } from "../forms/quickAddForm";
+import type { FoodMatch, MealItem } from "./lineInterpretation";
 
 /** What one item of a typed meal logs. `draft` is null while the item is unmatched. */
 export interface MealChoice {

@@ -1,4 +1,4 @@
-import type { EntryDraft } from "./entry";
+import type { EntryDraft } from "../entry";
 
 /** How much of a template or saved meal is logged: 1 is the whole of it. */
 export const PORTION_FACTOR = { min: 0.5, max: 3, step: 0.25 };

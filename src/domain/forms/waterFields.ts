@@ -1,7 +1,7 @@
-import { GOAL_RANGES } from "./goals";
+import { GOAL_RANGES } from "../goals";
 import { createNumberField } from "./numberField";
-import { clampToRange, type DecimalSeparator, type NumberRange } from "./numbers";
-import { convertFromMl, convertToMl, VOLUME_UNITS, type VolumeUnit } from "./water";
+import { clampToRange, type DecimalSeparator, type NumberRange } from "../numbers";
+import { convertFromMl, convertToMl, VOLUME_UNITS, type VolumeUnit } from "../water";
 
 const WATER_LOG_RANGES: Record<VolumeUnit, NumberRange> = {
   ml: { min: 1, max: 6000 },

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { GOAL_RANGES, type Goals } from "./goals";
+import { GOAL_RANGES, type Goals } from "../goals";
 import { createNumberField } from "./numberField";
-import type { DecimalSeparator } from "./numbers";
-import type { MacroTotals } from "./nutrients";
-import { convertFromMl, type VolumeUnit } from "./water";
+import type { DecimalSeparator } from "../numbers";
+import type { MacroTotals } from "../nutrients";
+import { convertFromMl, type VolumeUnit } from "../water";
 import { createWaterGoalField, type WaterGoalFieldOptions } from "./waterFields";
 
 /** `water` is in the display unit. */

@@ -1,4 +1,4 @@
-import type { Meal } from "./meals";
+import type { Meal } from "../meals";
 
 export interface PhotoCredit {
   author: string;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { convertBodyFormInput, createBodyFormInput, createBodyFormSchema } from "./bodyForm";
-import { formatWeight } from "./weight";
+import { formatWeight } from "../weight";
 
 const BODY = { sex: "m", age: 30, heightCm: 180, weightKg: 80, activity: "moderate" };
 

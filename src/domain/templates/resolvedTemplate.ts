@@ -1,8 +1,8 @@
-import { GRAM, MILLILITER } from "./amount";
-import { createFoodDraft, sumDrafts, type EntryDraft } from "./entry";
-import type { Food } from "./food";
+import { GRAM, MILLILITER } from "../amount";
+import { createFoodDraft, sumDrafts, type EntryDraft } from "../entry";
+import type { Food } from "../food";
 import type { MealTemplate } from "./mealTemplate";
-import { sumMacros, type MacroTotals } from "./nutrients";
+import { sumMacros, type MacroTotals } from "../nutrients";
 
 /** A template with its foods looked up. */
 export interface ResolvedTemplate extends MealTemplate {

@@ -1,4 +1,4 @@
-import { GRAM, OUNCE } from "./amount";
+import { GRAM, OUNCE } from "../amount";
 import { convertQuantity, stepQuantity } from "./amountEditing";
 
 const CUP = { label: "1 cup", baseAmount: 81 };

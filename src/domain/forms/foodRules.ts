@@ -4,7 +4,7 @@ import {
   MACROS,
   type MainNutrients,
   type Nutrients,
-} from "./nutrients";
+} from "../nutrients";
 
 /** Labels round each macro, so together they may exceed the food's weight. */
 const MAX_MACRO_SUM_PER_100_G = 105;

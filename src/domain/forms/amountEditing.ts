@@ -1,6 +1,6 @@
-import { getBaseAmount, isMeasure, QUANTITY_RANGE, type Amount } from "./amount";
-import type { Unit } from "./food";
-import { clampToRange, roundHalfUp } from "./numbers";
+import { getBaseAmount, isMeasure, QUANTITY_RANGE, type Amount } from "../amount";
+import type { Unit } from "../food";
+import { clampToRange, roundHalfUp } from "../numbers";
 
 /** The next multiple of the unit's step: 10 g or ml, or half an ounce or portion. */
 export function stepQuantity({ quantity, unit }: Amount, direction: 1 | -1): number {

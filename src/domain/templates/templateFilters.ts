@@ -1,4 +1,4 @@
-import type { Meal } from "./meals";
+import type { Meal } from "../meals";
 import type { ResolvedTemplate } from "./resolvedTemplate";
 
 const HIGH_PROTEIN_GRAMS = 30;

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { COLA, createTestFood, EGG, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { createCustomFoodFormSchema, createCustomFoodFormValues } from "./customFoodForm";
-import { createNutrients } from "./nutrients";
+import { createNutrients } from "../nutrients";
 
 /** Submits the form of `original`, or of a new 40 g food, after typing `changes`. */
 function submitForm({ serving, nutrients, ...changes }, original) {

@@ -1,11 +1,11 @@
 import { z } from "zod";
-import { changeEntryAmount, createQuickDraft, type Entry, type EntryDraft } from "./entry";
-import { formatInputNumber } from "./format";
+import { changeEntryAmount, createQuickDraft, type Entry, type EntryDraft } from "../entry";
+import { formatInputNumber } from "../format";
 import { createNumberField, createOptionalNumberField } from "./numberField";
-import type { DecimalSeparator } from "./numbers";
-import { createNutrients } from "./nutrients";
-import type { QuickAdd } from "./typedLine/lineInterpretation";
-import { QUICK_ADD_KCAL_RANGE, QUICK_ADD_MACRO_RANGE } from "./typedLine/parseQuickAdd";
+import type { DecimalSeparator } from "../numbers";
+import { createNutrients } from "../nutrients";
+import type { QuickAdd } from "../typedLine/lineInterpretation";
+import { QUICK_ADD_KCAL_RANGE, QUICK_ADD_MACRO_RANGE } from "../typedLine/parseQuickAdd";
 
 const DEFAULT_NAME = "Quick add";
 

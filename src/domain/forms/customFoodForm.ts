@@ -5,15 +5,15 @@ import {
   getServingAmount,
   QUANTITY_RANGE,
   WEIGHTLESS_SERVING,
-} from "./amount";
-import { barcodeField } from "./barcodeInput";
-import { baseUnitSchema, type BaseUnit, type Food, type Unit } from "./food";
+} from "../amount";
+import { barcodeField } from "../barcodes/barcodeInput";
+import { baseUnitSchema, type BaseUnit, type Food, type Unit } from "../food";
 import { isMacroSumOverweight, listOverweightNutrients } from "./foodRules";
-import { formatInputNumber, formatNumber } from "./format";
+import { formatInputNumber, formatNumber } from "../format";
 import { nameField, optionalNameField } from "./nameField";
 import { createNumberField, createOptionalNumberField } from "./numberField";
-import type { DecimalSeparator } from "./numbers";
-import { NUTRIENT_KEYS, scaleNutrients, type Nutrients } from "./nutrients";
+import type { DecimalSeparator } from "../numbers";
+import { NUTRIENT_KEYS, scaleNutrients, type Nutrients } from "../nutrients";
 
 /** The part of a food that the editor changes. */
 export type FoodFields = Pick<
