@@ -7,7 +7,7 @@ import type { NutrientKey } from "@/domain/nutrients";
 import { useServices } from "@/services/ServicesContext";
 import type { FoodFormControl } from "./FoodFormControl";
 
-/** Warns while the typed calories disagree with the macros. */
+/** Warns while the typed calories disagree with the macros. It is short, to fit above a keyboard. */
 export function CalorieWarning({ control }: { control: FoodFormControl }) {
   const { locale } = useServices();
   const texts = useWatch({ control, name: "nutrients" });
@@ -24,8 +24,7 @@ export function CalorieWarning({ control }: { control: FoodFormControl }) {
   return (
     <Notice
       tone="warning"
-      title="Check the calories"
-      message={`The macros add up to about ${formatNumber(macroKcal)} kcal. Alcohol and fiber can explain a gap, so you can still save.`}
+      message={`The macros add up to about ${formatNumber(macroKcal)} kcal. Alcohol and fiber can explain a gap.`}
     />
   );
 }
