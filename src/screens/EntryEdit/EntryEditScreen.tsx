@@ -55,6 +55,11 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
   const caption = [entry.brand, entry.group?.name, formatSlot(entry, today)]
     .filter(Boolean)
     .join(" · ");
+  const showsFields = hasEditableNutrients(entry);
+  // With the fields, it leaves the footer, which would otherwise cover them above a keyboard.
+  const amountEditor = (
+    <AmountEditor input={input} units={listUnitsOfDraft(entry, food)} baseUnit={entry.baseUnit} />
+  );
 
   return (
     <Screen
@@ -74,11 +79,7 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
       isFooterRaised
       footer={
         <>
-          <AmountEditor
-            input={input}
-            units={listUnitsOfDraft(entry, food)}
-            baseUnit={entry.baseUnit}
-          />
+          {!showsFields && amountEditor}
           <SlotControls
             slot={slot}
             onChange={setSlot}
@@ -94,13 +95,16 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
         name={correctedEntry.name}
         caption={caption}
       />
-      {hasEditableNutrients(entry) && (
-        <Card>
-          <AppText variant="section" role="heading">
-            For {entry.amount.unit.label}
-          </AppText>
-          <QuickAddFields control={control} />
-        </Card>
+      {showsFields && (
+        <>
+          <Card>
+            <AppText variant="section" role="heading">
+              For {entry.amount.unit.label}
+            </AppText>
+            <QuickAddFields control={control} />
+          </Card>
+          <Card>{amountEditor}</Card>
+        </>
       )}
       <TotalsPreview
         nutrients={editedEntry.nutrients}
