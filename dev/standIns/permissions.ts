@@ -18,7 +18,7 @@ export function createPermissionService(
     if (state === "granted" || state === "blocked") return state;
     const isAllowed = await askForConfirmation({
       title: question,
-      cancelLabel: "Don't allow",
+      cancelLabel: "Don’t allow",
       confirmLabel: "Allow",
     });
     const refusedState = state === "undetermined" ? "denied" : "blocked";

@@ -66,7 +66,7 @@ defineScreenshot(
 
 defineScreenshot("settings-reminders-refused-once", { demo: "empty" }, async (page) => {
   await turnOnReminders(page);
-  await answerPermissionPrompt(page, "Don't allow");
+  await answerPermissionPrompt(page, "Don’t allow");
   await page.getByText("Notifications are turned off").waitFor();
 });
 

@@ -65,7 +65,7 @@ export async function pickDateTime(page: Page, value: string) {
 }
 
 /** Answers the open permission prompt. */
-export function answerPermissionPrompt(page: Page, answer: "Allow" | "Don't allow") {
+export function answerPermissionPrompt(page: Page, answer: "Allow" | "Don’t allow") {
   const dialog = page.locator("dialog.system-dialog");
   return dialog.getByRole("button", { name: answer, exact: true }).click();
 }

@@ -11,7 +11,7 @@ export interface Table<Model> {
 const ROWS_PER_INSERT = 250;
 
 /** `?, ?, ?` */
-export function createPlaceholders(count: number): string {
+function createPlaceholders(count: number): string {
   return Array(count).fill("?").join(", ");
 }
 

@@ -20,3 +20,8 @@ export function convertTimeOfDayToDate(time: TimeOfDay): Date {
 export function formatTime(date: Date, uses24HourClock: boolean): string {
   return format(date, uses24HourClock ? "HH:mm" : "h:mm a");
 }
+
+/** `Jan 8, 2027 at 21:00`. */
+export function formatDateTime(date: Date, uses24HourClock: boolean): string {
+  return `${format(date, "MMM d, yyyy")} at ${formatTime(date, uses24HourClock)}`;
+}

@@ -5,6 +5,9 @@ import { Touchable } from "../buttons/Touchable";
 import { AppText } from "../typography/AppText";
 import type { SingleChoiceProps } from "./options";
 
+/** The largest scale at which the four meals fit on one line of a regular phone. */
+const MAX_LABEL_SCALE = 1.5;
+
 export function SegmentedControl<Value>({
   label,
   options,
@@ -31,6 +34,7 @@ export function SegmentedControl<Value>({
                 weight="semibold"
                 color={isSelected ? "text" : "secondaryText"}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {option.label}
               </AppText>

@@ -3,7 +3,7 @@ import type { IconName } from "../media/Icon";
 import { ListRow } from "./ListRow";
 import { Sheet } from "./Sheet";
 
-export interface MenuItem {
+interface MenuItem {
   title: string;
   subtitle?: string;
   icon: IconName;

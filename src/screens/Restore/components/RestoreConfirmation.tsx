@@ -16,9 +16,9 @@ import { useReturnToToday } from "@/hooks/useReturnToToday";
 import { useToday } from "@/hooks/useToday";
 import { useRestoreBackup, type RestorePreview } from "@/queries/backup";
 import { useProfile } from "@/queries/profile";
+import { formatDateTime } from "@/domain/timeOfDay";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";
-import { formatMoment } from "../formatMoment";
 
 const COUNT_LABELS: Record<keyof RecordCounts, string> = {
   entries: "Foods logged",
@@ -86,7 +86,7 @@ export function RestoreConfirmation({
         <ListRow
           icon="file-check-outline"
           title="This backup is complete"
-          subtitle={`Made on ${formatMoment(new Date(backup.exportedAt), locale.uses24HourClock)}`}
+          subtitle={`Made on ${formatDateTime(new Date(backup.exportedAt), locale.uses24HourClock)}`}
         />
         {hasDiary && (
           <Row aria-hidden style={[styles.row, styles.headings]}>

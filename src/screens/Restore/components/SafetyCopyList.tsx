@@ -3,8 +3,8 @@ import { ListRow } from "@/components/layout/ListRow";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import type { SafetyCopy } from "@/domain/backup";
 import { useSafetyCopies } from "@/queries/backup";
+import { formatDateTime } from "@/domain/timeOfDay";
 import { useServices } from "@/services/ServicesContext";
-import { formatMoment } from "../formatMoment";
 
 export function SafetyCopyList({ onSelect }: { onSelect: (copy: SafetyCopy) => void }) {
   const { locale } = useServices();
@@ -19,7 +19,7 @@ export function SafetyCopyList({ onSelect }: { onSelect: (copy: SafetyCopy) => v
             key={copy.name}
             icon="history"
             title="Your data before a restore"
-            subtitle={formatMoment(copy.createdAt, locale.uses24HourClock)}
+            subtitle={formatDateTime(copy.createdAt, locale.uses24HourClock)}
             onPress={() => onSelect(copy)}
           />
         ))}

@@ -7,11 +7,10 @@ import { FormField } from "@/components/forms/FormField";
 import { Sheet } from "@/components/layout/Sheet";
 import { AppText } from "@/components/typography/AppText";
 import type { Entry } from "@/domain/entry";
+import { nameField } from "@/domain/forms/nameField";
 import { useCreateSavedMeal } from "@/queries/savedMeals";
 
-const formSchema = z.object({
-  name: z.string().trim().min(1, "Enter a name").max(100, "Use at most 100 characters"),
-});
+const formSchema = z.object({ name: nameField });
 
 interface SaveMealProps {
   entries: Entry[];
