@@ -20,12 +20,12 @@ export const IS_ACTIVE_FOOD = `foods.deleted_at IS NULL AND foods.id NOT IN (
  * saved meal, or their amounts, one by one, so they do not count.
  */
 export function createLastEntryQuery(column: "rowid" | "created_at"): string {
-  const selectLast = (foodIds: string) => `(
-    SELECT ${column} FROM entries WHERE food_id IN (${foodIds}) AND group_id IS NULL
+  const selectLast = (idCondition: string) => `(
+    SELECT ${column} FROM entries WHERE food_id ${idCondition} AND group_id IS NULL
     ORDER BY created_at DESC, rowid DESC LIMIT 1)`;
-  // Two ids need a sort, which the other foods avoid.
+  // `IN` builds a temporary table for each food, which the foods that are no copy avoid.
   return `iif(foods.replaces_food_id IS NULL,
-    ${selectLast("foods.id")}, ${selectLast("foods.id, foods.replaces_food_id")})`;
+    ${selectLast("= foods.id")}, ${selectLast("IN (foods.id, foods.replaces_food_id)")})`;
 }
 
 export async function findUserFood(executor: SqlExecutor, id: string): Promise<UserFood | null> {
