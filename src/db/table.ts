@@ -45,9 +45,11 @@ export async function insertRecords<Model>(
       update: `ON CONFLICT DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join(", ")}`,
     }[onConflict];
     const values = Array(rows.length).fill(`(${createPlaceholders(columns.length)})`);
+    const parameters: SqlValue[] = [];
+    for (const row of rows) parameters.push(...Object.values(row));
     await executor.execute(
       `INSERT INTO ${table.name} (${columns.join(", ")}) VALUES ${values.join(", ")} ${conflictClause}`,
-      rows.flatMap((row) => Object.values(row)),
+      parameters,
     );
   }
 }

@@ -105,7 +105,7 @@ export function parseBackup(text: string): Backup {
       "This backup was made by a newer version of Gramleaf. Update the app to restore it.",
     );
   }
-  const backup = backupSchema.safeParse(json);
+  const backup = z.compile(backupSchema).safeParse(json);
   if (backup.success) return backup.data;
   const location = z.core.toDotPath(backup.error.issues[0]?.path ?? []);
   throw new UserFacingError(

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { foodSchema, type Food } from "@/domain/food";
 import type { SqlRow } from "@/services/sql";
 
@@ -5,10 +6,13 @@ import type { SqlRow } from "@/services/sql";
 export const CATALOG_FOOD_COLUMNS = `foods.id, fdc_id, gtin, name, brand, category, base_unit,
   portions, kcal, protein, carb, fat, fiber, sugars, saturated_fat, sodium`;
 
+// Compiled, because each keystroke of a search validates up to 50 rows.
+const compiledFoodSchema = z.compile(foodSchema);
+
 export function parseCatalogFood(row: SqlRow): Food {
   const portions: [label: string, baseAmount: number][] = JSON.parse(String(row.portions));
   const { kcal, protein, carb, fat, fiber, sugars, saturated_fat: saturatedFat, sodium } = row;
-  return foodSchema.parse({
+  return compiledFoodSchema.parse({
     id: row.id,
     source: "usda",
     fdcId: row.fdc_id,

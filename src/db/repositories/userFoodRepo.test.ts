@@ -30,6 +30,13 @@ describe("recent foods", () => {
     expect(await repo.listRecentFoods()).toHaveLength(20);
   });
 
+  test("include a food from before hundreds of entries of another", async () => {
+    await logFood(store, OATS);
+    for (let index = 0; index < 250; index++) await logFood(store, EGG);
+
+    expect(listNames(await repo.listRecentFoods())).toEqual([EGG.name, OATS.name]);
+  });
+
   test("have the amount last logged", async () => {
     await logFood(store, OATS, { grams: 50 });
     await logFood(store, OATS, { grams: 65 });

@@ -14,6 +14,11 @@ const USUAL_FOODS = { maxCount: 5, windowDayCount: 28, minDayCount: 2 };
 export const IS_ACTIVE_FOOD = `foods.deleted_at IS NULL AND foods.id NOT IN (
   SELECT replaces_food_id FROM foods WHERE replaces_food_id IS NOT NULL AND deleted_at IS NULL)`;
 
+/** Cheaper than finding when each of thousands of foods was last logged. */
+export const LATEST_FOOD_IDS = "SELECT food_id FROM entries ORDER BY rowid DESC LIMIT 200";
+const IS_IN_LATEST_ENTRIES = `(foods.id IN (${LATEST_FOOD_IDS})
+  OR foods.replaces_food_id IN (${LATEST_FOOD_IDS}))`;
+
 /**
  * A SQL expression on `foods` for `column` of the food's last entry. An edited copy inherits the
  * entries of the food that it replaces. The user did not choose the components of a template or a
@@ -75,18 +80,26 @@ export function createUserFoodRepo({ database, clock }: Store) {
     return attachDefaultAmounts(await selectRecords(database, foodsTable, clause, parameters));
   }
 
+  function selectRecentFoods(condition: string) {
+    return selectFoodAmounts(
+      `JOIN entries ON entries.rowid = ${createLastEntryQuery("rowid")}
+       WHERE ${condition} AND ${IS_ACTIVE_FOOD}
+       ORDER BY entries.created_at DESC, entries.rowid DESC LIMIT ?`,
+      [RECENT_FOOD_COUNT],
+    );
+  }
+
   return {
     attachDefaultAmounts,
 
     /** Includes deleted foods. */
     findFood: (id: string) => findUserFood(database, id),
 
-    listRecentFoods: () =>
-      selectFoodAmounts(
-        `JOIN entries ON entries.rowid = ${createLastEntryQuery("rowid")}
-         WHERE ${IS_ACTIVE_FOOD} ORDER BY entries.created_at DESC, entries.rowid DESC LIMIT ?`,
-        [RECENT_FOOD_COUNT],
-      ),
+    /** The latest entries nearly always hold enough foods, which saves a lookup for every food. */
+    async listRecentFoods(): Promise<FoodAmount[]> {
+      const foods = await selectRecentFoods(IS_IN_LATEST_ENTRIES);
+      return foods.length === RECENT_FOOD_COUNT ? foods : selectRecentFoods("TRUE");
+    },
 
     /** The foods eaten at `meal` on the most days of the four weeks before `date`. */
     listUsualFoods: ({ date, meal }: MealSlot) =>

@@ -1,6 +1,10 @@
+import { z } from "zod";
 import { entrySchema, type Entry } from "@/domain/entry";
 import type { Table } from "../table";
 import { deserializeNutrients, serializeNutrients } from "./nutrientsJson";
+
+// Compiled, because an export validates tens of thousands of rows.
+const compiledEntrySchema = z.compile(entrySchema);
 
 export const entriesTable: Table<Entry> = {
   name: "entries",
@@ -31,7 +35,7 @@ export const entriesTable: Table<Entry> = {
     created_at: entry.createdAt,
   }),
   parseRow: (row) =>
-    entrySchema.parse({
+    compiledEntrySchema.parse({
       id: row.id,
       date: row.date,
       meal: row.meal,

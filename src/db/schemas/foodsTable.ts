@@ -1,7 +1,11 @@
+import { z } from "zod";
 import { userFoodSchema, type UserFood } from "@/domain/food";
 import { normalizeText } from "@/domain/search/normalizeText";
 import type { Table } from "../table";
 import { deserializeNutrients, serializeNutrients } from "./nutrientsJson";
+
+// Compiled, because each keystroke of a search validates up to 50 rows.
+const compiledFoodSchema = z.compile(userFoodSchema);
 
 export const foodsTable: Table<UserFood> = {
   name: "foods",
@@ -22,7 +26,7 @@ export const foodsTable: Table<UserFood> = {
     deleted_at: food.deletedAt,
   }),
   parseRow: (row) =>
-    userFoodSchema.parse({
+    compiledFoodSchema.parse({
       id: row.id,
       source: row.source,
       fdcId: row.fdc_id,

@@ -1,7 +1,11 @@
 import type { UserCandidate } from "@/domain/search/mergeHits";
 import type { QueryTerm, QueryVariant } from "@/domain/search/queryVariants";
 import type { SqlExecutor } from "@/services/sql";
-import { createLastEntryQuery, IS_ACTIVE_FOOD } from "../repositories/userFoodRepo";
+import {
+  createLastEntryQuery,
+  IS_ACTIVE_FOOD,
+  LATEST_FOOD_IDS,
+} from "../repositories/userFoodRepo";
 
 const TEXT_MATCH_LIMIT = 50;
 /** A name at most this much longer than the query may be an exact match, so the limit keeps it. */
@@ -9,8 +13,6 @@ const EXACT_NAME_MARGIN = 3;
 
 /** The first test rejects most rows without building a string. */
 const HAS_WORD_PREFIX = "instr(search_text, ?) AND instr(' ' || search_text, ?)";
-/** Cheaper than finding when each of the hundreds of foods that match one letter was logged. */
-const LATEST_FOOD_IDS = "SELECT food_id FROM entries ORDER BY date DESC LIMIT 200";
 
 /** The start that all the forms of `term` share: `berr` for berry and berries. */
 function getSharedPrefix({ forms }: QueryTerm): string {
