@@ -70,3 +70,27 @@ test("a suggestion logs to breakfast on the next morning", async () => {
 
   expect((await listEntries(store, "2027-01-09"))[0].meal).toBe("breakfast");
 });
+
+test("Food Detail logs to breakfast on the next morning", async () => {
+  const { services, store } = await openAddFood({ seed });
+  await press(/^Egg, /);
+
+  await resumeAt(services, NEXT_MORNING);
+  await press(/^Log \d/);
+
+  expect(await listEntries(store, "2027-01-09")).toMatchObject([{ meal: "breakfast" }]);
+});
+
+test("Meal Detail logs to breakfast on the next morning", async () => {
+  const { services, store } = await renderApp({
+    openCatalog: createTestCatalog(),
+    mealTemplates: [CHICKEN_PLATE],
+  });
+  await press(/^What should I eat/);
+  await press(/^Chicken plate/);
+
+  await resumeAt(services, NEXT_MORNING);
+  await press(/^Log \d/);
+
+  expect((await listEntries(store, "2027-01-09"))[0].meal).toBe("breakfast");
+});

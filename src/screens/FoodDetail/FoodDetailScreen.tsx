@@ -14,6 +14,7 @@ import { FOOD_CATEGORY_LABELS } from "@/domain/foodCategories";
 import { formatNumber } from "@/domain/format";
 import type { MealSlot } from "@/domain/meals";
 import { useAmountInput } from "@/hooks/useAmountInput";
+import { useOvernightReset } from "@/hooks/useOvernightReset";
 import type { RootRoutes, RootScreenProps } from "@/navigation/routes";
 import { useUserFood } from "@/queries/userFoods";
 import { FoodActions } from "./components/FoodActions";
@@ -58,6 +59,7 @@ function FoodDetailForm({
 }: FoodDetailFormProps) {
   const input = useAmountInput(initialAmount);
   const logAndReturn = useLogAndReturn();
+  useOvernightReset(slot, onChangeSlot);
 
   const { amount } = input;
   const nutrients = calculateNutrients(

@@ -13,6 +13,7 @@ import { sumDrafts, type EntryDraft } from "@/domain/entry";
 import { formatNumber } from "@/domain/format";
 import type { MealSlot } from "@/domain/meals";
 import { scaleDraft } from "@/domain/templates/portionFactor";
+import { useOvernightReset } from "@/hooks/useOvernightReset";
 import { ComponentRow } from "./ComponentRow";
 import { PortionStepper } from "./PortionStepper";
 
@@ -31,6 +32,7 @@ export function MealForm({ meal, caption, picture, headerAction, initialSlot }: 
   // Drafts, not indexes: after an edit of the saved meal, an index could name another food.
   const [omittedDrafts, setOmittedDrafts] = useState<EntryDraft[]>([]);
   const logAndReturn = useLogAndReturn();
+  useOvernightReset(slot, setSlot);
 
   const drafts = meal.drafts
     .filter((draft) => !omittedDrafts.includes(draft))
