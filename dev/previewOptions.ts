@@ -14,6 +14,7 @@ export const previewOptionsSchema = z.strictObject({
   reads: z.enum(["slow", "fail"]).optional(),
   writes: z.enum(["fail", "full"]).optional(),
   sharing: z.enum(["unavailable"]).optional(),
+  picker: z.enum(["crash"]).optional(),
   textScale: z
     .string()
     .regex(/^\d(\.\d+)?$/)

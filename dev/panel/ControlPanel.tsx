@@ -27,6 +27,7 @@ const SELECTS = [
   { name: "reads", label: "Reads", values: shape.reads.unwrap().options },
   { name: "writes", label: "Writes", values: shape.writes.unwrap().options },
   { name: "sharing", label: "Sharing", values: shape.sharing.unwrap().options },
+  { name: "picker", label: "Date picker", values: shape.picker.unwrap().options },
 ] satisfies { name: keyof PreviewOptions; label: string; values: string[]; needsRestart?: true }[];
 
 const timeFormat = new Intl.DateTimeFormat("en", {

@@ -2,6 +2,7 @@ import { format, parse } from "date-fns";
 import { useState } from "react";
 import type { DateTimePickerProps } from "@/services/services";
 import { useTheme } from "@/theme/ThemeContext";
+import { getOptions } from "../previewOptions";
 import { SystemDialog } from "./SystemDialog";
 
 const INPUT_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
@@ -11,6 +12,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
   const inputFormat = INPUT_FORMATS[mode];
   const [text, setText] = useState(format(value, inputFormat));
   const { scheme } = useTheme();
+  if (getOptions().picker === "crash") throw new Error("Injected by the option picker=crash.");
   return (
     <SystemDialog
       style={{ colorScheme: scheme }}

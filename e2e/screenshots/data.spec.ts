@@ -1,6 +1,6 @@
-import { pickFile, pressFirstButton } from "../support/actions";
+import { chooseOption, pickFile, pressFirstButton } from "../support/actions";
 import { defineScreenshot } from "../support/defineScreenshot";
-import { openSetting } from "../support/navigation";
+import { openSetting, openTab } from "../support/navigation";
 
 const BACKUP_PATH = "test/fixtures/version1/backup.json";
 
@@ -27,7 +27,10 @@ defineScreenshot(
 defineScreenshot("data-delete", { demo: "empty" }, async (page) => {
   await openData(page);
   await pressFirstButton(page, "Delete all data");
-  await page.getByLabel("Type DELETE to confirm").fill("DELETE");
+  const field = page.getByLabel("Type DELETE to confirm");
+  // A click waits until the sheet stops moving. Focus before that scrolls the page in a browser.
+  await field.click();
+  await field.fill("DELETE");
 });
 
 defineScreenshot("restore-refused", { demo: "empty" }, async (page) => {
@@ -43,6 +46,11 @@ defineScreenshot("restore-preview", { demo: "1" }, async (page) => {
 defineScreenshot("restore-safety-copy", { demo: "empty" }, async (page) => {
   await chooseBackup(page, BACKUP_PATH);
   await pressFirstButton(page, "Restore this backup");
+  await page.getByText("Your backup is restored").waitFor();
+  await page.getByText("Your backup is restored").waitFor({ state: "hidden" });
+  // The backup selects the dark theme, which would override each variant's color scheme.
+  await openTab(page, "Settings");
+  await chooseOption(page, "Auto");
   await openData(page);
   await pressFirstButton(page, /^Restore from a backup/);
   await page.getByText("Go back to a safety copy").waitFor();

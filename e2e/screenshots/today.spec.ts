@@ -117,6 +117,12 @@ defineScreenshot("food-detail-full-disk", DEMO, async (page) => {
   await page.getByText(/storage is full/).waitFor();
 });
 
+defineScreenshot("recovery-crash", { ...DEMO, picker: "crash" }, async (page) => {
+  await pressFirstButton(page, /^Oats, dry/);
+  await pressFirstButton(page, "Date, Today");
+  await page.getByText("Something went wrong").waitFor();
+});
+
 for (const userDatabase of ["corrupt", "newer"]) {
   defineScreenshot(`recovery-${userDatabase}`, { userDatabase }, (page) =>
     page.getByText("Share diary file").waitFor(),
