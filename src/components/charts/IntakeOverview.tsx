@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { MACROS, type MacroTotals } from "@/domain/nutrients";
 import { SPACING } from "@/theme/tokens";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { CalorieRing, describeKcalProgress } from "./CalorieRing";
 import { describeMacroProgress, MacroBar } from "./MacroBar";
 
@@ -17,12 +18,13 @@ export function describeIntake({ intake, goals }: IntakeOverviewProps): string {
   return [describeKcalProgress(intake.kcal, goals.kcal), ...macros].join(". ");
 }
 
-/** The calorie ring beside the three macro bars. */
+/** The calorie ring beside the three macro bars, or above them with large text. */
 export function IntakeOverview({ intake, goals }: IntakeOverviewProps) {
+  const isStacked = useIsTextLarge();
   return (
-    <View style={styles.overview}>
+    <View style={[styles.overview, !isStacked && styles.row]}>
       <CalorieRing eaten={intake.kcal} goal={goals.kcal} />
-      <View style={styles.bars}>
+      <View style={[styles.bars, isStacked ? styles.stackedBars : styles.sideBars]}>
         {MACROS.map((macro) => (
           <MacroBar key={macro} macro={macro} eaten={intake[macro]} goal={goals[macro]} />
         ))}
@@ -32,6 +34,9 @@ export function IntakeOverview({ intake, goals }: IntakeOverviewProps) {
 }
 
 const styles = StyleSheet.create({
-  overview: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-  bars: { flex: 1, gap: SPACING.lg, paddingBottom: SPACING.sm },
+  overview: { alignItems: "center", gap: SPACING.lg },
+  row: { flexDirection: "row" },
+  bars: { gap: SPACING.lg, paddingBottom: SPACING.sm },
+  sideBars: { flex: 1 },
+  stackedBars: { alignSelf: "stretch" },
 });

@@ -5,6 +5,7 @@ import { RADII, SPACING } from "@/theme/tokens";
 import { TextButton } from "../buttons/TextButton";
 import { Icon, type IconName } from "../media/Icon";
 import { AppText } from "../typography/AppText";
+import { joinNumbersToUnits } from "../typography/noBreakSpace";
 
 interface MessageBarProps {
   icon: IconName;
@@ -19,8 +20,13 @@ export function MessageBar({ icon, message, onUndo }: MessageBarProps) {
   return (
     <View style={styles.bar}>
       <Icon name={icon} size={18} color="onInverse" />
-      <AppText variant="label" color="onInverse" numberOfLines={4} style={styles.message}>
-        {message}
+      <AppText
+        variant="label"
+        color="onInverse"
+        numberOfLines={onUndo ? 4 : undefined}
+        style={styles.message}
+      >
+        {joinNumbersToUnits(message)}
       </AppText>
       {onUndo && (
         <TextButton label="Undo" color="inverseAccent" ignoresDoubleTap onPress={onUndo} />
@@ -40,5 +46,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.inverse,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flex: 1, marginVertical: SPACING.md },
 }));

@@ -1,7 +1,9 @@
 import { formatNumber } from "@/domain/format";
 import type { Nutrients } from "@/domain/nutrients";
 import { AppText } from "../typography/AppText";
+import { joinNumbersToUnits, NO_BREAK_SPACE } from "../typography/noBreakSpace";
 import { Strong } from "../typography/Strong";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 type EnergyAndProtein = Pick<Nutrients, "kcal" | "protein">;
 
@@ -22,11 +24,15 @@ interface NutritionLineProps {
 }
 
 export function NutritionLine({ nutrients, detail }: NutritionLineProps) {
+  // With large text, "47 g protein" can be wider than its column, so it must be able to wrap.
+  const proteinSpace = useIsTextLarge() ? " " : NO_BREAK_SPACE;
   return (
     <AppText variant="caption" color="secondaryText">
       {formatNumber(nutrients.kcal)} kcal ·{" "}
-      <Strong color="protein">{formatProtein(nutrients.protein)}</Strong>
-      {detail ? ` · ${detail}` : ""}
+      <Strong color="protein">
+        {formatProtein(nutrients.protein).replaceAll(" ", proteinSpace)}
+      </Strong>
+      {detail ? `${NO_BREAK_SPACE}· ${joinNumbersToUnits(detail)}` : ""}
     </AppText>
   );
 }

@@ -46,6 +46,7 @@ export function FoodChoiceList({
           food={item.food}
           amount={item.amount}
           note={describeIgnoredAmount(item)}
+          isNoteWarning
           onPress={() => onSelect({ choice: item, group: kind === "list" ? choices : [item] })}
           action={
             onAdd &&

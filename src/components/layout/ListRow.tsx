@@ -6,6 +6,7 @@ import { Touchable } from "../buttons/Touchable";
 import { Icon, type IconName } from "../media/Icon";
 import { IconTile } from "../media/IconTile";
 import { AppText } from "../typography/AppText";
+import { joinNumbersToUnits } from "../typography/noBreakSpace";
 import { Row } from "./Row";
 
 interface ListRowProps {
@@ -32,7 +33,7 @@ export function ListRow({ title, subtitle, value, icon, tone, accessory, onPress
           </AppText>
           {subtitle ? (
             <AppText variant="caption" color="secondaryText">
-              {subtitle}
+              {joinNumbersToUnits(subtitle)}
             </AppText>
           ) : null}
         </View>

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import type { IconName } from "../media/Icon";
+import { Icon, type IconName } from "../media/Icon";
 import { ListRow } from "./ListRow";
 import { Sheet } from "./Sheet";
 
@@ -8,6 +8,8 @@ interface MenuItem {
   subtitle?: string;
   icon: IconName;
   isDestructive?: boolean;
+  /** Marks the current choice of a menu that picks one value. */
+  isSelected?: boolean;
   onSelect: () => void;
 }
 
@@ -24,12 +26,12 @@ export function MenuSheet({ title, items, onClose, staysOpen }: MenuSheetProps) 
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
-        {items.map(({ onSelect, isDestructive, ...item }) => (
+        {items.map(({ onSelect, isDestructive, isSelected, ...item }) => (
           <ListRow
             key={item.title}
             {...item}
             tone={isDestructive ? "error" : "primary"}
-            accessory={null}
+            accessory={isSelected ? <Icon name="check" color="primary" /> : null}
             onPress={() => {
               if (!staysOpen) onClose();
               onSelect();

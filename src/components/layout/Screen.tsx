@@ -97,6 +97,9 @@ const useStyles = createThemedStyles((colors) => ({
   raisedFooter: {
     paddingTop: SPACING.lg,
     backgroundColor: colors.card,
+    // Separates the footer from a card behind it in the dark theme, where no shadow shows.
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     boxShadow: FLOATING_SHADOW,

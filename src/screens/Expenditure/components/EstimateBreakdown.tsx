@@ -38,7 +38,7 @@ export function EstimateBreakdown({ estimate, evidence }: EstimateBreakdownProps
     },
     {
       title: `${estimate.isFromFormula ? "The formula" : "Your goal"} expects ${formatNumber(estimate.startingKcal)}`,
-      subtitle: `It counts for ${formatNumber((1 - estimate.evidenceShare) * 100)}%, and less the more you weigh in`,
+      subtitle: `Counts for ${formatNumber((1 - estimate.evidenceShare) * 100)}%, less with more weigh-ins`,
       figure: formatSignedKcal(estimate.kcal - measuredKcal),
     },
   ];

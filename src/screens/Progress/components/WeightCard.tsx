@@ -5,6 +5,7 @@ import { Card } from "@/components/layout/Card";
 import { Row } from "@/components/layout/Row";
 import { Icon } from "@/components/media/Icon";
 import { AppText } from "@/components/typography/AppText";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { formatRelativeDay, shiftDay, type DayKey } from "@/domain/dates";
 import type { ProgressReport } from "@/domain/progress/progressReport";
 import type { TrendPoint } from "@/domain/progress/trendWeight";
@@ -29,6 +30,7 @@ interface WeightCardProps {
 export function WeightCard({ report: { trend, weeklyRate }, latestPoint }: WeightCardProps) {
   const today = useToday();
   const { weightUnit } = useFlags();
+  const isTextLarge = useIsTextLarge();
   const [dayCount, setDayCount] = useState(84);
   const [selectedDate, setSelectedDate] = useState<DayKey | null>(null);
 
@@ -57,7 +59,7 @@ export function WeightCard({ report: { trend, weeklyRate }, latestPoint }: Weigh
             <AppText color="secondaryText"> {weightUnit}</AppText>
           </AppText>
         </View>
-        <View accessible style={styles.change}>
+        <View accessible style={isTextLarge ? styles.stackedChange : styles.change}>
           {!selectedPoint && firstPoint && points.length > 1 && (
             <TrendChange changeKg={latestPoint.trendKg - firstPoint.trendKg} />
           )}
@@ -105,4 +107,5 @@ function TrendChange({ changeKg }: { changeKg: number }) {
 const styles = StyleSheet.create({
   figures: { alignItems: "flex-end" },
   change: { alignItems: "flex-end", paddingBottom: 3 },
+  stackedChange: { width: "100%" },
 });

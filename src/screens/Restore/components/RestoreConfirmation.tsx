@@ -19,6 +19,7 @@ import { useProfile } from "@/queries/profile";
 import { formatDateTime } from "@/domain/timeOfDay";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";
+import { COMPACT_FONT_SCALE } from "@/theme/typography";
 
 const COUNT_LABELS: Record<keyof RecordCounts, string> = {
   entries: "Foods logged",
@@ -96,6 +97,7 @@ export function RestoreConfirmation({
                 variant="caption"
                 color="secondaryText"
                 align="right"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={styles.count}
               >
                 {heading}
@@ -113,11 +115,21 @@ export function RestoreConfirmation({
             <Row key={name} accessible role="group" aria-label={label} style={styles.row}>
               <AppText style={styles.name}>{COUNT_LABELS[name]}</AppText>
               {hasDiary && (
-                <AppText color="secondaryText" align="right" style={styles.count}>
+                <AppText
+                  color="secondaryText"
+                  align="right"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                  style={styles.count}
+                >
                   {currentCount}
                 </AppText>
               )}
-              <AppText weight="bold" align="right" style={styles.count}>
+              <AppText
+                weight="bold"
+                align="right"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={styles.count}
+              >
                 {backupCount}
               </AppText>
             </Row>

@@ -47,6 +47,7 @@ export function RemainingCard({ needs, slot, onChangeMeal }: RemainingCardProps)
           items={MEALS.map((meal) => ({
             title: MEAL_LABELS[meal],
             icon: MEAL_ICONS[meal],
+            isSelected: meal === slot.meal,
             onSelect: () => onChangeMeal(meal),
           }))}
           onClose={() => setIsMenuOpen(false)}
