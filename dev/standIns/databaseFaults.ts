@@ -6,6 +6,11 @@ import { openWasmConnection } from "./wasmSqlite";
 const STARTUP_READ = /^PRAGMA|FROM (profile|goals)\b/;
 const WRITE_ERRORS = { fail: "disk I/O error", full: "database or disk is full" };
 
+function throwIfWritesFail() {
+  const { writes } = getOptions();
+  if (writes) throw new Error(WRITE_ERRORS[writes]);
+}
+
 function addStatementFaults(connection: SqlConnection): SqlConnection {
   return {
     ...connection,
@@ -17,9 +22,12 @@ function addStatementFaults(connection: SqlConnection): SqlConnection {
       return connection.queryRows(sql, parameters);
     },
     async execute(sql, parameters) {
-      const { writes } = getOptions();
-      if (writes) throw new Error(WRITE_ERRORS[writes]);
+      throwIfWritesFail();
       return connection.execute(sql, parameters);
+    },
+    async executeBatch(sql, parameterLists) {
+      throwIfWritesFail();
+      return connection.executeBatch(sql, parameterLists);
     },
   };
 }

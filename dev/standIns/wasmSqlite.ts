@@ -61,6 +61,9 @@ export async function openWasmConnection(
   return {
     queryRows,
     execute: async (sql, parameters) => void (await queryRows(sql, parameters)),
+    async executeBatch(sql, parameterLists) {
+      for (const parameters of parameterLists) await queryRows(sql, parameters);
+    },
     async executeScript(sql) {
       database.exec(sql);
       await storeCommit();

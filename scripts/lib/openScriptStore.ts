@@ -32,6 +32,8 @@ export async function openCatalogCopy(catalogPath = CATALOG_PATH): Promise<SqlCo
 export async function openScriptStore(catalogPath = CATALOG_PATH): Promise<Store> {
   const catalogConnection = await openCatalogCopy(catalogPath);
   const userConnection = openNodeConnection();
+  // expo-sqlite is compiled with this setting.
+  await userConnection.executeScript("PRAGMA temp_store = MEMORY");
   const items = new Map<string, string>();
   const store = await openStore({
     databases: {

@@ -79,7 +79,13 @@ export async function replaceDiary(transaction: SqlExecutor, diary: Diary): Prom
   const insertList = <Name extends keyof DiaryLists>(name: Name) =>
     insertRecords(transaction, LIST_TABLES[name], lists[name]);
 
+  // Building an index from all rows is faster than updating it for each row.
+  const indexes = await transaction.queryRows(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
+  );
+  for (const { name } of indexes) await transaction.execute(`DROP INDEX ${name}`);
   await clearDiary(transaction);
   await insertRecords(transaction, profileTable, [diary.profile]);
   for (const name of LIST_NAMES) await insertList(name);
+  for (const { sql } of indexes) await transaction.execute(String(sql));
 }

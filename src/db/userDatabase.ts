@@ -14,6 +14,7 @@ export function createUserDatabase(connection: SqlConnection): UserDatabase {
   const enqueue = createSerialQueue();
   return {
     execute: (sql, parameters) => enqueue(() => connection.execute(sql, parameters)),
+    executeBatch: (sql, lists) => enqueue(() => connection.executeBatch(sql, lists)),
     queryRows: (sql, parameters) => enqueue(() => connection.queryRows(sql, parameters)),
     executeScript: (sql) => enqueue(() => connection.executeScript(sql)),
     close: () => enqueue(() => connection.close()),

@@ -4,6 +4,8 @@ export type SqlRow = Record<string, SqlValue>;
 /** Runs one statement at a time. Parameters are positional (`?`). */
 export interface SqlExecutor {
   execute(sql: string, parameters?: SqlValue[]): Promise<void>;
+  /** Prepares `sql` once and runs it for each parameter list. */
+  executeBatch(sql: string, parameterLists: Iterable<SqlValue[]>): Promise<void>;
   queryRows(sql: string, parameters?: SqlValue[]): Promise<SqlRow[]>;
   /** Runs several statements that have no parameters. */
   executeScript(sql: string): Promise<void>;

@@ -20,6 +20,7 @@ export function createFakeStoreServices({ now = DEFAULT_NOW, openCatalog, locale
       openCatalog: openCatalog ?? (() => Promise.reject(new Error("The test has no catalog."))),
       openUserDatabase: async () => ({
         execute: (...parameters) => connection.execute(...parameters),
+        executeBatch: (...parameters) => connection.executeBatch(...parameters),
         queryRows: (...parameters) => connection.queryRows(...parameters),
         executeScript: (sql) => connection.executeScript(sql),
         close: async () => undefined,

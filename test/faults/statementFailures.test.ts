@@ -79,7 +79,7 @@ const WRITES = {
 /** Makes the statement at `failingIndex` fail. Returns the function that ends the injection. */
 function injectFailure(connection, failingIndex) {
   let statementCount = 0;
-  const spies = ["execute", "queryRows", "executeScript"].map((method) => {
+  const spies = ["execute", "executeBatch", "queryRows", "executeScript"].map((method) => {
     const original = connection[method];
     return jest.spyOn(connection, method).mockImplementation(async (...parameters) => {
       if (statementCount++ === failingIndex) throw new Error("disk I/O error");

@@ -128,6 +128,17 @@ test("a safety copy holds all data and flags from before the restore", async () 
   expect(await safetyCopyRepo.readCopy(copy)).toEqual(expected);
 });
 
+test("a restore keeps every index", async () => {
+  const { store, repo } = await createFilledRepo(await createTestStore());
+  const readSchema = () =>
+    store.database.queryRows("SELECT name, sql FROM sqlite_schema ORDER BY name");
+  const expected = await readSchema();
+
+  await repo.restoreBackup(await repo.createBackup());
+
+  expect(await readSchema()).toEqual(expected);
+});
+
 test("the three newest safety copies are kept", async () => {
   const { store, files, repo } = await createFilledRepo(await createTestStore());
   const backup = await repo.createBackup();

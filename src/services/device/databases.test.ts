@@ -21,6 +21,13 @@ beforeEach(() => {
     openDatabases.push(database);
     return {
       runAsync: async (sql, parameters) => database.run(sql, parameters),
+      async prepareAsync(sql) {
+        const statement = database.prepare(sql);
+        return {
+          executeAsync: async (parameters) => statement.run(parameters),
+          finalizeAsync: async () => statement.finalize(),
+        };
+      },
       getAllAsync: async (sql, parameters) => database.all(sql, parameters),
       execAsync: async (sql) => database.exec(sql),
       closeAsync: async () => database.close(),
@@ -160,6 +167,16 @@ describe("user database", () => {
   test("is opened without a native connection that an earlier session shares", async () => {
     await createUserDatabase();
     expect(openDatabaseAsync.mock.calls[0][1]).toMatchObject({ useNewConnection: true });
+  });
+
+  test("runs a batch once for each parameter list", async () => {
+    const connection = await (await createUserDatabase()).openUserDatabase();
+    await connection.executeScript("CREATE TABLE numbers (value)");
+    await connection.executeBatch("INSERT INTO numbers VALUES (?)", [[1], [2]]);
+    expect(await connection.queryRows("SELECT value FROM numbers")).toEqual([
+      { value: 1 },
+      { value: 2 },
+    ]);
   });
 
   test("is copied into the directory that backups exclude", async () => {

@@ -19,6 +19,14 @@ export async function openSqliteFile(file: File): Promise<SqlConnection> {
   const database = await openDatabaseAsync(file.name, OPEN_OPTIONS, file.parentDirectory.uri);
   return {
     execute: async (sql, parameters = []) => void (await database.runAsync(sql, parameters)),
+    async executeBatch(sql, parameterLists) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        for (const parameters of parameterLists) await statement.executeAsync(parameters);
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
     queryRows: (sql, parameters = []) => database.getAllAsync<SqlRow>(sql, parameters),
     executeScript: (sql) => database.execAsync(sql),
     close: () => database.closeAsync(),
