@@ -35,7 +35,9 @@ export function FieldRow(props: FieldRowProps) {
             ) : null}
           </View>
         </Row>
-        <View style={[styles.control, { width: controlWidth * Math.max(1, fontScale) }]}>{children}</View>
+        <View style={[styles.control, { width: controlWidth * Math.max(1, fontScale) }]}>
+          {children}
+        </View>
       </Row>
       <FieldError message={error} />
     </View>
