@@ -81,7 +81,9 @@ export function createUserFoodRepo({ database, clock }: Store) {
   }
 
   function selectRecentFoods(condition: string) {
-    return selectFoodAmounts(
+    return selectRecords(
+      database,
+      foodsTable,
       `JOIN entries ON entries.rowid = ${createLastEntryQuery("rowid")}
        WHERE ${condition} AND ${IS_ACTIVE_FOOD}
        ORDER BY entries.created_at DESC, entries.rowid DESC LIMIT ?`,
@@ -98,7 +100,8 @@ export function createUserFoodRepo({ database, clock }: Store) {
     /** The latest entries nearly always hold enough foods, which saves a lookup for every food. */
     async listRecentFoods(): Promise<FoodAmount[]> {
       const foods = await selectRecentFoods(IS_IN_LATEST_ENTRIES);
-      return foods.length === RECENT_FOOD_COUNT ? foods : selectRecentFoods("TRUE");
+      const isComplete = foods.length === RECENT_FOOD_COUNT;
+      return attachDefaultAmounts(isComplete ? foods : await selectRecentFoods("TRUE"));
     },
 
     /** The foods eaten at `meal` on the most days of the four weeks before `date`. */
