@@ -37,6 +37,25 @@ describe("recent foods", () => {
     expect(listNames(await repo.listRecentFoods())).toEqual([EGG.name, OATS.name]);
   });
 
+  test("are not displaced by older foods that a template logs again", async () => {
+    const entries = [];
+    for (let index = 0; index < 20; index++)
+      entries.push(await logFood(store, createTestFood({ id: `food-${index}` })));
+    await logFood(store, OATS);
+
+    for (let count = 0; count < 10; count++) {
+      const template = { templateId: "stew", name: "Stew" };
+      await createEntryRepo(store).logEntries({
+        date: "2027-01-08",
+        meal: "lunch",
+        drafts: entries,
+        template,
+      });
+    }
+
+    expect(listNames(await repo.listRecentFoods())[0]).toBe(OATS.name);
+  });
+
   test("have the amount last logged", async () => {
     await logFood(store, OATS, { grams: 50 });
     await logFood(store, OATS, { grams: 65 });

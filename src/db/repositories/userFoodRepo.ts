@@ -15,7 +15,8 @@ export const IS_ACTIVE_FOOD = `foods.deleted_at IS NULL AND foods.id NOT IN (
   SELECT replaces_food_id FROM foods WHERE replaces_food_id IS NOT NULL AND deleted_at IS NULL)`;
 
 /** Cheaper than finding when each of thousands of foods was last logged. */
-export const LATEST_FOOD_IDS = "SELECT food_id FROM entries ORDER BY rowid DESC LIMIT 200";
+export const LATEST_FOOD_IDS =
+  "SELECT food_id FROM entries WHERE group_id IS NULL ORDER BY rowid DESC LIMIT 200";
 const IS_IN_LATEST_ENTRIES = `(foods.id IN (${LATEST_FOOD_IDS})
   OR foods.replaces_food_id IN (${LATEST_FOOD_IDS}))`;
 
