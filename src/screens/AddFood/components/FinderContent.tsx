@@ -14,10 +14,12 @@ interface FinderContentProps {
   text: string;
   target: LoggingTarget;
   onChangeText: (text: string) => void;
+  /** Called after the "+" of a row that the text has found. */
+  onAddResult: () => void;
 }
 
 /** Chooses what to show for `text`. The previous content stays until the new one has loaded. */
-export function FinderContent({ text, target, onChangeText }: FinderContentProps) {
+export function FinderContent({ text, target, onChangeText, onAddResult }: FinderContentProps) {
   const { data: line, isPlaceholderData: isStale, isError, refetch } = useInterpretedLine(text);
   const isCatalogOpening = useIsCatalogOpening();
   const mealSources = useMealSources();
@@ -53,14 +55,16 @@ export function FinderContent({ text, target, onChangeText }: FinderContentProps
   const lineTarget: LoggingTarget = {
     ...target,
     addItem(item) {
-      if (!isStaleRef.current) target.addItem(item);
+      if (isStaleRef.current) return;
+      target.addItem(item);
+      onAddResult();
     },
   };
   if (line.kind === "meal") {
     return (
       <MealLine
         line={line}
-        isStale={isStale}
+        isStaleRef={isStaleRef}
         namedMeals={listSearchItems(line.text, [], mealSources)}
         target={lineTarget}
         onChangeText={onChangeText}

@@ -30,12 +30,14 @@ export function FoodFinder({ slot, addedEntries, onLogged }: FoodFinderProps) {
   const { text, changeText, selectText, selection, releaseSelection } = useSearchText();
   const { run: logEntries } = useLogEntries({ onSuccess: onLogged });
   const [unsavedQuickAdds] = useState(() => new Map<string, QuickAddFormValues>());
-  const hasText = text.trim() !== "";
 
+  // It must not read `text`: a new `target` renders every row again.
   function addItem(item: LoggableItem) {
     logEntries({ ...slot, ...getItemDrafts(item) });
-    if (!hasText) return;
-    // Clearing the text would replace the rows under the user's finger.
+  }
+
+  // Clearing the text would replace the rows under the user's finger.
+  function prepareNextSearch() {
     input.current?.focus();
     selectText();
   }
@@ -66,6 +68,7 @@ export function FoodFinder({ slot, addedEntries, onLogged }: FoodFinderProps) {
         text={text}
         target={{ slot, addedEntries, unsavedQuickAdds, addItem, recordAddition: onLogged }}
         onChangeText={changeText}
+        onAddResult={prepareNextSearch}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { Fragment, useState } from "react";
+import { Fragment, useState, type RefObject } from "react";
 import { View } from "react-native";
 import { useLogAndReturn } from "@/components/food/useLogAndReturn";
 import { Divider } from "@/components/layout/Divider";
@@ -18,7 +18,7 @@ import { ScrollArea } from "./ScrollArea";
 interface MealLineProps {
   line: Extract<InterpretedLine, { kind: "meal" }>;
   /** True while `line` is the result of a previous text. */
-  isStale: boolean;
+  isStaleRef: RefObject<boolean>;
   /** The saved meals and templates whose name matches the whole line. */
   namedMeals: LoggableItem[];
   target: LoggingTarget;
@@ -26,7 +26,7 @@ interface MealLineProps {
 }
 
 /** A meal typed in one line: a row for each item, and one button that logs them. */
-export function MealLine({ line, isStale, namedMeals, target, onChangeText }: MealLineProps) {
+export function MealLine({ line, isStaleRef, namedMeals, target, onChangeText }: MealLineProps) {
   const [edits, setEdits] = useState<Record<string, MealChoice>>({});
   const rows = listMealRows(line.items, edits);
   const { drafts, unmatchedTexts } = splitMealRows(rows);
@@ -40,7 +40,7 @@ export function MealLine({ line, isStale, namedMeals, target, onChangeText }: Me
   });
 
   function logMeal() {
-    if (isStale || logAndKeepUnmatched.isPending) return;
+    if (isStaleRef.current || logAndKeepUnmatched.isPending) return;
     const logEntries = unmatchedTexts.length === 0 ? logAndReturn : logAndKeepUnmatched.run;
     logEntries({ ...target.slot, drafts });
   }
