@@ -58,9 +58,7 @@ export function DiaryList({ date, onChangeDate }: DiaryListProps) {
           />
         );
       case "entry":
-        return (
-          <EntryRow key={row.key} entry={row.entry} onDelete={() => removeEntries([row.entry])} />
-        );
+        return <EntryRow key={row.key} entry={row.entry} onDelete={removeEntries} />;
     }
   }
 

@@ -12,7 +12,12 @@ import { formatNutrient } from "@/domain/nutrients";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { SPACING } from "@/theme/tokens";
 
-export function EntryRow({ entry, onDelete }: { entry: Entry; onDelete: () => void }) {
+interface EntryRowProps {
+  entry: Entry;
+  onDelete: (entries: Entry[]) => void;
+}
+
+export function EntryRow({ entry, onDelete }: EntryRowProps) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
@@ -21,14 +26,15 @@ export function EntryRow({ entry, onDelete }: { entry: Entry; onDelete: () => vo
     .join(" · ");
   const kcal = formatNumber(entry.nutrients.kcal);
   const protein = `${formatNutrient("protein", entry.nutrients.protein)} protein`;
+  const deleteEntry = () => onDelete([entry]);
   return (
-    <SwipeRow onDelete={onDelete}>
+    <SwipeRow onDelete={deleteEntry}>
       <View style={styles.container}>
         {!entry.group && <Divider />}
         <Touchable
           label={`${entry.name}, ${detail}, ${kcal} kcal, ${protein}`}
           accessibilityActions={[{ name: "delete", label: "Delete" }]}
-          onAccessibilityAction={onDelete}
+          onAccessibilityAction={deleteEntry}
           onPress={() => navigation.navigate("EntryEdit", { entry })}
           style={[styles.row, entry.group && styles.groupedRow, isTextLarge && styles.stackedRow]}
         >

@@ -18,7 +18,7 @@ export function WaterCard({ date }: { date: DayKey }) {
   const { volumeUnit } = useFlags();
   const { waterMl: goalMl } = useGoals(date);
   const { data: logs } = useWaterLogs(date);
-  const logWater = useLogWater();
+  const { run: logWater } = useLogWater();
   const [openSheet, setOpenSheet] = useState<"logs" | "goal" | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -35,7 +35,7 @@ export function WaterCard({ date }: { date: DayKey }) {
               tone="water"
               label={`+${amount}`}
               spokenLabel={`Add ${amount} ${VOLUME_UNITS[volumeUnit].label} of water`}
-              onPress={() => logWater.run({ date, ml: convertToMl(amount, volumeUnit) })}
+              onPress={() => logWater({ date, ml: convertToMl(amount, volumeUnit) })}
               style={styles.chip}
             />
           ))}
