@@ -3,8 +3,11 @@ import { foodSchema, type Food } from "@/domain/food";
 import type { SqlRow } from "@/services/sql";
 
 /** The columns of the `foods` view that `parseCatalogFood` reads. */
-export const CATALOG_FOOD_COLUMNS = `foods.id, fdc_id, gtin, name, brand, category, base_unit,
-  portions, kcal, protein, carb, fat, fiber, sugars, saturated_fat, sodium`;
+// prettier-ignore
+export const CATALOG_FOOD_COLUMNS = [
+  "id", "fdc_id", "gtin", "name", "brand", "category", "base_unit", "portions", "kcal", "protein",
+  "carb", "fat", "fiber", "sugars", "saturated_fat", "sodium",
+];
 
 // Compiled, because each keystroke of a search validates up to 50 rows.
 const compiledFoodSchema = z.compile(foodSchema);

@@ -3,6 +3,8 @@ import type { SqlExecutor, SqlValue } from "@/services/sql";
 import { CATALOG_FORMAT_VERSION, GTIN_ID_PREFIX } from "../catalog/catalogSchema";
 import { CATALOG_FOOD_COLUMNS, parseCatalogFood } from "../catalog/parseCatalogFood";
 
+const SELECTED_COLUMNS = CATALOG_FOOD_COLUMNS.map((column) => `foods.${column}`).join(", ");
+
 export interface CatalogRepo {
   connection: SqlExecutor;
   /**
@@ -38,7 +40,7 @@ export async function createCatalogRepo(connection: SqlExecutor): Promise<Catalo
   await validateCatalog(connection);
 
   async function selectFoods(clause: string, parameters: SqlValue[] = []) {
-    const sql = `SELECT ${CATALOG_FOOD_COLUMNS} FROM foods ${clause}`;
+    const sql = `SELECT ${SELECTED_COLUMNS} FROM foods ${clause}`;
     return (await connection.queryRows(sql, parameters)).map(parseCatalogFood);
   }
 

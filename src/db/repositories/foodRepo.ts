@@ -48,8 +48,7 @@ export function createFoodRepo(store: Store): FoodRepo {
 
   /** Loads the foods of `hits`, and returns a function that picks those of some of the hits. */
   async function loadFoodAmounts(search: FoodSearch, hits: SearchHit[]) {
-    const foodAmounts =
-      hits.length > 0 ? await attachDefaultAmounts(await search.loadFoods(hits)) : [];
+    const foodAmounts = await search.loadFoods(hits);
     const foodAmountsById = new Map(foodAmounts.map((item) => [item.food.id, item]));
     return (someHits: SearchHit[]) => someHits.flatMap(({ id }) => foodAmountsById.get(id) ?? []);
   }
@@ -83,9 +82,12 @@ export function createFoodRepo(store: Store): FoodRepo {
     },
 
     async getFoods(ids) {
-      const { readCatalog, selectUserFoods } = createFoodSearch(store);
+      const { readCatalog } = createFoodSearch(store);
       const catalogFoods = await readCatalog((catalog) => catalog.selectFoodsById(ids));
-      const foods = catalogFoods ?? (await selectUserFoods(ids));
+      const clause = "WHERE id IN (SELECT value FROM json_each(?))";
+      const foods =
+        catalogFoods ??
+        (await selectRecords(store.database, foodsTable, clause, [JSON.stringify(ids)]));
       return new Map(foods.map((food) => [food.id, food]));
     },
 

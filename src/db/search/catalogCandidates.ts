@@ -5,6 +5,7 @@ import type { QueryVariant } from "@/domain/search/queryVariants";
 import { TIER_SCORES, type CatalogCandidate, type Tier } from "@/domain/search/rankCatalogFoods";
 import { isCorrectable, listSpellingProbes, type Vocabulary } from "@/domain/search/spelling";
 import type { SqlExecutor } from "@/services/sql";
+import { queryPackedRows } from "./queryPackedRows";
 import { createRankQuery } from "./rankQuery";
 
 const GENERIC_LIMIT = "65";
@@ -27,10 +28,11 @@ export async function selectCatalogCandidates(
   if (looseVariants.length > 0) {
     otherQueries.push(createRankQuery("generic_index", looseVariants, LOOSE_LIMIT));
   }
-  const rows = await catalog.queryRows(
-    `WITH generic AS MATERIALIZED (${genericQuery.sql})
-     SELECT food_rank, id, name, aliases, brand, brand_keywords, tier, category, kcal FROM foods
-     WHERE food_rank IN (
+  const rows = await queryPackedRows(
+    catalog,
+    ["food_rank", "id", "name", "aliases", "brand", "brand_keywords", "tier", "category", "kcal"],
+    `FROM foods WHERE food_rank IN (
+       WITH generic AS MATERIALIZED (${genericQuery.sql})
        SELECT * FROM generic UNION ALL ${otherQueries.map(({ sql }) => sql).join(" UNION ALL ")})`,
     [genericQuery, ...otherQueries].flatMap(({ parameters }) => parameters),
   );

@@ -1,11 +1,10 @@
-import type { Food } from "@/domain/food";
+import type { FoodAmount } from "@/domain/amount";
 import { mergeHits, type SearchHit, type SearchPurpose } from "@/domain/search/mergeHits";
 import { listQueryVariants } from "@/domain/search/queryVariants";
 import { removeStopWords, splitWords } from "@/domain/search/words";
 import type { CatalogRepo } from "../repositories/catalogRepo";
-import { foodsTable } from "../schemas/foodsTable";
 import type { Store } from "../store";
-import { selectRecords } from "../table";
+import { loadCatalogFoods, loadUserFoods } from "./loadHitFoods";
 import { searchCatalog } from "./searchCatalog";
 import { selectUserCandidates } from "./userCandidates";
 
@@ -24,15 +23,8 @@ export function createFoodSearch({ database, catalog }: Store) {
     return result ?? null;
   }
 
-  async function selectUserFoods(ids: string[]) {
-    if (ids.length === 0) return [];
-    const clause = "WHERE id IN (SELECT value FROM json_each(?))";
-    return selectRecords(database, foodsTable, clause, [JSON.stringify(ids)]);
-  }
-
   return {
     readCatalog,
-    selectUserFoods,
     isCatalogUnavailable: () => isCatalogUnavailable,
 
     /** Ranks the foods that match `query` without loading them. */
@@ -48,13 +40,13 @@ export function createFoodSearch({ database, catalog }: Store) {
       return mergeHits({ userCandidates, catalogHits, variants }, purpose);
     },
 
-    /** Loads the foods of `hits`, in any order, with one call to each database. */
-    async loadFoods(hits: SearchHit[]): Promise<Food[]> {
+    /** Loads the foods of `hits`, in any order, with at most one call to each database. */
+    async loadFoods(hits: SearchHit[]): Promise<FoodAmount[]> {
       const userIds = hits.filter((hit) => hit.tier === "user").map((hit) => hit.id);
-      const catalogIds = hits.filter((hit) => hit.tier !== "user").map((hit) => hit.id);
+      const ranks = hits.flatMap((hit) => hit.catalogRank ?? []);
       const [userFoods, catalogFoods] = await Promise.all([
-        selectUserFoods(userIds),
-        readCatalog((repo) => repo.selectFoodsById(catalogIds)),
+        loadUserFoods(database, userIds),
+        readCatalog((repo) => loadCatalogFoods(repo.connection, ranks)),
       ]);
       return [...(catalogFoods ?? []), ...userFoods];
     },

@@ -1,11 +1,12 @@
 import type { UserCandidate } from "@/domain/search/mergeHits";
 import type { QueryTerm, QueryVariant } from "@/domain/search/queryVariants";
-import type { SqlExecutor } from "@/services/sql";
+import type { SqlExecutor, SqlRow } from "@/services/sql";
 import {
   createLastEntryQuery,
   IS_ACTIVE_FOOD,
   LATEST_FOOD_IDS,
 } from "../repositories/userFoodRepo";
+import { queryPackedRows } from "./queryPackedRows";
 
 const TEXT_MATCH_LIMIT = 50;
 /** A name at most this much longer than the query may be an exact match, so the limit keeps it. */
@@ -22,9 +23,21 @@ function getSharedPrefix({ forms }: QueryTerm): string {
   });
 }
 
+/** The copy of a catalog food stays after its entries are deleted. */
+const isInUse = (row: SqlRow) => row.source !== "usda" || row.is_favorite || row.logged_at;
+
+function compareRows(first: SqlRow, second: SqlRow): number {
+  const [firstTime, secondTime] = [first.logged_at ?? "", second.logged_at ?? ""];
+  return (
+    Number(first.source === "usda") - Number(second.source === "usda") ||
+    Number(firstTime < secondTime) - Number(firstTime > secondTime)
+  );
+}
+
 /**
  * The user's foods that may match `variants`, and those that are or replace one of `catalogIds`.
- * Custom foods and recipes come first, then the most recently logged.
+ * Custom foods and recipes come first, then the most recently logged. The text matches are scanned
+ * newest first, so that few of them displace a row from the limited sort.
  */
 export async function selectUserCandidates(
   database: SqlExecutor,
@@ -37,29 +50,37 @@ export async function selectUserCandidates(
     .map((prefixes) => prefixes.map(() => HAS_WORD_PREFIX).join(" AND "))
     .join(" OR ");
   const queryLength = prefixLists[0]?.join(" ").length ?? 0;
-  const rows = await database.queryRows(
-    `WITH catalog_ids AS (SELECT value FROM json_each(?))
-     SELECT id, name, brand, iif(source = 'usda', id, replaces_food_id) AS catalog_id,
-       ${createLastEntryQuery("created_at")} AS logged_at
-     FROM foods WHERE rowid IN (
-       SELECT rowid FROM foods WHERE id IN catalog_ids UNION ALL
-       SELECT rowid FROM foods WHERE replaces_food_id IN catalog_ids UNION ALL
-       SELECT * FROM (
-         SELECT rowid FROM foods WHERE (${textCondition}) AND deleted_at IS NULL
-         ORDER BY length(search_text) > ?, source = 'usda', id IN (${LATEST_FOOD_IDS}) DESC, rowid DESC
-         LIMIT ${TEXT_MATCH_LIMIT}))
-     AND ${IS_ACTIVE_FOOD} AND (source <> 'usda' OR is_favorite OR logged_at IS NOT NULL)
-     ORDER BY source = 'usda', logged_at DESC`,
+  const rows = await queryPackedRows(
+    database,
+    ["id", "name", "brand", "source", "catalog_id", "is_favorite", "logged_at"],
+    `FROM (
+       SELECT id, name, brand, source, is_favorite,
+         iif(source = 'usda', id, replaces_food_id) AS catalog_id,
+         ${createLastEntryQuery("created_at")} AS logged_at
+       FROM foods WHERE ${IS_ACTIVE_FOOD} AND rowid IN (
+         SELECT foods.rowid FROM json_each(?1) JOIN foods ON foods.id = value UNION ALL
+         SELECT foods.rowid FROM json_each(?1) JOIN foods ON replaces_food_id = value UNION ALL
+         SELECT * FROM (
+           SELECT food_rowid FROM (
+             SELECT rowid AS food_rowid, length(search_text) > ?2 AS is_long,
+               source = 'usda' AS is_catalog_food, id IN (${LATEST_FOOD_IDS}) AS is_latest
+             FROM foods WHERE (${textCondition}) AND deleted_at IS NULL
+             ORDER BY rowid DESC LIMIT -1)
+           ORDER BY is_long, is_catalog_food, is_latest DESC, food_rowid DESC
+           LIMIT ${TEXT_MATCH_LIMIT})))`,
     [
       JSON.stringify(catalogIds),
-      ...prefixLists.flat().flatMap((prefix) => [prefix, ` ${prefix}`]),
       queryLength + EXACT_NAME_MARGIN,
+      ...prefixLists.flat().flatMap((prefix) => [prefix, ` ${prefix}`]),
     ],
   );
-  return rows.map((row) => ({
-    id: String(row.id),
-    name: String(row.name),
-    brand: row.brand ? String(row.brand) : null,
-    catalogId: row.catalog_id ? String(row.catalog_id) : null,
-  }));
+  return rows
+    .filter(isInUse)
+    .sort(compareRows)
+    .map((row) => ({
+      id: String(row.id),
+      name: String(row.name),
+      brand: row.brand ? String(row.brand) : null,
+      catalogId: row.catalog_id ? String(row.catalog_id) : null,
+    }));
 }

@@ -173,12 +173,13 @@ export function matchName(food: SearchableFood, variants: QueryVariant[]): NameM
   const labels = [name, ...food.aliases.map(parseLabel)];
   const brandWords = food.brand ? parseLabel(food.brand).words : [];
   const allWords = brandWords.concat(...labels.map((label) => label.words));
+  const foodWords = { name, brandWords, allWords };
 
   let bestMatch: NameMatch | null = null;
   for (const variant of variants) {
     if (alignTerms(variant.terms, allWords).includes(-1)) continue;
     for (const label of labels) {
-      const match = matchLabel(variant, label, { name, brandWords, allWords });
+      const match = matchLabel(variant, label, foodWords);
       if (match && (!bestMatch || match.score > bestMatch.score)) bestMatch = match;
     }
   }

@@ -18,6 +18,8 @@ export interface UserCandidate {
 export interface SearchHit {
   id: string;
   tier: Tier | "user";
+  /** The key of the catalog's row. Null for a food of the user's. */
+  catalogRank: number | null;
   brand: string | null;
   match: NameMatch;
   /** The query is this food's name or its brand, not only words that occur in them. */
@@ -28,8 +30,8 @@ export interface SearchHit {
 export type SearchPurpose = "browse" | "select";
 
 function createCatalogSearchHit(hit: CatalogHit): SearchHit {
-  const { id, tier, brand } = hit.candidate;
-  return { id, tier, brand, match: hit.match, isExact: isExactHit(hit) };
+  const { id, tier, rank, brand } = hit.candidate;
+  return { id, tier, catalogRank: rank, brand, match: hit.match, isExact: isExactHit(hit) };
 }
 
 const getStrength = (hit: SearchHit) => Number(hit.isExact) + Number(hit.match.isWholeWords);
@@ -49,8 +51,8 @@ function matchUserFoods(
     const inheritedHit = catalogHit && createCatalogSearchHit(catalogHit);
     const match = matchName({ name, brand, aliases: [], brandKeywords: null }, strictVariants);
     const isExact = match !== null && match.isWholeWords && match.coversSubject;
-    if (inheritedHit && !isExact) return [{ ...inheritedHit, id, tier: "user" }];
-    return match ? [{ id, tier: "user", brand, match, isExact }] : [];
+    if (inheritedHit && !isExact) return [{ ...inheritedHit, id, tier: "user", catalogRank: null }];
+    return match ? [{ id, tier: "user", catalogRank: null, brand, match, isExact }] : [];
   });
   return hits.sort((first, second) => getStrength(second) - getStrength(first));
 }
@@ -80,10 +82,10 @@ export function mergeHits(input: MergeInput, purpose: SearchPurpose): SearchHit[
   const { userCandidates, catalogHits, variants } = input;
   const userHits = matchUserFoods(userCandidates, variants, catalogHits);
   const userIds = new Map(userCandidates.map(({ catalogId, id }) => [catalogId, id]));
-  const rankedHits = catalogHits.map((hit) => {
-    const userId = userIds.get(hit.candidate.id);
-    return userHits.find(({ id }) => id === userId) ?? createCatalogSearchHit(hit);
-  });
+  const userHitsById = new Map(userHits.map((hit) => [hit.id, hit]));
+  const rankedHits = catalogHits.map(
+    (hit) => userHitsById.get(userIds.get(hit.candidate.id) ?? "") ?? createCatalogSearchHit(hit),
+  );
 
   const directHits = userHits.filter((hit) => !hit.match.variant.isLoose);
   const namedHits = rankedHits.slice(0, 1).filter((hit) => hit.isExact);

@@ -60,12 +60,13 @@ export function isExactHit(hit: CatalogHit): boolean {
 function matchCandidate(candidate: CatalogCandidate, variants: QueryVariant[]): NameMatch | null {
   const isCurated = candidate.tier === "staple" || candidate.tier === "popular";
   if (isCurated || candidate.aliases.length === 0) return matchName(candidate, variants);
-  const nameMatch = matchName({ ...candidate, aliases: [] }, variants);
+  const { name, brand, brandKeywords } = candidate;
+  const nameMatch = matchName({ name, brand, brandKeywords, aliases: [] }, variants);
   if (nameMatch) return nameMatch;
   const aliasMatch = matchName(candidate, variants);
   if (!aliasMatch) return null;
   const score = aliasMatch.score - USDA_ALIAS_PENALTY;
-  return { ...aliasMatch, score, label: candidate.name, coversSubject: false, coversLabel: false };
+  return { ...aliasMatch, score, label: name, coversSubject: false, coversLabel: false };
 }
 
 /** People log rice, beans and meat as cooked unless they say otherwise. */
@@ -112,10 +113,11 @@ function scoreHit(hit: CatalogHit, { isGenericName, isStartOfStaple }: QueryKind
 
 /** Equal for names that differ only in word order, plurals, punctuation, `raw` or `fresh`. */
 function createNameKey({ name, brand }: CatalogCandidate): string {
-  const words = [...parseLabel(name).words, ...parseLabel(brand ?? "").words]
-    .filter((word) => word !== "raw" && word !== "fresh")
-    .map((word) => word.replace(/(ies|es|s|e|y)$/, ""));
-  return [...new Set(words)].sort().join(" ");
+  const stems = parseLabel(name).stems.concat(parseLabel(brand ?? "").stems);
+  return stems
+    .filter((stem, index) => stems.indexOf(stem) === index)
+    .sort()
+    .join(" ");
 }
 
 /** Keeps the first of the foods that read the same, or nearly the same with similar energy. */

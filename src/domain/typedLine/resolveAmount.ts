@@ -159,13 +159,14 @@ function describeAmount({ quantity, unit, size }: TypedAmount): string {
 
 /** Applies the typed amount to a food, or keeps its default amount and says why. */
 export function resolveAmount(foodAmount: FoodAmount, reading: ItemReading): FoodMatch {
-  const match = { ...foodAmount, missingUnit: null, outOfRangeAmount: null };
+  const { food, amount: defaultAmount } = foodAmount;
+  const match = { food, amount: defaultAmount, missingUnit: null, outOfRangeAmount: null };
   const { name, amount: typed } = reading;
   if (!typed) return match;
 
-  const converted = convertAmount(foodAmount.food, name, typed);
+  const converted = convertAmount(food, name, typed);
   if (!converted) return { ...match, missingUnit: typed.unit?.name ?? typed.size ?? "piece" };
-  const amount = restateSmallAmount(foodAmount.food, converted, typed);
+  const amount = restateSmallAmount(food, converted, typed);
   if (isInRange(amount.quantity, QUANTITY_RANGE)) return { ...match, amount };
   return { ...match, outOfRangeAmount: describeAmount(typed) };
 }
