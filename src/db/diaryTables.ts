@@ -16,7 +16,7 @@ import {
 } from "./schemas/tables";
 import { insertRecords, selectRecords, type Table } from "./table";
 
-const ENTRIES_PER_PAGE = 2000;
+const ENTRIES_PER_PAGE = 500;
 
 type DiaryLists = { [Name in Exclude<keyof Diary, "profile">]: Diary[Name][number] };
 

@@ -7,8 +7,8 @@ export interface Table<Model> {
   parseRow(row: SqlRow): Model;
 }
 
-/** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 250;
+/** Each statement costs a native call on a phone, but SQLite is slower per row in a long one. */
+const ROWS_PER_INSERT = 25;
 
 /** `?, ?, ?` */
 function createPlaceholders(count: number): string {

@@ -1,5 +1,5 @@
 import type { z } from "zod";
-import type { SqlValue } from "@/services/sql";
+import type { SqlRow, SqlValue } from "@/services/sql";
 import type { Table } from "../table";
 
 function toColumnName(field: string): string {
@@ -19,21 +19,19 @@ export function defineTable<Schema extends z.ZodObject>(
   }));
   return {
     name,
-    createRow: (record) =>
-      Object.fromEntries(
-        columns.map(({ field, column, isJson }) => [
-          column,
-          isJson ? JSON.stringify(record[field]) : (record[field] as SqlValue),
-        ]),
-      ),
-    parseRow: (row) =>
-      schema.parse(
-        Object.fromEntries(
-          columns.map(({ field, column, isJson }) => [
-            field,
-            isJson ? JSON.parse(String(row[column])) : row[column],
-          ]),
-        ),
-      ),
+    createRow(record) {
+      const row: SqlRow = {};
+      for (const { field, column, isJson } of columns) {
+        row[column] = isJson ? JSON.stringify(record[field]) : (record[field] as SqlValue);
+      }
+      return row;
+    },
+    parseRow(row) {
+      const record: Record<string, unknown> = {};
+      for (const { field, column, isJson } of columns) {
+        record[field] = isJson ? JSON.parse(String(row[column])) : row[column];
+      }
+      return schema.parse(record);
+    },
   };
 }
