@@ -5,13 +5,13 @@ import { createProfileRepo } from "@/db/repositories/profileRepo";
 import { createProgressRepo } from "@/db/repositories/progressRepo";
 import { createRecipeRepo } from "@/db/repositories/recipeRepo";
 import { createSavedMealRepo } from "@/db/repositories/savedMealRepo";
-import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
 import { createWaterRepo } from "@/db/repositories/waterRepo";
 import { createQuickDraft } from "@/domain/entry";
 import { DEFAULT_GOALS } from "@/domain/goals";
 import { createNutrients } from "@/domain/nutrients";
 import { createDrafts, createUserFood, EGG, OATS, WEIGHTLESS_BAR } from "./foods";
 import { logFood } from "./logFood";
+import { saveUserFood } from "./ownFoods";
 
 export const DRAFTS = createDrafts([OATS, EGG]);
 
@@ -54,7 +54,7 @@ export async function fillDiary(store) {
   const date = "2027-01-08";
   const ownBar = createUserFood(WEIGHTLESS_BAR, { isFavorite: true });
   await createProfileRepo(store).completeOnboarding(ONBOARDING_RESULT);
-  await createUserFoodRepo(store).saveFood(ownBar);
+  await saveUserFood(store, ownBar);
   await createEntryRepo(store).logEntries({
     date,
     meal: "breakfast",

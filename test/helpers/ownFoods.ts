@@ -1,8 +1,15 @@
 import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
+import { foodsTable } from "@/db/schemas/foodsTable";
+import { insertRecords } from "@/db/table";
 import { createUserFood } from "./foods";
 
+/** Stores `userFood` as given, with its own id. */
+export function saveUserFood(store, userFood) {
+  return insertRecords(store.database, foodsTable, [userFood], "update");
+}
+
 export function saveCustomFood(store, food) {
-  return createUserFoodRepo(store).saveFood(createUserFood(food, { source: "custom" }));
+  return saveUserFood(store, createUserFood(food, { source: "custom" }));
 }
 
 /** The user's custom foods and recipes. */

@@ -3,10 +3,10 @@ import { createTestCatalog } from "@test/helpers/createTestCatalog";
 import { createTestStore } from "@test/helpers/createTestStore";
 import { COLA, EGG } from "@test/helpers/foods";
 import { CHICKEN_PLATE, createTestTemplate, OATS_AND_EGGS } from "@test/helpers/meals";
+import { saveUserFood } from "@test/helpers/ownFoods";
 import { loadStarterAssets } from "@test/helpers/starterAssets";
 import { createEntryRepo } from "./entryRepo";
 import { createTemplateRepo } from "./templateRepo";
-import { createUserFoodRepo } from "./userFoodRepo";
 
 const SLOT = { date: "2027-01-08", meal: "lunch" };
 const EDITED_EGG = {
@@ -46,7 +46,7 @@ test("a liquid component is measured in ml", async () => {
 
 test("an edited copy replaces its component", async () => {
   const store = await openStore();
-  await createUserFoodRepo(store).saveFood(EDITED_EGG);
+  await saveUserFood(store, EDITED_EGG);
 
   const [{ totals }] = await resolveTemplates(store, [OATS_AND_EGGS]);
 
@@ -58,7 +58,7 @@ test.each([
   ["is deleted", { deletedAt: "2027-01-01T00:00:00.000Z" }],
 ])("an edited copy that %s is not used", async (_description, changes) => {
   const store = await openStore();
-  await createUserFoodRepo(store).saveFood({ ...EDITED_EGG, ...changes });
+  await saveUserFood(store, { ...EDITED_EGG, ...changes });
 
   const [{ totals }] = await resolveTemplates(store, [OATS_AND_EGGS]);
 

@@ -1,6 +1,7 @@
 import { createTestStore } from "@test/helpers/createTestStore";
 import { createTestFood, createUserFood, EGG, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { listEntries, logFood } from "@test/helpers/logFood";
+import { saveUserFood } from "@test/helpers/ownFoods";
 import { GRAM } from "@/domain/amount";
 import { createFoodDraft } from "@/domain/entry";
 import { createEntryRepo } from "./entryRepo";
@@ -81,13 +82,13 @@ describe("an edited copy", () => {
   test("replaces its original in the recent foods", async () => {
     for (const food of [OATS, EGG]) await logFood(store, food);
 
-    await repo.saveFood(COPY);
+    await saveUserFood(store, COPY);
 
     expect(listNames(await repo.listRecentFoods())).toEqual([EGG.name, COPY.name]);
   });
 
   test("has the amount last logged of either food", async () => {
-    await repo.saveFood(COPY);
+    await saveUserFood(store, COPY);
     await logFood(store, COPY, { grams: 50 });
     await logFood(store, OATS, { grams: 65 });
 
@@ -96,7 +97,7 @@ describe("an edited copy", () => {
 
   test("is a usual food by the days of both foods", async () => {
     await logFood(store, OATS, { date: "2027-01-05" });
-    await repo.saveFood(COPY);
+    await saveUserFood(store, COPY);
     await logFood(store, COPY, { date: "2027-01-06" });
 
     const usualFoods = await repo.listUsualFoods({ date: "2027-01-08", meal: "breakfast" });
@@ -156,7 +157,7 @@ test("logging a favorite keeps it a favorite", async () => {
 });
 
 test("deleting a custom food leaves its entries unchanged", async () => {
-  await repo.saveFood(OWN_BAR);
+  await saveUserFood(store, OWN_BAR);
   const entry = await logFood(store, OWN_BAR);
 
   await repo.setDeleted(OWN_BAR.id, true);

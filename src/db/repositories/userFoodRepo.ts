@@ -132,9 +132,6 @@ export function createUserFoodRepo({ database, clock }: Store) {
     listOwnFoods: () =>
       selectFoodAmounts(`WHERE source <> 'usda' AND ${IS_ACTIVE_FOOD} ORDER BY search_text`),
 
-    /** Creates or updates a custom food. */
-    saveFood: (food: UserFood) => insertRecords(database, foodsTable, [food], "update"),
-
     setFavorite: (food: Food, isFavorite: boolean) =>
       database.runTransaction(async (transaction) => {
         await keepCatalogFoods(transaction, [food]);

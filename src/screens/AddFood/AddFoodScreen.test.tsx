@@ -12,6 +12,7 @@ import {
   WEIGHTLESS_BAR,
 } from "@test/helpers/foods";
 import { listEntries } from "@test/helpers/logFood";
+import { saveUserFood } from "@test/helpers/ownFoods";
 import { flushUpdates, press, typeInto } from "@test/helpers/renderApp";
 
 const EGG_BOWL = {
@@ -165,7 +166,7 @@ describe("before typing", () => {
     const bar = createUserFood(WEIGHTLESS_BAR);
     async function seed(store) {
       await saveMeal(store);
-      await createUserFoodRepo(store).saveFood(bar);
+      await saveUserFood(store, bar);
     }
     await openAddFood({ seed });
 

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createUserFood, OATS, WEIGHTLESS_BAR } from "@test/helpers/foods";
 import { listEntries } from "@test/helpers/logFood";
+import { saveUserFood } from "@test/helpers/ownFoods";
 import { flushUpdates, press, renderApp, typeInto } from "@test/helpers/renderApp";
 import { createUserFoodRepo } from "@/db/repositories/userFoodRepo";
 
 /** Opens `food` from the favorites in Add Food. The catalog is unavailable throughout. */
 async function openFood(food = OATS, { showsYesterday = false } = {}) {
   const favorite = createUserFood(food, { isFavorite: true });
-  const app = await renderApp({ seed: (store) => createUserFoodRepo(store).saveFood(favorite) });
+  const app = await renderApp({ seed: (store) => saveUserFood(store, favorite) });
   if (showsYesterday) await press("Previous day");
   await press("Add food");
   await press(new RegExp(`^${food.name}`));
