@@ -80,12 +80,16 @@ export function useSegmentItems(segment: Segment) {
     onRemove: () => deleteMeal(meal),
   });
 
-  if (segment === "meals")
-    return { query: savedMeals, items: savedMeals.data?.map(createMealItem) };
-  if (segment === "favorites") {
-    return { query: favorites, items: favorites.data?.map(createFavoriteItem) };
-  }
+  // A query result is a new object on each render. The items depend only on its `data`, so that a
+  // keystroke does not create them and render their rows again.
   const source = segment === "recipes" ? "recipe" : "custom";
-  const foods = ownFoods.data?.filter(({ food }) => food.source === source);
-  return { query: ownFoods, items: foods?.map(createOwnFoodItem) };
+  const foodItems = ownFoods.data
+    ?.filter(({ food }) => food.source === source)
+    .map(createOwnFoodItem);
+  const favoriteItems = favorites.data?.map(createFavoriteItem);
+  const mealItems = savedMeals.data?.map(createMealItem);
+
+  if (segment === "meals") return { query: savedMeals, items: mealItems };
+  if (segment === "favorites") return { query: favorites, items: favoriteItems };
+  return { query: ownFoods, items: foodItems };
 }
