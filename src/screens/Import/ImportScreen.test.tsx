@@ -151,6 +151,20 @@ test("names the cause of a refusal, and accepts another file", async () => {
   expect(await screen.findByRole("button", { name: "Add to diary" })).toBeOnTheScreen();
 });
 
+test("lists past imports ten at a time", async () => {
+  await openImport({
+    async seed(store) {
+      for (let index = 0; index < 11; index++) {
+        const records = await convertContent(FOOD_LOG.replace("Oatmeal", `Oatmeal ${index}`));
+        await createImportRepo(store).saveImport({ fileName: `${index}.csv`, records });
+      }
+    },
+  });
+  expect(screen.getAllByLabelText(/^Undo import of/)).toHaveLength(10);
+  await press("Show earlier imports");
+  expect(screen.getAllByLabelText(/^Undo import of/)).toHaveLength(11);
+});
+
 describe("undoing a past import", () => {
   test("removes its entries and its row", async () => {
     const { store } = await openImport({ seed: seedImport });

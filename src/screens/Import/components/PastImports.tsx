@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { Chip } from "@/components/buttons/Chip";
+import { TextButton } from "@/components/buttons/TextButton";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { showToast } from "@/components/feedback/toasts";
 import { ListCard } from "@/components/layout/ListCard";
@@ -15,6 +16,8 @@ import { useToday } from "@/hooks/useToday";
 import { usePastImports, useUndoImport } from "@/queries/imports";
 import { SPACING } from "@/theme/tokens";
 import { formatImportCounts } from "../formatImportCounts";
+
+const IMPORTS_PER_PAGE = 10;
 
 function UndoSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void }) {
   const undoImport = useUndoImport({
@@ -56,6 +59,7 @@ function PastImportRow({ batch, onUndo }: { batch: ImportBatch; onUndo: () => vo
 export function PastImports() {
   const query = usePastImports();
   const [batchToUndo, setBatchToUndo] = useState<ImportBatch | null>(null);
+  const [shownCount, setShownCount] = useState(IMPORTS_PER_PAGE);
   if (query.isError) return <QueryFallback query={query} />;
   return (
     <>
@@ -63,10 +67,16 @@ export function PastImports() {
         <>
           <SectionTitle>Past imports</SectionTitle>
           <ListCard>
-            {query.data.map((batch) => (
+            {query.data.slice(0, shownCount).map((batch) => (
               <PastImportRow key={batch.id} batch={batch} onUndo={() => setBatchToUndo(batch)} />
             ))}
           </ListCard>
+          {query.data.length > shownCount && (
+            <TextButton
+              label="Show earlier imports"
+              onPress={() => setShownCount(shownCount + IMPORTS_PER_PAGE)}
+            />
+          )}
         </>
       )}
       {batchToUndo && <UndoSheet batch={batchToUndo} onClose={() => setBatchToUndo(null)} />}
