@@ -15,6 +15,12 @@ describe("the summary", () => {
     expect(await screen.findByText("Nothing logged yet")).toBeOnTheScreen();
   });
 
+  test("it does not wait for the catalog to open", async () => {
+    await renderApp({ openCatalog: () => new Promise(() => {}) });
+
+    expect(await screen.findByText("Nothing logged yet")).toBeOnTheScreen();
+  });
+
   test("the ring and bars speak the day's totals", async () => {
     await renderWithOats();
 
