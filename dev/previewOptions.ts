@@ -11,7 +11,7 @@ export const previewOptionsSchema = z.strictObject({
   notifications: permissionSchema.optional(),
   catalog: z.enum(["unavailable", "slow"]).optional(),
   userDatabase: z.enum(["corrupt", "newer"]).optional(),
-  reads: z.enum(["slow", "fail"]).optional(),
+  reads: z.enum(["slow", "fail", "corrupt"]).optional(),
   writes: z.enum(["fail", "full"]).optional(),
   sharing: z.enum(["unavailable"]).optional(),
   picker: z.enum(["crash"]).optional(),

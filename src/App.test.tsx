@@ -51,6 +51,17 @@ test("the recovery screen shares a database that cannot be opened", async () => 
   expect(services.databases.shareUserDatabase).toHaveBeenCalledTimes(1);
 });
 
+test("a damaged page is named on the screen that reads it", async () => {
+  const { services } = await renderApp();
+  jest
+    .spyOn(services.databases.connection, "queryRows")
+    .mockRejectedValue(new Error("database disk image is malformed"));
+
+  await press("Progress", "tab");
+
+  expect(screen.getByText(/^Your diary file is damaged/)).toBeOnTheScreen();
+});
+
 test("Try again opens the diary after a temporary failure", async () => {
   const services = createFakeServices();
   jest.spyOn(services.databases, "openUserDatabase").mockRejectedValueOnce(new Error("locked"));

@@ -4,6 +4,7 @@ import { openWasmConnection } from "./wasmSqlite";
 
 /** The reads that precede the first screen. They always succeed, so that a screen shows the fault. */
 const STARTUP_READ = /^PRAGMA|FROM (profile|goals)\b/;
+const READ_ERRORS = { fail: "disk I/O error", corrupt: "database disk image is malformed" };
 const WRITE_ERRORS = { fail: "disk I/O error", full: "database or disk is full" };
 
 function throwIfWritesFail() {
@@ -17,7 +18,8 @@ function addStatementFaults(connection: SqlConnection): SqlConnection {
     async queryRows(sql, parameters) {
       if (!STARTUP_READ.test(sql)) {
         await waitWhileSlow("reads");
-        if (getOptions().reads === "fail") throw new Error("disk I/O error");
+        const { reads } = getOptions();
+        if (reads && reads !== "slow") throw new Error(READ_ERRORS[reads]);
       }
       return connection.queryRows(sql, parameters);
     },

@@ -24,6 +24,12 @@ defineScreenshot(
   },
 );
 
+defineScreenshot("data-damaged", { demo: "empty", reads: "corrupt" }, async (page) => {
+  await openData(page);
+  await pressFirstButton(page, "Export backup");
+  await page.getByRole("button", { name: "Share diary file" }).waitFor();
+});
+
 defineScreenshot("data-delete", { demo: "empty" }, async (page) => {
   await openData(page);
   await pressFirstButton(page, "Delete all data");

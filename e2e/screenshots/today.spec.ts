@@ -37,6 +37,10 @@ defineScreenshot("today-error", { ...DEMO, reads: "fail" }, (page) =>
   page.getByText("This couldn’t be loaded").first().waitFor(),
 );
 
+defineScreenshot("today-damaged", { ...DEMO, reads: "corrupt" }, (page) =>
+  page.getByText("Your diary file is damaged").first().waitFor(),
+);
+
 defineScreenshot("today-calendar", DEMO, async (page) => {
   await pressFirstButton(page, "Today, open calendar");
   await waitForSheet(page, "Go to a day");

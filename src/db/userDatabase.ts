@@ -1,3 +1,4 @@
+import { CorruptDiaryError } from "@/domain/errors";
 import { createSerialQueue } from "@/domain/serialQueue";
 import type { SqlConnection, SqlExecutor } from "@/services/sql";
 
@@ -9,9 +10,17 @@ export interface UserDatabase extends SqlConnection {
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
 }
 
+/** The wording of SQLITE_CORRUPT. expo-sqlite exposes no code. */
+const CORRUPTION_MESSAGE = "database disk image is malformed";
+
+function rethrowError(error: unknown): never {
+  throw String(error).includes(CORRUPTION_MESSAGE) ? new CorruptDiaryError() : error;
+}
+
 /** Queues all work on `connection`, so that no statement joins another caller's transaction. */
 export function createUserDatabase(connection: SqlConnection): UserDatabase {
-  const enqueue = createSerialQueue();
+  const queueTask = createSerialQueue();
+  const enqueue = <Result>(task: () => Promise<Result>) => queueTask(task).catch(rethrowError);
   return {
     execute: (sql, parameters) => enqueue(() => connection.execute(sql, parameters)),
     executeBatch: (sql, lists) => enqueue(() => connection.executeBatch(sql, lists)),

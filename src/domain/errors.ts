@@ -3,6 +3,17 @@ export class UserFacingError extends Error {
   override name = "UserFacingError";
 }
 
+/** SQLite found a damaged page in the user database. Retrying does not help. */
+export class CorruptDiaryError extends UserFacingError {
+  override name = "CorruptDiaryError";
+
+  constructor() {
+    super(
+      "Your diary file is damaged. Nothing was deleted. Export a copy in Settings, under Your data, then reinstall Gramleaf and restore a backup.",
+    );
+  }
+}
+
 /** The message to show for `error`: its own if written for the user, else `fallback`. */
 export function describeError(error: unknown, fallback: string): string {
   if (error instanceof UserFacingError) return error.message;

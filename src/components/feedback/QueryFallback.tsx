@@ -1,4 +1,5 @@
 import { View, type DimensionValue } from "react-native";
+import { describeError } from "@/domain/errors";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { Button } from "../buttons/Button";
@@ -8,7 +9,7 @@ import { StateMessage } from "./StateMessage";
 const ROW_TITLE_WIDTHS = ["62%", "48%", "70%", "55%"] as const;
 
 interface QueryFallbackProps {
-  query: { isError: boolean; refetch: () => unknown };
+  query: { error: Error | null; refetch: () => unknown };
   /** The heights of the blocks that the loaded content will have. The default is list rows. */
   blockHeights?: number[];
 }
@@ -16,13 +17,13 @@ interface QueryFallbackProps {
 /** What to show while a query has no data: skeleton blocks, or its error with a retry. */
 export function QueryFallback({ query, blockHeights }: QueryFallbackProps) {
   const styles = useStyles();
-  if (query.isError) {
+  if (query.error) {
     return (
       <StateMessage
         icon="alert-circle-outline"
         tone="warning"
         title="This couldn’t be loaded"
-        message="Your data hasn’t changed."
+        message={describeError(query.error, "Your data hasn’t changed.")}
       >
         <Button label="Try again" variant="primary" onPress={() => query.refetch()} />
       </StateMessage>

@@ -128,6 +128,18 @@ test("a safety copy holds all data and flags from before the restore", async () 
   expect(await safetyCopyRepo.readCopy(copy)).toEqual(expected);
 });
 
+test("a damaged safety copy is not reported as a damaged diary", async () => {
+  const { store, files, repo } = await createFilledRepo(await createTestStore());
+  const safetyCopyRepo = createSafetyCopyRepo(store, files);
+  await repo.restoreBackup(await repo.createBackup());
+  const [copy] = await safetyCopyRepo.listCopies();
+  const connection = openNodeConnection();
+  connection.queryRows = () => Promise.reject(new Error("database disk image is malformed"));
+  store.databases.openUserDatabaseCopy = async () => connection;
+
+  await expect(safetyCopyRepo.readCopy(copy)).rejects.toThrow("This safety copy is damaged.");
+});
+
 test("a restore keeps every index", async () => {
   const { store, repo } = await createFilledRepo(await createTestStore());
   const readSchema = () =>

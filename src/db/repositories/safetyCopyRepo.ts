@@ -1,4 +1,5 @@
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup, type SafetyCopy } from "@/domain/backup";
+import { CorruptDiaryError, UserFacingError } from "@/domain/errors";
 import { flagsSchema } from "@/domain/flags";
 import type { FileService } from "@/services/files";
 import { readDiary } from "../diaryTables";
@@ -14,6 +15,19 @@ const FLAGS_FILE_NAME = /^(before-restore-(\d+)-.+)\.json$/;
  */
 export function createSafetyCopyRepo(store: Store, files: FileService) {
   const { database, databases, clock, createId } = store;
+
+  /** A copy from before an app update is migrated as it opens. */
+  async function readDiaryCopy(fileName: string) {
+    const copy = await openUserDatabase({
+      openUserDatabase: () => databases.openUserDatabaseCopy(fileName),
+      copyUserDatabase: async () => undefined,
+    });
+    try {
+      return await readDiary(copy);
+    } finally {
+      await copy.close();
+    }
+  }
 
   return {
     /** The newest first. */
@@ -35,27 +49,16 @@ export function createSafetyCopyRepo(store: Store, files: FileService) {
       return { name, createdAt };
     },
 
-    /** A copy from before an app update is migrated as it opens. */
     async readCopy({ name, createdAt }: SafetyCopy): Promise<Backup> {
       const flags = flagsSchema.parse(
         JSON.parse(await files.readText("safetyCopies", `${name}.json`)),
       );
-      const copy = await openUserDatabase({
-        openUserDatabase: () => databases.openUserDatabaseCopy(`${name}.db`),
-        copyUserDatabase: async () => undefined,
+      const diary = await readDiaryCopy(`${name}.db`).catch((error: unknown) => {
+        const isCorrupt = error instanceof CorruptDiaryError;
+        throw isCorrupt ? new UserFacingError("This safety copy is damaged.") : error;
       });
-      try {
-        const exportedAt = createdAt.toISOString();
-        return {
-          format: BACKUP_FORMAT,
-          version: BACKUP_VERSION,
-          exportedAt,
-          flags,
-          ...(await readDiary(copy)),
-        };
-      } finally {
-        await copy.close();
-      }
+      const exportedAt = createdAt.toISOString();
+      return { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, flags, ...diary };
     },
 
     /** Best effort: a leftover file must not turn into a failed restore. */

@@ -63,6 +63,18 @@ describe("when sharing is unavailable", () => {
   });
 });
 
+test("a diary that is too damaged to export can be shared as a file", async () => {
+  const { services } = await openData();
+  jest
+    .spyOn(services.databases.connection, "queryRows")
+    .mockRejectedValue(new Error("database disk image is malformed"));
+  await press("Export backup");
+
+  await press("Share diary file");
+
+  expect(services.databases.shareUserDatabase).toHaveBeenCalledTimes(1);
+});
+
 test("the food diary is shared as CSV", async () => {
   const { services } = await openData();
 

@@ -1,10 +1,8 @@
-import { useState } from "react";
 import { Button } from "@/components/buttons/Button";
-import { Notice } from "@/components/feedback/Notice";
+import { ShareDiaryButton } from "@/components/buttons/ShareDiaryButton";
 import { StateMessage } from "@/components/feedback/StateMessage";
 import { Screen } from "@/components/layout/Screen";
-import { describeError } from "@/domain/errors";
-import { useServices } from "@/services/ServicesContext";
+import { CorruptDiaryError, describeError } from "@/domain/errors";
 
 const MESSAGES = {
   database: {
@@ -26,30 +24,19 @@ interface RecoveryScreenProps {
 }
 
 export function RecoveryScreen({ cause, error, onRetry }: RecoveryScreenProps) {
-  const { databases } = useServices();
-  const [shareMessage, setShareMessage] = useState<string | null>(null);
   const { icon, title, text } = MESSAGES[cause];
-
-  function shareDatabase() {
-    setShareMessage(null);
-    databases
-      .shareUserDatabase()
-      .catch((shareError: unknown) =>
-        setShareMessage(describeError(shareError, "The file couldn’t be shared.")),
-      );
-  }
-
+  // That error's own message points to Settings, which cannot be reached from here.
+  const message = error instanceof CorruptDiaryError ? text : describeError(error, text);
   return (
     <Screen
       footer={
         <>
-          {shareMessage && <Notice tone="error" message={shareMessage} />}
           <Button label="Try again" onPress={onRetry} />
-          <Button label="Share diary file" variant="neutral" onPress={shareDatabase} />
+          <ShareDiaryButton />
         </>
       }
     >
-      <StateMessage icon={icon} tone="warning" title={title} message={describeError(error, text)} />
+      <StateMessage icon={icon} tone="warning" title={title} message={message} />
     </Screen>
   );
 }

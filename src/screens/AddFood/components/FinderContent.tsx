@@ -20,7 +20,7 @@ interface FinderContentProps {
 
 /** Chooses what to show for `text`. The previous content stays until the new one has loaded. */
 export function FinderContent({ text, target, onChangeText, onAddResult }: FinderContentProps) {
-  const { data: line, isPlaceholderData: isStale, isError, refetch } = useInterpretedLine(text);
+  const { data: line, isPlaceholderData: isStale, error, refetch } = useInterpretedLine(text);
   const isCatalogOpening = useIsCatalogOpening();
   const mealSources = useMealSources();
 
@@ -32,10 +32,10 @@ export function FinderContent({ text, target, onChangeText, onAddResult }: Finde
 
   const segments = <BrowseSegments target={target} onChangeText={onChangeText} />;
   if (text.trim() === "") return segments;
-  if (isError) {
+  if (error) {
     return (
       <ScrollArea>
-        <QueryFallback query={{ isError, refetch }} />
+        <QueryFallback query={{ error, refetch }} />
       </ScrollArea>
     );
   }

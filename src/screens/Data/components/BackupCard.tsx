@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/buttons/Button";
+import { ShareDiaryButton } from "@/components/buttons/ShareDiaryButton";
 import { Notice } from "@/components/feedback/Notice";
 import { Card } from "@/components/layout/Card";
 import { ListRow } from "@/components/layout/ListRow";
 import { AppText } from "@/components/typography/AppText";
 import { formatRelativeDay, toDayKey, type DayKey } from "@/domain/dates";
-import { describeError } from "@/domain/errors";
+import { CorruptDiaryError, describeError } from "@/domain/errors";
 import { useToday } from "@/hooks/useToday";
 import { useExportBackup, useLastExportTime } from "@/queries/backup";
 import { SPACING } from "@/theme/tokens";
@@ -15,6 +16,12 @@ function describeLastExport(time: string | null | undefined, today: DayKey): str
   return time
     ? `Last export: ${formatRelativeDay(toDayKey(new Date(time)), today)}`
     : "Not exported yet";
+}
+
+function describeExportError(error: Error): string {
+  return error instanceof CorruptDiaryError
+    ? "Your diary file is too damaged to export. Share the file itself to keep a copy."
+    : describeError(error, "The backup couldn’t be exported. Please try again.");
 }
 
 export function BackupCard() {
@@ -32,12 +39,7 @@ export function BackupCard() {
         Your diary is only on this phone. Export it and keep the file somewhere safe, so you can
         restore it on a new one.
       </AppText>
-      {error && (
-        <Notice
-          tone="error"
-          message={describeError(error, "The backup couldn’t be exported. Please try again.")}
-        />
-      )}
+      {error && <Notice tone="error" message={describeExportError(error)} />}
       <Button
         label={isPending ? "Preparing…" : "Export backup"}
         icon="export-variant"
@@ -45,6 +47,7 @@ export function BackupCard() {
         ignoresDoubleTap
         onPress={run}
       />
+      {error instanceof CorruptDiaryError && <ShareDiaryButton />}
     </Card>
   );
 }

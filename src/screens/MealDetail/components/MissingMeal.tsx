@@ -6,7 +6,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 
 interface MissingMealProps {
-  query: { data: unknown; isError: boolean; refetch: () => unknown };
+  query: { data: unknown; error: Error | null; refetch: () => unknown };
   /** Shown once `query` has loaded without the meal. */
   title: string;
   message: string;
