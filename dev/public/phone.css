@@ -213,3 +213,9 @@ body > div[style*="safe-area-inset-top"] {
 .__expo_fast_refresh {
   visibility: hidden;
 }
+
+/* A covered screen keeps its layout on a phone. With none, FlashList measures 0 and mounts every row. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
