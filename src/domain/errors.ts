@@ -8,9 +8,7 @@ export class CorruptDiaryError extends UserFacingError {
   override name = "CorruptDiaryError";
 
   constructor() {
-    super(
-      "Your diary file is damaged. Nothing was deleted. Export a copy in Settings, under Your data, then reinstall Gramleaf and restore a backup.",
-    );
+    super("Your diary file is damaged. Keep a copy by exporting it in Settings, under Your data.");
   }
 }
 

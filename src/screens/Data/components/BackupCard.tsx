@@ -20,20 +20,22 @@ function describeLastExport(time: string | null | undefined, today: DayKey): str
 
 function describeExportError(error: Error): string {
   return error instanceof CorruptDiaryError
-    ? "Your diary file is too damaged to export. Share the file itself to keep a copy."
+    ? "Your diary file is too damaged to export. Share the file itself to keep a copy. To start from a backup, reinstall Gramleaf afterwards."
     : describeError(error, "The backup couldn’t be exported. Please try again.");
 }
 
 export function BackupCard() {
   const today = useToday();
-  const lastExportTime = useLastExportTime().data;
+  const lastExport = useLastExportTime();
   const { run, isPending, error } = useExportBackup({ showsOwnError: true });
   return (
     <Card style={styles.card}>
       <ListRow
         icon="shield-check-outline"
         title="Backup"
-        subtitle={describeLastExport(lastExportTime, today)}
+        subtitle={
+          lastExport.isError ? "Last export unknown" : describeLastExport(lastExport.data, today)
+        }
       />
       <AppText color="secondaryText">
         Your diary is only on this phone. Export it and keep the file somewhere safe, so you can
