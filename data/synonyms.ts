@@ -46,17 +46,25 @@ export const SYNONYMS: Record<string, string[]> = {
   "doctor": ["dr"], "mtn": ["mountain"], "mountain dew": ["mtn dew"], "mms": ["m ms"],
   "m m": ["m ms"], "mnm": ["m ms"], "1000 island": ["thousand island"], "seven up": ["7up", "7 up"],
 
+  // Brands typed as one word
+  "kitkat": ["kit kat"], "redbull": ["red bull"], "poptart": ["pop tart"], "cheezit": ["cheez it"],
+  "cocacola": ["coca cola"], "drpepper": ["dr pepper"], "halotop": ["halo top"],
+  "milkyway": ["milky way"], "bigmac": ["big mac"], "coffeemate": ["coffee mate"],
+
   // Other names
   "coke": ["coca cola", "cola"], "soda": ["soft drink"], "pop": ["soft drink"],
   "garbanzo": ["chickpea"], "garbanzo bean": ["chickpea"], "scallion": ["green onion"],
   "string bean": ["green bean"], "green bean": ["snap bean"], "bell pepper": ["sweet pepper"],
   "burger": ["hamburger"], "hot dog": ["frankfurter"], "jam": ["jelly"], "jelly": ["jam"],
   "vitamin d": ["whole"], "cookies cream": ["cookie creme"],
-  "blackcurrant": ["black currant"],
+  "blackcurrant": ["black currant"], "tater tot": ["potato tot"],
+  "portobello": ["portabella"], "pork rind": ["pork skin"], "gum": ["chewing gum"],
+  "broccoli cheddar": ["broccoli cheese"], "broccolini": ["broccoli"], "ny": ["new york"],
+  "krispie treat": ["cereal treat"], "crispy treat": ["cereal treat"],
   "shake": ["milkshake"], "calamari": ["squid"], "pepita": ["pumpkin seed"], "jello": ["gelatin"],
-  "skim": ["nonfat"], "fat free": ["nonfat"], "nonfat": ["fat free"], "0": ["nonfat"],
+  "skim": ["nonfat"], "fat free": ["nonfat"], "no fat": ["nonfat"], "nonfat": ["fat free"], "0": ["nonfat"],
   "lowfat": ["low fat"], "one percent": ["1"], "two percent": ["2"], "zero percent": ["nonfat"],
-  "sugar free": ["diet", "zero sugar"], "uncooked": ["raw", "dry"], "dried": ["dry"],
+  "without": ["no"], "sugar free": ["diet", "zero sugar"], "uncooked": ["raw", "dry"], "dried": ["dry"],
   "dry": ["dried", "raw"], "whole grain": ["whole wheat"], "roast": ["roasted"],
 };
 
@@ -73,9 +81,33 @@ export const DESCRIPTOR_SUBSTITUTES: Record<string, string[]> = {
   "boneless": [""], "skinless": [""], "lean": [""], "side": [""], "free range": [""],
   "grass fed": [""], "mixed": [""], "unsalted": [""], "salted": [""], "my": [""],
   "fillet": [""], "filet": [""], "red": [""], "green": [""], "yellow": [""],
-  "cherry tomato": ["tomato"],
+  "honeycrisp": [""], "pink lady": [""], "yukon gold": [""], "heirloom": [""], "hass": [""],
+  "6 inch": [""], "12 inch": [""], "footlong": [""], "cherry tomato": ["tomato"],
   "grilled": ["cooked"], "steamed": ["cooked"], "boiled": ["cooked"], "baked": ["cooked"],
   "roasted": ["cooked"], "roast": ["cooked"], "broiled": ["cooked"], "poached": ["cooked"],
   "sauteed": ["cooked"], "seared": ["cooked"], "pan seared": ["cooked"], "air fried": ["cooked"],
+  "air fryer": ["cooked"], "caramelized": ["cooked"], "blackened": ["cooked"],
   "cooked": ["baked", "boiled", "roasted"], "raw": ["dry"],
+};
+
+/** Stores and restaurants that USDA has few foods of. A generic food is the last resort for them. */
+// prettier-ignore
+export const SPARSE_BRANDS = [
+  "aldi", "chick fil", "chickfila", "costco", "dunkin", "five guy", "kirkland", "panera",
+  "starbucks", "trader joe",
+];
+
+/** Dishes that people name after their fillings. */
+// prettier-ignore
+export const FILLED_DISHES = [
+  "sandwich", "sub", "wrap", "burrito", "taco", "quesadilla", "omelet", "omelette", "pizza", "smoothie",
+];
+
+/** The class that USDA's name of a filled dish has in place of a filling. */
+// prettier-ignore
+export const FILLINGS_BY_CLASS: Record<string, string[]> = {
+  meat: ["ham", "bacon", "sausage", "chorizo", "pepperoni", "steak"],
+  cheese: ["cheddar", "swiss", "feta", "provolone", "mozzarella", "american"],
+  fruit: ["apple", "banana", "strawberry", "blueberry", "berry", "mango", "pineapple"],
+  vegetable: ["spinach", "mushroom", "onion", "pepper", "broccoli", "kale"],
 };

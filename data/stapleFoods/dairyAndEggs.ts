@@ -3,7 +3,7 @@ import type { StapleFood } from "../stapleFood";
 // prettier-ignore
 export const DAIRY_AND_EGGS: StapleFood[] = [
   { id: "usda-ndb-01131", fdcId: 172186, name: "Egg, poached", aliases: ["poached egg"], category: "egg", portions: [["1 large", 50]] },
-  { id: "usda-ndb-01130", fdcId: 172185, name: "Omelet", aliases: ["omelette", "plain omelet"], category: "egg", portions: [["2 large eggs", 122], ["1 large egg", 61]] },
+  { id: "usda-ndb-01130", fdcId: 172185, name: "Omelet", aliases: ["omelette", "plain omelet", "egg omelet"], category: "egg", portions: [["2 large eggs", 122], ["1 large egg", 61]] },
   { id: "usda-ndb-01125", fdcId: 172184, name: "Egg yolk", aliases: ["yolk"], category: "egg", portions: [["1 large", 17], ["1 cup", 243]] },
   { id: "usda-fndds-32130110", fdcId: 2707208, name: "Cheese omelet", aliases: ["cheese omelette"], category: "egg", portions: [["2 eggs", 130], ["1 egg", 65], ["1 cup", 135]] },
   { id: "usda-ndb-01082", fdcId: 170872, name: "Milk, 1%", aliases: ["1% milk", "low fat milk"], category: "milk", portions: [["1 cup", 244], ["1 glass", 244]], density: 1.031 },
@@ -49,4 +49,8 @@ export const DAIRY_AND_EGGS: StapleFood[] = [
   { id: "usda-ndb-01014", fdcId: 172181, name: "Cottage cheese, nonfat", aliases: ["fat free cottage cheese"], category: "cheese", portions: [["½ cup", 72.5], ["1 cup", 145]] },
   { id: "usda-ndb-43274", fdcId: 169079, name: "Cream cheese, light", aliases: ["low fat cream cheese"], category: "cheese", portions: [["2 tbsp", 30], ["1 cup", 240], ["1 tbsp", 15]] },
   { id: "usda-fndds-14110050", fdcId: 2705740, name: "Paneer", aliases: [], category: "cheese", portions: [["2 oz", 56.7], ["1 cup", 246]] },
+  { id: "usda-fndds-32130290", fdcId: 2707221, name: "Omelet with cheese and meat", aliases: ["ham and cheese omelet"], category: "egg", portions: [["2 eggs", 170], ["1 egg", 85], ["1 cup", 135]] },
+  { id: "usda-fndds-32130190", fdcId: 2707213, name: "Omelet with meat", aliases: ["ham omelet"], category: "egg", portions: [["2 eggs", 150], ["1 egg", 75], ["1 cup", 135]] },
+  { id: "usda-fndds-32130710", fdcId: 2707252, name: "Omelet with cheese and vegetables", aliases: [], category: "egg", portions: [["2 eggs", 170], ["1 egg", 85], ["1 cup", 135]] },
+  { id: "usda-fndds-32130510", fdcId: 2707240, name: "Omelet with vegetables", aliases: ["vegetable omelet"], category: "egg", portions: [["2 eggs", 150], ["1 egg", 75], ["1 cup", 135]] },
 ];

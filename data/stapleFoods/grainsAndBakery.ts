@@ -26,7 +26,7 @@ export const GRAINS_AND_BAKERY: StapleFood[] = [
   { id: "usda-ndb-08060", fdcId: null, name: "Raisin bran", aliases: [], category: "cereal", portions: [["1 cup", 59]] },
   { id: "usda-ndb-08065", fdcId: null, name: "Crisp rice cereal", aliases: ["puffed rice"], category: "cereal", portions: [["1 cup", 29]] },
   { id: "usda-ndb-08122", fdcId: 171661, name: "Oatmeal, instant, dry", aliases: ["instant oatmeal", "instant oats"], category: "cereal", portions: [["1 packet", 28]] },
-  { id: "usda-fndds-56203066", fdcId: 2708383, name: "Oatmeal, cooked with milk", aliases: ["porridge with milk", "oatmeal with milk"], category: "cereal", portions: [["1 cup", 240]] },
+  { id: "usda-fndds-56203066", fdcId: 2708383, name: "Oatmeal, cooked with milk", aliases: ["porridge with milk", "oatmeal with milk", "overnight oats"], category: "cereal", portions: [["1 cup", 240]] },
   { id: "usda-ndb-08091", fdcId: 171655, name: "Grits, cooked", aliases: ["grits", "polenta"], category: "cereal", portions: [["1 cup", 257], ["1 tbsp", 16]] },
   { id: "usda-ndb-18076", fdcId: 172689, name: "Toast, whole wheat", aliases: ["whole wheat toast", "wholemeal toast", "brown toast"], category: "bread", portions: [["1 slice", 25]] },
   { id: "usda-ndb-18029", fdcId: 172675, name: "Bread, sourdough or French", aliases: ["sourdough", "sourdough bread", "french bread", "baguette", "sourdough toast"], category: "bread", portions: [["1 slice", 31], ["1 large slice", 43], ["1 small slice", 24]] },

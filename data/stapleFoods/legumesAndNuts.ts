@@ -17,7 +17,7 @@ export const LEGUMES_AND_NUTS: StapleFood[] = [
   { id: "usda-ndb-16114", fdcId: 174272, name: "Tempeh", aliases: [], category: "legume", portions: [["3 oz", 85], ["1 cup", 166]] },
   { id: "usda-ndb-16158", fdcId: 174289, name: "Hummus", aliases: ["houmous"], category: "legume", portions: [["2 tbsp", 30], ["1 cup", 246], ["1 tbsp", 15]] },
   { id: "usda-ndb-16138", fdcId: 172455, name: "Falafel", aliases: [], category: "legume", portions: [["4 patties", 68], ["1 patty", 17]] },
-  { id: "usda-ndb-16147", fdcId: 174287, name: "Veggie burger patty", aliases: ["veggie burger"], category: "legume", portions: [["1 patty", 70]] },
+  { id: "usda-ndb-16147", fdcId: 174287, name: "Veggie burger patty", aliases: ["veggie burger", "black bean burger"], category: "legume", portions: [["1 patty", 70]] },
   { id: "usda-ndb-12635", fdcId: 168599, name: "Mixed nuts", aliases: ["nuts"], category: "nut", portions: [["1 oz", 28.35], ["1 cup", 137]] },
   { id: "usda-ndb-12155", fdcId: 170187, name: "Walnuts", aliases: ["walnut"], category: "nut", portions: [["1 oz", 28.35], ["1 half", 2], ["1 cup, chopped", 117]] },
   { id: "usda-ndb-12087", fdcId: 170162, name: "Cashews", aliases: ["cashew", "cashew nuts"], category: "nut", portions: [["1 oz", 28.35], ["1 cashew", 1.5], ["1 cup", 130]] },
@@ -43,4 +43,7 @@ export const LEGUMES_AND_NUTS: StapleFood[] = [
   { id: "usda-ndb-16086", fdcId: 172429, name: "Split peas, cooked", aliases: [], category: "legume", portions: [["½ cup", 98], ["1 cup", 196]] },
   { id: "usda-ndb-16063", fdcId: 173759, name: "Black-eyed peas, cooked", aliases: ["black eyed beans"], category: "legume", portions: [["½ cup", 85.5], ["1 cup", 171]] },
   { id: "usda-ndb-12167", fdcId: 170190, name: "Chestnuts, roasted", aliases: ["chestnuts"], category: "nut", portions: [["10 chestnuts", 84], ["1 cup", 143]] },
+  { id: "usda-ndb-16009", fdcId: 175185, name: "Baked beans with pork", aliases: ["pork and beans"], category: "legume", portions: [["½ cup", 126.5], ["1 cup", 253]] },
+  { id: "usda-ndb-16316", fdcId: 175238, name: "Black beans, canned, low sodium", aliases: ["canned black beans"], category: "legume", portions: [["½ cup", 120], ["1 can (15 oz)", 425], ["1 cup", 240]] },
+  { id: "usda-ndb-16145", fdcId: 174285, name: "Kidney beans, canned, drained", aliases: ["canned kidney beans"], category: "legume", portions: [["1 serving", 130], ["1 can", 266]] },
 ];

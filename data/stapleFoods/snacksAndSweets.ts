@@ -42,4 +42,5 @@ export const SNACKS_AND_SWEETS: StapleFood[] = [
   { id: "usda-ndb-18246", fdcId: 172755, name: "Danish pastry", aliases: ["danish", "pastry"], category: "dessert", portions: [["1 pastry", 71]] },
   { id: "usda-ndb-19183", fdcId: 168778, name: "Chocolate pudding", aliases: ["pudding"], category: "dessert", portions: [["1 container", 108]] },
   { id: "usda-ndb-19173", fdcId: 169596, name: "Gelatin dessert", aliases: ["jello"], category: "dessert", portions: [["½ cup", 135], ["1 cup", 270]] },
+  { id: "usda-fndds-53226500", fdcId: 2707938, name: "Marshmallow rice cereal treat", aliases: [], category: "cookie", portions: [["1 small bar", 25], ["1 medium bar", 38], ["1 large bar", 56]] },
 ];

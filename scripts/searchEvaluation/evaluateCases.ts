@@ -12,8 +12,10 @@ import type { LineInterpretation, MealItem } from "@/domain/typedLine/lineInterp
 export const CASE_SETS = [
   { fileName: "tuningQueries.csv", kind: "queries" },
   { fileName: "heldOutQueries.csv", kind: "queries" },
+  { fileName: "secondHeldOutQueries.csv", kind: "queries" },
   { fileName: "tuningLines.csv", kind: "lines" },
   { fileName: "heldOutLines.csv", kind: "lines" },
+  { fileName: "secondHeldOutLines.csv", kind: "lines" },
 ] as const;
 type CaseSet = (typeof CASE_SETS)[number];
 

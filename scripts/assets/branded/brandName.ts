@@ -7,7 +7,7 @@ import { cleanPunctuation, rewriteText, type Rewrite } from "../text/rewriteText
 /** Brands that title case spells wrongly. */
 const BRAND_SPELLINGS =
   `A&W, BelGioioso, belVita, BodyArmor, CVS, DeLallo, DiGiorno, Harris Teeter, H-E-B, HT Traders,
-  IGA, JTM, KIND, LaCroix, PB2, Malt-O-Meal, MorningStar Farms, RXBAR, SE Grocers, ShopRite, SkinnyPop,
+  IGA, JTM, KIND, Kit Kat, LaCroix, PB2, Malt-O-Meal, MorningStar Farms, RXBAR, SE Grocers, ShopRite, SkinnyPop,
   SunChips, 7UP, TGI Fridays, Walmart, WinCo Foods`.split(/,\s+/);
 
 /** Company names that USDA lists where the package shows a brand. */

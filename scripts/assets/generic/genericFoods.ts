@@ -15,7 +15,7 @@ type CompleteRecord = GenericRecord & { nutrients: Nutrients };
 
 const SR_NATIVE_FOODS_GROUP = 3500;
 const OBSCURE_DESCRIPTION =
-  /\b(imported|industrial|USDA Commodity|school|separable fat|(external|seam|subcutaneous|intermuscular) fat|carcass|composite of|mechanically|choice|select|prime(?! rib)|added solution|unenriched|as ingredient|for use (on|with)|lungs?|spleen|pancreas|brains?|thymus|giblets|capons|stewing|skin only)\b|(boiled|drained|cooked), with salt/i;
+  /\b(imported|industrial|USDA Commodity|school|separable fat|(external|seam|subcutaneous|intermuscular) fat|carcass|composite of|mechanically|choice|select|prime(?! rib)|added solution|unenriched|as ingredient|for use (on|with)|lungs?|spleen|pancreas|brains?|thymus|giblets|capons|stewing|skin only)\b|(boiled|drained|cooked), with salt|, skin$/i;
 
 /** SR writes trademarks in capitals. */
 const TRADEMARK = /\b(?!USDA)[A-Z]{4}|\bV8\b/;

@@ -25,7 +25,18 @@ const SURVEY_CODES: Rewrite[] = [
   [/,? (and\/or|from) (other sources|precooked)/, ""],
 ];
 
+const MISSPELLINGS: Rewrite[] = [
+  [/Bluberries/, "Blueberries"],
+  [/carrorts/, "carrots"],
+  [/Chesnut/, "chestnut"],
+  [/grandules/, "gandules"],
+  [/Pannetone/, "Panettone"],
+  [/reconsitituted/, "reconstituted"],
+  [/Turrnip/, "Turnip"],
+];
+
 const BOILERPLATE: Rewrite[] = [
+  ...MISSPELLINGS,
   [/ ?\((includes?|may contain|may have been|formerly) [^)]*\)/gi, ""],
   [/MARS SNACKFOOD US,|USDA Commodity,?|THE COCA-COLA COMPANY,/gi, ""],
   [/, broilers? or fryers?/i, ""],

@@ -35,7 +35,7 @@ const NOUN_REWRITES: Rewrite[] = [
   [/^(?!\d)([^[\d]*?)[, ]+[\d.].*/, "$1"],
   [/^(serving|item|portion)\b[^[]*/, "$1 "],
   [/(\w)\/[a-z]+( size)?/g, "$1"],
-  [/ (for|from|of|with|in|per|about|makes|(?<=s )serving) *$/, ""],
+  [/ (for|from|of|or|with|in|per|about|makes|(?<=s )serving) *$/, ""],
   // The size would be wrong for any other count of cups.
   [/^(cups?) \[8 fl oz\].*/, "$1"],
   [/\[(.*)\].*/, "($1)"],

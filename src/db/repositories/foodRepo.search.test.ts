@@ -142,6 +142,14 @@ test.each([
   },
 );
 
+test("a popular product precedes a generic food that has its name as an alias", async () => {
+  const fixture = await createSearchFixture([
+    createNamedFood("Popcorn chips", { tier: "generic", aliases: ["Special K"] }),
+    createNamedFood("Special K Red Berries Cereal", { tier: "popular", brand: "Kellogg's" }),
+  ]);
+  expect((await fixture.searchNames("special k"))[0]).toBe("Special K Red Berries Cereal");
+});
+
 test("custom foods are found with no catalog", async () => {
   const fixture = await createSearchFixture(null);
   await fixture.saveCustomFood("Berry mix");

@@ -1,10 +1,10 @@
 import type { FoodAmount } from "@/domain/amount";
 import { normalizeBarcode } from "@/domain/barcodes/barcode";
 import type { Food } from "@/domain/food";
-import type { SearchHit } from "@/domain/search/mergeHits";
 import type { LineInterpretation, MealItem } from "@/domain/typedLine/lineInterpretation";
 import { readLine } from "@/domain/typedLine/readLine";
 import { resolveAmount } from "@/domain/typedLine/resolveAmount";
+import { resolveItems } from "@/domain/typedLine/resolveItems";
 import { foodsTable } from "../schemas/foodsTable";
 import { createFoodSearch, type FoodSearch } from "../search/createFoodSearch";
 import type { Store } from "../store";
@@ -46,13 +46,6 @@ export function createFoodRepo(store: Store): FoodRepo {
     return food ? attachDefaultAmounts([food]) : [];
   }
 
-  /** Loads the foods of `hits`, and returns a function that picks those of some of the hits. */
-  async function loadFoodAmounts(search: FoodSearch, hits: SearchHit[]) {
-    const foodAmounts = await search.loadFoods(hits);
-    const foodAmountsById = new Map(foodAmounts.map((item) => [item.food.id, item]));
-    return (someHits: SearchHit[]) => someHits.flatMap(({ id }) => foodAmountsById.get(id) ?? []);
-  }
-
   async function readItems(search: FoodSearch, text: string): Promise<MealItem[]> {
     const [scanned] = await lookUpBarcode(search, normalizeBarcode(text));
     if (scanned) {
@@ -64,15 +57,7 @@ export function createFoodRepo(store: Store): FoodRepo {
     const lineItems = await readLine(text, { findHits: search.findHits, decimalSeparator });
     const matchCount = lineItems.length > 1 ? MEAL_ITEM_MATCH_COUNT : undefined;
     const items = lineItems.map((item) => ({ ...item, hits: item.hits.slice(0, matchCount) }));
-    const pickFoods = await loadFoodAmounts(
-      search,
-      items.flatMap((item) => item.hits),
-    );
-    return items.map(({ reading, hits, ...item }) => ({
-      ...item,
-      query: reading.name,
-      matches: pickFoods(hits).map((foodAmount) => resolveAmount(foodAmount, reading)),
-    }));
+    return resolveItems(items, await search.loadFoods(items.flatMap((item) => item.hits)));
   }
 
   return {

@@ -36,6 +36,8 @@ const WEIGHTS = {
   partialWord: -18,
   termOutsideLabel: -16,
   missesSubject: -12,
+  /** `casein` for "Cream substitute, with sodium caseinate". */
+  partialWordOutsideSubject: -10,
   partOfAlias: -10,
   extraWord: -2,
   extraNeutralWord: -0.5,
@@ -142,11 +144,12 @@ function matchLabel(variant: QueryVariant, label: Label, food: FoodWords): NameM
     !coversSubject && !coversQualifier && indexes.every((index) => index >= label.subjectLength);
   const isPhrase = indexes.every((index, offset) => index >= 0 && index - offset === indexes[0]);
   const score =
-    Number(coversLabel) * WEIGHTS.coversLabel +
+    Number(coversLabel && isWholeWords) * WEIGHTS.coversLabel +
     Number(coversSubject) * WEIGHTS.coversSubject +
     Number(coversSubject || indexes.includes(label.subjectLength - 1)) * WEIGHTS.coversHeadNoun +
     Number(coversQualifier) * WEIGHTS.coversQualifier +
     Number(missesSubject) * WEIGHTS.missesSubject +
+    Number(missesSubject && !isWholeWords) * WEIGHTS.partialWordOutsideSubject +
     Number(isPhrase && indexes.length > 1) * WEIGHTS.samePhrase +
     Number(indexes[0] === 0) * WEIGHTS.sameStart +
     Number(label === food.name && isWholeWords && extraWords.length === 0) * WEIGHTS.exactName +

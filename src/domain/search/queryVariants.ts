@@ -1,4 +1,10 @@
-import { DESCRIPTOR_SUBSTITUTES, SYNONYMS } from "@data/synonyms";
+import {
+  DESCRIPTOR_SUBSTITUTES,
+  FILLED_DISHES,
+  FILLINGS_BY_CLASS,
+  SPARSE_BRANDS,
+  SYNONYMS,
+} from "@data/synonyms";
 import { listInflections, removeStopWords, STOP_WORDS } from "./words";
 
 export interface QueryTerm {
@@ -28,7 +34,13 @@ type PhraseTable = Map<string, string[]>;
 
 const SYNONYM_TABLE: PhraseTable = new Map(Object.entries(SYNONYMS));
 const DESCRIPTOR_TABLE: PhraseTable = new Map(Object.entries(DESCRIPTOR_SUBSTITUTES));
-const PENALTIES = { synonym: 2, compound: 2, descriptor: 24 };
+const FILLING_TABLE: PhraseTable = new Map(
+  Object.entries(FILLINGS_BY_CLASS).flatMap(([name, fillings]) =>
+    fillings.map((filling) => [filling, [name]]),
+  ),
+);
+const BRAND_TABLE: PhraseTable = new Map(SPARSE_BRANDS.map((brand) => [brand, [""]]));
+const PENALTIES = { synonym: 2, compound: 2, descriptor: 24, unfinishedStopWord: 36, brand: 70 };
 const MAX_REWRITE_COUNT = 6;
 /** A longer query is matched only as typed, because its variants would multiply the work. */
 export const MAX_VARIED_WORD_COUNT = 7;
@@ -71,7 +83,15 @@ function listCompounds(words: string[]): string[][] {
 function listUnfinishedReadings(words: string[]): string[][] {
   const lastWord = words[words.length - 1] ?? "";
   const isUnfinished = [...STOP_WORDS].some((word) => word.startsWith(lastWord));
-  return words.length > 1 && isUnfinished ? [words.slice(0, -1)] : [];
+  return isUnfinished ? [words.slice(0, -1)] : [];
+}
+
+/** `ham swiss omelet` → `ham cheese omelet`, `meat swiss omelet` and `meat cheese omelet`. */
+function listGeneralizedDishes(words: string[]): string[][] {
+  if (!words.some((word) => FILLED_DISHES.includes(word))) return [];
+  return listRewrites(words, FILLING_TABLE)
+    .slice(1)
+    .map((rewrite) => [...new Set(rewrite)]);
 }
 
 export function listQueryVariants(spelling: Spelling): QueryVariant[] {
@@ -83,7 +103,7 @@ export function listQueryVariants(spelling: Spelling): QueryVariant[] {
     })),
     penalty: spelling.penalty + penalty,
     isCorrected: spelling.penalty > 0,
-    isLoose: penalty === PENALTIES.descriptor,
+    isLoose: penalty >= PENALTIES.descriptor,
   });
 
   if (words.length > MAX_VARIED_WORD_COUNT) return [createVariant(words, 0)];
@@ -91,11 +111,17 @@ export function listQueryVariants(spelling: Spelling): QueryVariant[] {
   const rewrites = listRewrites(words, SYNONYM_TABLE);
   const looseRewrites = [
     ...rewrites.slice(0, 2).flatMap((rewrite) => listRewrites(rewrite, DESCRIPTOR_TABLE).slice(1)),
-    ...listUnfinishedReadings(words),
-  ].filter((rewrite) => words.length > 1 && rewrite.length > 0);
+    ...rewrites.slice(0, 2).flatMap(listGeneralizedDishes),
+  ];
+  const createLooseVariants = (wordLists: string[][], penalty: number) =>
+    wordLists
+      .filter((list) => words.length > 1 && list.length > 0)
+      .map((list) => createVariant(list, penalty));
   return [
     ...rewrites.map((rewrite, index) => createVariant(rewrite, index > 0 ? PENALTIES.synonym : 0)),
     ...listCompounds(words).map((compound) => createVariant(compound, PENALTIES.compound)),
-    ...looseRewrites.map((rewrite) => createVariant(rewrite, PENALTIES.descriptor)),
+    ...createLooseVariants(looseRewrites, PENALTIES.descriptor),
+    ...createLooseVariants(listUnfinishedReadings(words), PENALTIES.unfinishedStopWord),
+    ...createLooseVariants(listRewrites(words, BRAND_TABLE).slice(1), PENALTIES.brand),
   ];
 }

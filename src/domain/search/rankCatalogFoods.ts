@@ -11,10 +11,13 @@ export const MAX_RESULT_COUNT = 50;
 
 const NAMED_BRAND_SCORE = 100;
 const BEST_KNOWN_PRODUCT_SCORE = 50;
+const PRODUCT_LINE_SCORE = 20;
 /** For each tenfold increase in the static rank. */
 const RANK_PENALTY = 2;
+/** The start of a word says less about the food, so how common it is counts for more. */
+const UNFINISHED_RANK_PENALTY = 4;
 /** USDA's other names for a row are mostly variants that it stands in for: `goat` for Beef curry. */
-const USDA_ALIAS_PENALTY = 44;
+const USDA_ALIAS_PENALTY = 52;
 /** `chard` is a food, so it is less likely to be the start of `chardonnay`. */
 const UNFINISHED_WORD_PENALTY = 22;
 const UNCOOKED_PENALTY = 12;
@@ -91,6 +94,17 @@ function scoreNamedBrand({ candidate, match }: CatalogHit): number {
   return NAMED_BRAND_SCORE + tierScore + productScore;
 }
 
+/** `special k` starts the name of a popular product, whose brand is Kellogg's. */
+function isProductLineHit({ candidate, match }: CatalogHit): boolean {
+  const { words } = parseLabel(candidate.name);
+  const { terms, isLoose } = match.variant;
+  return (
+    candidate.tier === "popular" &&
+    !isLoose &&
+    terms.every(({ forms }, index) => forms[0] === words[index])
+  );
+}
+
 /** What the query is for some food among the hits. */
 interface QueryKind {
   isGenericName: boolean;
@@ -100,7 +114,8 @@ interface QueryKind {
 
 function scoreHit(hit: CatalogHit, { isGenericName, isStartOfStaple }: QueryKind): number {
   const { candidate, match } = hit;
-  const rankPenalty = RANK_PENALTY * Math.log10(candidate.rank + 1);
+  const rankWeight = match.isWholeWords ? RANK_PENALTY : UNFINISHED_RANK_PENALTY;
+  const rankPenalty = rankWeight * Math.log10(candidate.rank + 1);
   const isWellKnownBrand = candidate.tier === "popular" && match.brandMatch === "exact";
   if (isBrandHit(hit) && (isWellKnownBrand || !(isGenericName || isStartOfStaple))) {
     return scoreNamedBrand(hit) - rankPenalty;
@@ -108,7 +123,8 @@ function scoreHit(hit: CatalogHit, { isGenericName, isStartOfStaple }: QueryKind
   const uncookedPenalty = isUnexpectedlyUncooked(hit) ? UNCOOKED_PENALTY : 0;
   const unfinishedPenalty = isGenericName && !match.isWholeWords ? UNFINISHED_WORD_PENALTY : 0;
   const penalty = rankPenalty + uncookedPenalty + unfinishedPenalty;
-  return TIER_SCORES[candidate.tier] + match.score - penalty;
+  const bonus = !isGenericName && isProductLineHit(hit) ? PRODUCT_LINE_SCORE : 0;
+  return TIER_SCORES[candidate.tier] + match.score + bonus - penalty;
 }
 
 /** Equal for names that differ only in word order, plurals, punctuation, `raw` or `fresh`. */

@@ -9,8 +9,8 @@ const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 const PENALTY_PER_EDIT = 12;
 /** Correcting to the start of a word is less likely than to a whole word. */
 const UNFINISHED_WORD_COST = 0.6;
-/** A word that labels use is corrected only to a nearly equal, far more frequent word. */
-const KNOWN_WORD_MAX_DISTANCE = 1;
+/** A word that labels use is corrected only to a far more frequent one, by one edit or two doubled letters. */
+const KNOWN_WORD_MAX_DISTANCE = 1.2;
 const MAX_CORRECTIONS_PER_WORD = 3;
 const MAX_SPELLING_COUNT = 4;
 

@@ -3,7 +3,10 @@ import type { Nutrients } from "../nutrients";
 
 /** A search result with the typed amount, or with its default amount if none applies. */
 export interface FoodMatch extends FoodAmount {
-  /** The typed unit (`cup`) if this food lacks it. `amount` is then the default amount. */
+  /**
+   * The typed unit (`cup`) or size (`large`) if this food lacks it. `amount` is then the default
+   * amount, or for a size the typed count of the ordinary portion.
+   */
   missingUnit: string | null;
   /** The typed amount (`9000 g`) if it is outside `QUANTITY_RANGE`. `amount` is then the default. */
   outOfRangeAmount: string | null;

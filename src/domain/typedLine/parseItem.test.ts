@@ -21,6 +21,11 @@ test.each([
   ["a 12 oz can of cola", "cola", 12, "oz"],
   ["1 cup 2% milk", "2% milk", 1, "cup"],
   ["I had 2 eggs", "eggs", 2, undefined],
+  ["1-1/2 cups rice", "rice", 1.5, "cup"],
+  ["2-3 tbsp oil", "oil", 2.5, "tbsp"],
+  ["rice 100g (dry)", "rice dry", 100, "g"],
+  ["chicken 150g, no skin", "chicken no skin", 150, "g"],
+  ["2 steaks 6 oz each", "steaks", 12, "oz"],
 ])("%s has the name %s and the amount %s %s", (text, ...expected) => {
   expect(parseTestItem(text)).toEqual(expected);
 });
@@ -42,6 +47,7 @@ test.each([
   "2% milk",
   "7up",
   "85/15 beef",
+  "beef 80-20",
   "12 grain bread",
   "half and half",
   "pound cake",

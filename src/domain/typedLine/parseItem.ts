@@ -38,6 +38,16 @@ const TRAILING_AMOUNT = new RegExp(
   `^(.*?[^\\s,:(-])[\\s,:(-]+(?:[x×*] ?)?${QUANTITY} ?(?:[x×]|(${SIZE_PATTERN})? ?([a-z. ]*?))\\.?\\)?$`,
   "i",
 );
+/** A regular expression source for what describes a food without naming one: `raw`, `no skin`. */
+export const DETAIL_PATTERN =
+  "(?:raw|dry|uncooked|cooked|grilled|baked|boiled|roasted|steamed|fried|drained|frozen|(?:no|without) (?!bake)[a-z]+(?: [a-z]+)?)";
+/** `rice 100 g cooked` */
+const DETAIL_AFTER_AMOUNT = new RegExp(
+  `^(.+?)[ ,(]+(${QUANTITY_PATTERN} ?${UNIT_PATTERN}|[x×] ?\\d+)[ ,()]+(${DETAIL_PATTERN})(?: weight)?\\)?$`,
+  "i",
+);
+/** `2 steaks, 6 oz each` */
+const EACH = /(?<=[a-z.)]) (?:each|ea|apiece)\)?$/i;
 /** `3 pizza slices`. Cups and bars are absent, because they end the names of other foods. */
 const TRAILING_UNIT =
   /^(.+) ((?:slice|piece|strip|rasher|clove|stalk|stick|spear|fillet|scoop|can|bottle|link|square|serving|wedge|floret|packet|cube|shot)s?|patty|patties|leaf|leaves)$/i;
@@ -116,7 +126,10 @@ export function parseItem(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): [ItemReading, ...ItemReading[]] {
-  const itemText = text.replace(FILLER, "");
+  const itemText = text
+    .replace(FILLER, "")
+    .replace(EACH, "")
+    .replace(DETAIL_AFTER_AMOUNT, "$1 $3 $2");
   const literal = { name: itemText, amount: null };
   const leadingReadings = readLeadingAmount(itemText, decimalSeparator);
   const [leading] = leadingReadings;
@@ -124,7 +137,10 @@ export function parseItem(
   // In `1 chicken breast, 200 g` the measure is the more exact amount.
   const trailing = readTrailingAmount(leading?.name ?? itemText, decimalSeparator);
   if (trailing?.amount?.unit && (!leading || trailing.amount.unit.kind !== "portion")) {
-    return [trailing];
+    const count = EACH.test(text) ? (leading?.amount?.quantity ?? 1) : 1;
+    return [
+      { ...trailing, amount: { ...trailing.amount, quantity: count * trailing.amount.quantity } },
+    ];
   }
   if (!leading) return trailing ? [trailing, literal] : [literal];
 

@@ -31,3 +31,8 @@ export function parsePortion(unit: Unit): Portion {
     measure: typedUnit?.kind === "portion" ? null : typedUnit,
   };
 }
+
+/** Also finds a size that is not one of `SIZES`, such as `double` or `6 inch`. */
+export function hasSize(portion: Portion, size: string): boolean {
+  return SIZES.has(size) ? portion.size === size : portion.unit.label.includes(size);
+}

@@ -18,10 +18,14 @@ const GLYPH = "[¼-¾⅐-⅞]";
 const DIGIT_FRACTION = `(?:\\d[/⁄]\\d{1,2}(?!\\d)|${GLYPH})`;
 const DECIMAL = "(?:\\d+(?:[.,]\\d+)*|[.,]\\d+)";
 
+const RANGE_PATTERN = "\\d+(?:[-–]| to | or )\\d+";
+const RANGE = new RegExp(`^${RANGE_PATTERN}$`, "i");
+
 /** A regular expression source, with no capture group, for a typed or dictated number. */
 export const QUANTITY_PATTERN = `(?:${[
   `(?:\\d+|${BELOW_HUNDRED}) (?:and|&) (?:${FRACTION_WORDS}|${DIGIT_FRACTION})`,
-  `(?:\\d+ )?${DIGIT_FRACTION}`,
+  `(?:\\d+[ -])?${DIGIT_FRACTION}`,
+  `${RANGE_PATTERN}(?![\\d/⁄.,])`,
   `\\d+${GLYPH}`,
   `(?:(?:a|${NUMBER_WORD}) )?hundred\\b(?: (?:and )?${BELOW_HUNDRED})?`,
   `(?:(?:half a|a half|a|\\d+|${NUMBER_WORD}) )?(?:couple|pair|dozen)\\b`,
@@ -30,9 +34,16 @@ export const QUANTITY_PATTERN = `(?:${[
   `${DECIMAL}(?![\\d/⁄])`,
 ].join("|")})`;
 
-/** Parses text that matches `QUANTITY_PATTERN`. Returns null if its digits are not a number. */
+/**
+ * Parses text that matches `QUANTITY_PATTERN`. A range such as `1-2` gives its midpoint. Returns
+ * null if the digits are not a number.
+ */
 export function parseQuantity(text: string, decimalSeparator: DecimalSeparator): number | null {
-  if (!/[a-z&]/i.test(text)) return parseNumber(text, decimalSeparator);
+  if (RANGE.test(text)) {
+    const [low = 0, high = 0] = text.split(/\D+/).map(Number);
+    return low < high ? (low + high) / 2 : null;
+  }
+  if (!/[a-z&]/i.test(text)) return parseNumber(text.replace("-", " "), decimalSeparator);
 
   const parts = text.toLowerCase().split(/ (?:and|&) /);
   const values = parts.map((part) =>

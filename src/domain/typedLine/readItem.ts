@@ -18,6 +18,14 @@ export interface LineItem {
   quickAdd: QuickAdd | null;
 }
 
+/** `a can of chickpeas` is canned chickpeas. */
+// prettier-ignore
+const FORMS_BY_UNIT = new Map(Object.entries({
+  can: "canned", tin: "canned", pack: "instant", packet: "instant", package: "instant", sachet: "instant",
+}));
+/** What the user left out: `coffee, no sugar`. */
+const EXCLUSION = /^(.+?)(?:,? (?:with|and))?,? (?:no|without) (\D+)$/i;
+
 export const createUnmatchedItem = (text: string): LineItem => ({
   text,
   reading: { name: text, amount: null },
@@ -55,6 +63,31 @@ function isBetterName(hit: SearchHit, name: string, otherHit: SearchHit | undefi
   return hit.isExact || hasPhrase(hit, splitWords(name));
 }
 
+/** Whether `hit` is the food without `excludedText`, and not a food that has it. */
+function isExcludedFrom(hit: SearchHit | undefined, excludedText: string): boolean {
+  if (!hit?.isExact || !isDirect(hit)) return false;
+  const [word] = splitWords(excludedText);
+  const hasNegation = ["no", "without"].some((negation) => hasPhrase(hit, [negation, word]));
+  return hasNegation || hit.match.coversLabel;
+}
+
+/** The hits for the name, in the form that the unit implies, or without what the user left out. */
+async function findReadingHits(
+  { name, amount }: ItemReading,
+  findHits: (query: string) => Promise<SearchHit[]>,
+) {
+  const form = FORMS_BY_UNIT.get(amount?.unit?.name ?? "");
+  const formHits = form ? await findHits(`${form} ${name}`) : [];
+  const [formHit] = formHits;
+  if (formHit?.isExact && isDirect(formHit) && isCurated(formHit)) return formHits;
+
+  const hits = await findHits(name);
+  const [, plainName, excludedText = ""] = EXCLUSION.exec(name) ?? [];
+  if (!plainName || isExcludedFrom(hits[0], excludedText)) return hits;
+  const plainHits = await findHits(plainName);
+  return plainHits.length > 0 ? plainHits : hits;
+}
+
 /** Chooses among the readings of one item by what each one finds. */
 export async function readItem(
   text: string,
@@ -68,7 +101,8 @@ export async function readItem(
 
   async function searchReading(reading: ItemReading): Promise<LineItem> {
     const purpose = isInMeal || reading.amount ? "select" : "browse";
-    return { text, reading, hits: await context.findHits(reading.name, purpose), quickAdd: null };
+    const hits = await findReadingHits(reading, (query) => context.findHits(query, purpose));
+    return { text, reading, hits, quickAdd: null };
   }
 
   const [firstReading, ...otherReadings] = parseItem(text, context.decimalSeparator);

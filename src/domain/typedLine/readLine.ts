@@ -1,6 +1,8 @@
+import { FILLED_DISHES } from "@data/synonyms";
 import type { DecimalSeparator } from "../numbers";
 import type { SearchHit, SearchPurpose } from "../search/mergeHits";
 import { removeStopWords, splitWords } from "../search/words";
+import { normalizeLine } from "./normalizeLine";
 import { parseItem } from "./parseItem";
 import { parseQuickAdd } from "./parseQuickAdd";
 import {
@@ -29,9 +31,7 @@ const MIN_PRODUCT_WORD_COUNT = 4;
 const STARTS_WITH_SIZE = new RegExp(`^${SIZE_PATTERN}`, "i");
 const CONNECTOR_PATTERN = "(?:and|with|on|n) ";
 
-/** Dishes that are named after their fillings. */
-const FILLED_DISH =
-  / and \S+ (sandwich|sub|wrap|burrito|taco|quesadilla|omelet|pizza|smoothie)\w*$/i;
+const FILLED_DISH = new RegExp(` (?:and|&) \\S+ (${FILLED_DISHES.join("|")})\\w*$`, "i");
 
 const splitContentWords = (text: string) => removeStopWords(splitWords(text));
 
@@ -59,7 +59,8 @@ async function isOneFood(segments: Segment[], hit: SearchHit, context: LineConte
   if (brandMatch && coversLabel && variant.terms.length >= MIN_PRODUCT_WORD_COUNT) return true;
 
   const dish = FILLED_DISH.exec(joinSegments(segments))?.[1]?.toLowerCase();
-  if (dish && !isProduct(hit) && label.toLowerCase().includes(dish)) return true;
+  const isDishLabel = dish !== undefined && label.toLowerCase().includes(dish);
+  if (isDishLabel && !isProduct(hit)) return true;
 
   const parts = await Promise.all(segments.map(({ text }) => readItem(text, context, true)));
   const partWords = parts.map((part) => splitContentWords(part.reading.name));
@@ -68,6 +69,7 @@ async function isOneFood(segments: Segment[], hit: SearchHit, context: LineConte
     .every((words, index) =>
       hasPhrase(hit, [partWords[index]?.slice(-1)[0], words[0]], CONNECTOR_PATTERN),
     );
+  if (isDishLabel && isPhrase) return true;
   const partHits = parts.map((part) => part.hits[0]);
   if (partHits.every((partHit) => partHit?.id === hit.id)) return true;
   if (partHits.every((partHit) => partHit?.isExact && !isProduct(partHit))) {
@@ -109,11 +111,7 @@ function cacheSearches(context: LineContext): LineContext {
 /** Splits a typed or dictated line into items, and finds the foods for each. */
 export async function readLine(text: string, lineContext: LineContext): Promise<LineItem[]> {
   if (text.length > MAX_LINE_LENGTH) return [createUnmatchedItem(text.trim())];
-  const line = text
-    .trim()
-    .replace(/\s*\n\s*/g, "; ")
-    .replace(/\s+/g, " ")
-    .replace(/[.!?]+$/, "");
+  const line = normalizeLine(text, lineContext.decimalSeparator);
   const context = cacheSearches(lineContext);
   let segments = splitLine(line, context.decimalSeparator);
 

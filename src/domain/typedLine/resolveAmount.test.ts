@@ -12,7 +12,14 @@ const COOKIES = createFood({ "3 cookies": 34 });
 const ALMONDS = createFood({ "23 almonds": 27.6 });
 const BANANA = createFood({ "1 cup": 150, "1 medium": 118, "1 extra large": 152, "1 large": 136 });
 const BACON = createFood({ "2 slices": 23, "1 slice": 11.5 });
-const RAISINS = createFood({ "1 small box": 43 });
+const RAISINS = createFood({ "1 small box": 43 }, { name: "Raisins" });
+const PIZZA = createFood({ "1 slice": 107, "1 whole pizza": 853 });
+const PINEAPPLE = createFood({ "1 cup": 165, "1 slice": 84 }, { category: "fruit" });
+const FRIES = createFood({ "1 medium serving": 117, "1 fry": 5 });
+const SUGAR = createFood({ "1 tsp": 4.2, "1 cube": 2.3 });
+const CHOCOLATE = createFood({ "1 bar": 101 });
+const ESPRESSO = createFood({ "1 shot": 30, "1 double shot": 59 }, { baseUnit: "ml" });
+const WHISKEY = createFood({ "1 shot": 44 }, { baseUnit: "ml", category: "alcohol" });
 const EDAMAME = createFood({ "1 cup": 155 });
 const WHOLE_MILK = createFood({ "1 cup": 236.7 }, { id: "usda-ndb-01077", baseUnit: "ml" });
 
@@ -25,6 +32,16 @@ test.each([
   ["2 oreos", "2 cookies", COOKIES],
   ["1 almond", "1.2 g", ALMONDS],
   ["30 almonds", "30 almonds", ALMONDS],
+  ["100 almonds", "100 g", ALMONDS],
+  ["50 bananas", "50 g", BANANA],
+  ["50 bacon", "50 g", BACON],
+  ["8 pizza", "8 slices", PIZZA],
+  ["2 pizzas", "2 whole pizzas", PIZZA],
+  ["half a pizza", "½ whole pizza", PIZZA],
+  ["whole pizza", "1 whole pizza", PIZZA],
+  ["1 fries", "1 medium serving", FRIES],
+  ["2 sugars", "2 tsp", SUGAR],
+  ["double espresso", "1 double shot", ESPRESSO],
   ["2 edamame", "2 cups", EDAMAME],
   ["5 boxes of raisins", "5 small boxes", RAISINS],
   ["a banana", "1 medium", BANANA],
@@ -51,13 +68,25 @@ test.each([
   ["100 ml chicken", "ml", CHICKEN],
   ["100 g cola", "g", COLA],
   ["a handful of almonds", "handful", ALMONDS],
-  ["2 small eggs", "small", EGG],
+  ["3 raisins", "piece", RAISINS],
+  ["half a pineapple", "whole", PINEAPPLE],
+  ["a square of chocolate", "square", CHOCOLATE],
+  ["a piece of chocolate", "piece", CHOCOLATE],
+  ["a glass of whiskey", "glass", WHISKEY],
   ["5 oats", "piece", OATS],
   ["20 raisins", "piece", RAISINS],
   ["10 edamame", "piece", EDAMAME],
   ["50 g homemade bar", "g", WEIGHTLESS_BAR],
 ])("%s keeps the default amount and reports the missing %s", (text, missingUnit, food) => {
   expect(resolveText(text, food)).toMatchObject({ amount: getServingAmount(food), missingUnit });
+});
+
+test.each([
+  ["2 small eggs", "small", "2 large", EGG],
+  ["2 large slices of pizza", "large", "2 slices", PIZZA],
+])("%s keeps its count and reports the missing %s", (text, size, expectedAmount, food) => {
+  const { amount, missingUnit } = resolveText(text, food);
+  expect([formatAmount(amount), missingUnit]).toEqual([expectedAmount, size]);
 });
 
 test.each([

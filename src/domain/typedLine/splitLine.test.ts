@@ -12,6 +12,11 @@ test.each([
   ["rice, 200 g", ["rice, 200 g"]],
   ["450 kcal, 30 g protein", ["450 kcal, 30 g protein"]],
   ["300 kcal and 200 kcal", ["300 kcal", "200 kcal"]],
+  ["1 or 2 eggs", ["1 or 2 eggs"]],
+  ["coffee, no sugar, toast", ["coffee, no sugar", "toast"]],
+  ["chicken 200g, raw, rice", ["chicken 200g, raw", "rice"]],
+  ["2 steaks 200g cooked", ["2 steaks 200g cooked"]],
+  ["3 eggs, 50g each", ["3 eggs, 50g each"]],
   ["2 eggs and", ["2 eggs"]],
 ])("%s", (line, expectedTexts) => {
   expect(splitLine(line, ".").map(({ text }) => text)).toEqual(expectedTexts);

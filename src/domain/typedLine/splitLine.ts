@@ -1,5 +1,5 @@
 import type { DecimalSeparator } from "../numbers";
-import { parseItem } from "./parseItem";
+import { DETAIL_PATTERN, parseItem } from "./parseItem";
 import { extractNutrients, parseQuickAdd } from "./parseQuickAdd";
 import { QUANTITY_PATTERN } from "./quantity";
 import { UNIT_PATTERN } from "./units";
@@ -32,7 +32,13 @@ const TOKEN = new RegExp(`(${SEPARATOR})|${PROTECTED}`, "gi");
 const AMOUNT_START = new RegExp(`^(?:an? |${QUANTITY_PATTERN})`, "i");
 /** The end of an amount that has no name yet. */
 const FRAGMENT_END = new RegExp(
-  `(?:${QUANTITY_PATTERN}|\\b(?:and|of|an?)|^\\S+ ${UNIT_PATTERN})$`,
+  `(?:${QUANTITY_PATTERN}|\\b(?:and|of|or|to|an?)|^\\S+ ${UNIT_PATTERN})$`,
+  "i",
+);
+
+/** `cooked`, `no sugar` and `6 oz each` describe the item before them. */
+const ITEM_DETAIL = new RegExp(
+  `^(?:${DETAIL_PATTERN}|${QUANTITY_PATTERN} ?${UNIT_PATTERN} each)$`,
   "i",
 );
 
@@ -56,8 +62,9 @@ function splitAtSeparators(line: string): Segment[] {
 function isPairOfItems(head: string, tail: string, decimalSeparator: DecimalSeparator): boolean {
   const readAmount = (text: string) => {
     const [{ name, amount }] = parseItem(text, decimalSeparator);
-    return /\p{L}{2}/u.test(name) ? amount : null;
+    return /\p{L}{2}/u.test(name) && !ITEM_DETAIL.test(name) ? amount : null;
   };
+  if (ITEM_DETAIL.test(tail)) return false;
   const headAmount = readAmount(head);
   if (headAmount?.isAfterName) return headAmount.unit !== null && readAmount(tail) !== null;
   const startsWithAmount = AMOUNT_START.test(tail) && !FRAGMENT_END.test(head);
@@ -76,12 +83,13 @@ function splitAtAmounts(segment: Segment, decimalSeparator: DecimalSeparator): S
   return [segment];
 }
 
-/** Whether `segment` only adds an amount or nutrients to the text before it. */
+/** Whether `segment` only adds a detail, an amount or nutrients to the text before it. */
 function isContinuation(
   previous: string,
   { text, separator }: Segment,
   decimalSeparator: DecimalSeparator,
 ) {
+  if (ITEM_DETAIL.test(text)) return true;
   const [previousReading] = parseItem(previous, decimalSeparator);
   const nutrients = extractNutrients(text, decimalSeparator);
   if (nutrients?.name === "") {

@@ -74,7 +74,8 @@ export const UNITS = new Map([
 export const SIZES = new Map(Object.entries({
   "extra large": "extra large", "extra-large": "extra large", xl: "extra large", jumbo: "jumbo",
   large: "large", lg: "large", big: "large", medium: "medium", med: "medium", small: "small",
-  sm: "small", little: "small", thick: "thick", thin: "thin",
+  sm: "small", little: "small", thick: "thick", thin: "thin", tall: "small", grande: "medium",
+  venti: "large",
 }));
 
 function createAlternation(spellings: Iterable<string>): string {
