@@ -10,10 +10,11 @@ export function Navigation() {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <NavigationContainer theme={theme}>
-      <SheetHost>
-        <RootNavigator />
-      </SheetHost>
-      <ToastHost />
+      <ToastHost>
+        <SheetHost>
+          <RootNavigator />
+        </SheetHost>
+      </ToastHost>
     </NavigationContainer>
   );
 }

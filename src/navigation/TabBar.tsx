@@ -1,4 +1,8 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
+import { use } from "react";
 import { Platform, View } from "react-native";
 import { Touchable } from "@/components/buttons/Touchable";
 import { Icon, type IconName } from "@/components/media/Icon";
@@ -17,8 +21,13 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? "primary" : "secondaryText";

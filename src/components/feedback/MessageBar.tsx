@@ -18,7 +18,7 @@ export function MessageBar({ icon, message, onUndo }: MessageBarProps) {
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, onUndo && styles.barWithAction]}>
       <Icon name={icon} size={18} color="onInverse" />
       <AppText
         variant="label"
@@ -41,10 +41,10 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.control,
     backgroundColor: colors.inverse,
   },
+  barWithAction: { paddingRight: SPACING.sm },
   message: { flex: 1, marginVertical: SPACING.md },
 }));

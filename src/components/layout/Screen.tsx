@@ -1,4 +1,6 @@
-import { useState, type ReactNode } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { NavigationContext } from "@react-navigation/native";
+import { use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import {
   KeyboardAvoidingView,
@@ -8,6 +10,8 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { FLOATING_SHADOW, RADII, SPACING } from "@/theme/tokens";
+import { ToastAnchor } from "../feedback/ToastAnchor";
+import { TOAST_CLEARANCE } from "../feedback/toastLayout";
 
 interface ScreenProps {
   header?: ReactNode;
@@ -15,6 +19,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Draws the footer as a raised panel. */
   isFooterRaised?: boolean;
+  /** Lays the footer over the end of a child that scrolls by itself. */
+  isFooterFloating?: boolean;
   /** For a child that scrolls by itself and sets its own margins, such as a FlashList. */
   hasOwnScroll?: boolean;
   /** For a screen above the tab bar, which already covers the bottom inset. */
@@ -27,6 +33,7 @@ export function Screen({
   header,
   footer,
   isFooterRaised,
+  isFooterFloating,
   hasOwnScroll,
   isTab,
   children,
@@ -35,17 +42,32 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+
+  // The recovery screen renders outside the navigator, where there are no toasts.
+  const toastAnchor = use(NavigationContext) && (
+    <ToastAnchor
+      baseHeight={tabBarHeight ?? insets.bottom}
+      footerHeight={footer ? footerHeight : 0}
+    />
+  );
 
   const footerView = footer ? (
     <View
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       style={[
         styles.footer,
         isFooterRaised && styles.raisedFooter,
-        { paddingBottom: bottomInset + SPACING.md },
+        isFooterFloating && styles.floatingFooter,
+        { paddingBottom: bottomInset },
       ]}
     >
-      {footer}
+      <View
+        testID="footer"
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footerContent, isFooterRaised && styles.raisedFooterContent]}
+      >
+        {footer}
+      </View>
     </View>
   ) : null;
 
@@ -60,6 +82,7 @@ export function Screen({
         {header}
         <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>{children}</View>
         {footerView}
+        {toastAnchor}
       </KeyboardAvoidingView>
     );
   }
@@ -69,7 +92,7 @@ export function Screen({
       {header}
       <KeyboardAwareScrollView
         tabIndex={0}
-        bottomOffset={footerHeight + SPACING.xl}
+        bottomOffset={footerHeight + TOAST_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.body}
         contentContainerStyle={[
@@ -80,6 +103,7 @@ export function Screen({
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+      {toastAnchor}
     </View>
   );
 }
@@ -88,14 +112,24 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  footer: {
+  footer: { backgroundColor: colors.background },
+  footerContent: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
-    backgroundColor: colors.background,
+    paddingBottom: SPACING.md,
+    pointerEvents: "box-none",
+  },
+  raisedFooterContent: { paddingTop: SPACING.lg },
+  floatingFooter: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: "transparent",
+    pointerEvents: "box-none",
   },
   raisedFooter: {
-    paddingTop: SPACING.lg,
     backgroundColor: colors.card,
     // Separates the footer from a card behind it in the dark theme, where no shadow shows.
     borderTopWidth: 1,

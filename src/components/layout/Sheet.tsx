@@ -12,6 +12,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { IconButton } from "../buttons/IconButton";
+import { useToastAboveSheet } from "../feedback/toastLayout";
 import { AppText } from "../typography/AppText";
 import { Row } from "./Row";
 import { useBackdropRegistration } from "./SheetHost";
@@ -47,6 +48,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
+  const maxHeight = useToastAboveSheet();
   useAnnouncement(title);
 
   useEffect(() => {
@@ -79,6 +81,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.sm}
+      // The library does not lay an open sheet out again for a new `topInset`.
+      maxDynamicContentSize={maxHeight}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

@@ -111,7 +111,7 @@ export function ScannerScreen({ navigation, route }: RootScreenProps<"Scanner">)
       <CameraPanel
         isActive={isFocused}
         isExpanded={scanned.entries.length === 0}
-        hint={reader.isLookingUp ? "Looking it up…" : undefined}
+        hint={reader.isLookingUp ? "Looking it up…" : scanned.hint}
         onRead={reader.handleRead}
         fallbackAction={<TextButton label="Search by name" onPress={openSearch} />}
       />

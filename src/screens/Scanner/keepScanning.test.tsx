@@ -2,7 +2,7 @@ import { listEntries } from "@test/helpers/logFood";
 import { screen } from "@testing-library/react-native";
 import { createTestCatalog } from "@test/helpers/createTestCatalog";
 import { COLA, createTestFood } from "@test/helpers/foods";
-import { fillFields, press, typeInto } from "@test/helpers/renderApp";
+import { advanceTime, fillFields, press, typeInto } from "@test/helpers/renderApp";
 import {
   exceedLatchTimeout,
   openScanner,
@@ -42,6 +42,17 @@ test("a product that is read again after a pause is not logged twice", async () 
   await scanBarcode(COLA.gtin);
 
   expect(await listEntries(store)).toHaveLength(2);
+});
+
+test("a product that is read again shows a hint for three seconds", async () => {
+  const { services } = await scanTwoProducts();
+
+  exceedLatchTimeout(services);
+  await scanBarcode(COLA.gtin);
+  expect(screen.getByText(/^Already added/)).toBeOnTheScreen();
+
+  await advanceTime(3000);
+  expect(screen.queryByText(/^Already added/)).toBeNull();
 });
 
 test("an undone product that is still in view is not logged again", async () => {

@@ -1,16 +1,25 @@
-import { useState } from "react";
-import { showToast } from "@/components/feedback/toasts";
+import { useEffect, useState } from "react";
 import type { Amount, FoodAmount } from "@/domain/amount";
 import { changeEntryAmount, createFoodDraft, type Entry } from "@/domain/entry";
 import type { Food } from "@/domain/food";
 import type { MealSlot } from "@/domain/meals";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDeleteEntries, useLogEntries, useSaveEntries } from "@/queries/entries";
+
+const HINT_DURATION_MS = 3000;
 
 export type ScannedEntry = Entry & { food?: Food };
 
 /** The entries that "Keep scanning" has logged, newest first. */
 export function useScannedEntries(slot: MealSlot) {
   const [entries, setEntries] = useState<ScannedEntry[]>([]);
+  const [hint, setHint] = useState<string>();
+  useAnnouncement(hint);
+  useEffect(() => {
+    if (!hint) return;
+    const timeout = setTimeout(() => setHint(undefined), HINT_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [hint]);
 
   const logEntries = useLogEntries({
     onSuccess: (logged, { drafts }) =>
@@ -35,14 +44,17 @@ export function useScannedEntries(slot: MealSlot) {
   return {
     entries,
 
+    /** For the viewfinder: a toast would cover the list that the text refers to. */
+    hint,
+
     /** Logs a product once for each meal: a barcode that blurs and is read again is no second item. */
     addProduct(match: FoodAmount) {
       const isAdded = entries.some(
         ({ foodId, date, meal }) =>
           foodId === match.food.id && date === slot.date && meal === slot.meal,
       );
-      if (isAdded) showToast("Already added. Tap it to change the amount.");
-      else logEntries.run({ ...slot, drafts: [createFoodDraft(match)] });
+      setHint(isAdded ? "Already added. Tap it to adjust." : undefined);
+      if (!isAdded) logEntries.run({ ...slot, drafts: [createFoodDraft(match)] });
     },
 
     changeAmount: (entry: Entry, amount: Amount) =>

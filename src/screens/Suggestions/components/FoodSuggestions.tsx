@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/buttons/Chip";
+import { TOAST_CLEARANCE } from "@/components/feedback/toastLayout";
 import { FoodRow } from "@/components/food/FoodRow";
 import { Divider } from "@/components/layout/Divider";
 import { SectionTitle } from "@/components/typography/SectionTitle";
@@ -26,7 +27,7 @@ export function FoodSuggestions({ suggestions, status, slot }: FoodSuggestionsPr
   const navigation = useNavigation();
   const logSuggestion = useSuggestionLogging();
   return (
-    <View>
+    <View style={styles.list}>
       <SectionTitle>{TITLES[status]}</SectionTitle>
       {suggestions.map(({ food, amount, reason }, index) => (
         // Logging replaces the list. Keyed by index, a Log button still ignores the second tap.
@@ -54,3 +55,6 @@ export function FoodSuggestions({ suggestions, status, slot }: FoodSuggestionsPr
     </View>
   );
 }
+
+// The margin lets the last Log button scroll clear of the Undo toast.
+const styles = StyleSheet.create({ list: { marginBottom: TOAST_CLEARANCE } });
