@@ -111,3 +111,10 @@ defineScreenshot("saved-meal-editor", { demo: "1" }, async (page) => {
   await pressButton(page, "Edit");
   await page.getByText("Whole meal").waitFor();
 });
+
+defineScreenshot("foods-tab-undo", { demo: "1" }, async (page) => {
+  await openFoodsTab(page, "Foods");
+  await pressButton(page, "Options for Seeded sourdough");
+  await pressButton(page, /^Delete,/);
+  await page.getByRole("button", { name: "Undo" }).waitFor();
+});

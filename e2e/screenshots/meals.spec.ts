@@ -118,6 +118,5 @@ defineScreenshot("streak-milestone", { demo: "empty" }, async (page) => {
     await openFirstTemplate(page);
     await pressButton(page, /^Log \d/);
   }
-  // The banner lasts four seconds, so only the first variants show it.
   await page.getByText("3 days in a row").waitFor();
 });

@@ -54,6 +54,13 @@ defineProgress("weight-edit", DEMO, async (page) => {
   await page.getByRole("dialog").waitFor();
 });
 
+defineProgress("weight-history-error", DEMO, async (page) => {
+  await page.getByText("Trend weight").waitFor();
+  await setPreviewOptions(page, { reads: "fail" });
+  await pressFirstButton(page, /^All weights/);
+  await page.getByRole("button", { name: "Try again" }).waitFor();
+});
+
 defineProgress("expenditure", DEMO, (page) => pressFirstButton(page, /^You burn about/));
 
 defineProgress("expenditure-learning", { demo: "empty" }, (page) =>

@@ -70,3 +70,11 @@ defineScannerScreenshot("scanner-amount", {}, async (page) => {
   await pressButton(page, /^Cheerios.*kcal/);
   await page.getByRole("dialog").waitFor();
 });
+
+defineScannerScreenshot("scanner-already-added", {}, async (page) => {
+  await scanTwoProducts(page);
+  await pressButton(page, "Type barcode");
+  await fillFields(page, { "Barcode digits": "016000275287" });
+  await pressButton(page, "Look up");
+  await page.getByText("Already added").waitFor();
+});

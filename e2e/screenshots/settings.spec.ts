@@ -101,3 +101,9 @@ defineScreenshot("settings-about-photos", { demo: "empty" }, async (page) => {
   await openSetting(page, "About Gramleaf");
   await page.getByText("Photographs").evaluate((heading) => heading.scrollIntoView());
 });
+
+defineScreenshot("settings-goals-recalculated", { demo: "1" }, async (page) => {
+  await openSetting(page, "Daily goals");
+  await pressButton(page, /^Recalculate/);
+  await page.getByText("Save to use these goals").waitFor();
+});

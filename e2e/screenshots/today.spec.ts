@@ -79,6 +79,11 @@ defineScreenshot("day-detail-empty", { demo: "empty" }, async (page) => {
   await page.getByText(/^Log a food to see/).waitFor();
 });
 
+defineScreenshot("day-detail-over", { demo: "over" }, async (page) => {
+  await pressFirstButton(page, /Show day details/);
+  await page.getByText("Protein by meal").waitFor();
+});
+
 defineScreenshot("entry-edit", DEMO, async (page) => {
   await pressFirstButton(page, /kcal, .* protein$/);
   await page.getByText("Edit entry").waitFor();
@@ -108,6 +113,16 @@ async function openFood(page, query, name) {
 }
 
 defineScreenshot("food-detail", DEMO, (page) => openFood(page, "oats", /^Oats, dry/));
+
+defineScreenshot("food-detail-meal-sheet", { ...DEMO, textScale: "2" }, async (page) => {
+  await openFood(page, "oats", /^Oats, dry/);
+  await page.getByLabel("Quantity", { exact: true }).fill("1250");
+  await page
+    .getByRole("button", { name: /change meal or day$/ })
+    .last()
+    .click();
+  await waitForSheet(page, "Meal and day");
+});
 
 defineScreenshot("food-detail-invalid", DEMO, async (page) => {
   await openFood(page, "cheerios", /^Cheerios/);

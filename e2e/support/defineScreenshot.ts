@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, type ViewportSize } from "@playwright/test";
 import type { PreviewOptions } from "../../dev/previewOptions";
+import { listSmallTargets } from "./listSmallTargets";
 import { PHONE_SIZES } from "./phoneSizes";
 import { openPreview, setPreviewOptions } from "./preview";
 import { test } from "./test";
@@ -9,12 +10,13 @@ const OUTPUT_DIRECTORY = "screenshots";
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 const IDLE_DURATION_MS = 250;
 const IDLE_TIMEOUT_MS = 4000;
+const MIN_TOAST_DURATION_MS = 3000;
 
 const VARIANTS = [
   { name: "390-light", size: PHONE_SIZES.regular, colorScheme: "light", runsAxe: true },
   { name: "390-dark", size: PHONE_SIZES.regular, colorScheme: "dark", runsAxe: true },
   { name: "320-dark", size: PHONE_SIZES.small, colorScheme: "dark" },
-  { name: "320-light", size: PHONE_SIZES.small, colorScheme: "light" },
+  { name: "320-light", size: PHONE_SIZES.small, colorScheme: "light", measuresTargets: true },
   { name: "390-large-text", size: PHONE_SIZES.regular, colorScheme: "light", textScale: "2" },
 ];
 
@@ -46,6 +48,27 @@ function waitUntilIdle(page: Page) {
   );
 }
 
+/** A new size also changes the safe area, which an open sheet reads only at the next resize. */
+async function resizeViewport(page: Page, size: ViewportSize) {
+  if (page.viewportSize()?.height === size.height) return;
+  await page.setViewportSize({ ...size, height: size.height + 1 });
+  await waitUntilIdle(page);
+  await page.setViewportSize(size);
+}
+
+/** After the event `disablelongtimers`, no toast expires, so that every variant shows it. */
+function installLongTimerSwitch(minDelayMs: number) {
+  const { setTimeout } = window;
+  let isDisabled = false;
+  window.addEventListener("disablelongtimers", () => (isDisabled = true));
+  Object.assign(window, {
+    setTimeout: (callback: (...args: unknown[]) => void, delayMs = 0, ...args: unknown[]) =>
+      setTimeout(() => {
+        if (!isDisabled || delayMs < minDelayMs) callback(...args);
+      }, delayMs),
+  });
+}
+
 async function listAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ["violations"] })
@@ -60,7 +83,8 @@ async function listAxeViolations(page: Page) {
 
 /**
  * Defines a test that opens the preview with `options`, runs `performSteps` once, then writes
- * `screenshots/<name>.<variant>.png` for each variant. It fails if axe finds a violation.
+ * `screenshots/<name>.<variant>.png` for each variant. It fails on an axe violation
+ * or a target under 44 pt.
  */
 export function defineScreenshot(
   name: string,
@@ -68,16 +92,21 @@ export function defineScreenshot(
   performSteps?: (page: Page) => Promise<unknown>,
 ) {
   test(name, async ({ page }) => {
+    await page.addInitScript(installLongTimerSwitch, MIN_TOAST_DURATION_MS);
     await openPreview(page, options);
     await performSteps?.(page);
+    await page.evaluate(() => window.dispatchEvent(new Event("disablelongtimers")));
     for (const variant of listSelectedVariants()) {
-      await page.setViewportSize(variant.size);
+      await resizeViewport(page, variant.size);
       await page.emulateMedia({ colorScheme: variant.colorScheme });
       if (variant.textScale) await setPreviewOptions(page, { textScale: variant.textScale });
       await waitUntilIdle(page);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant.name}.png` });
       if (variant.runsAxe) {
         expect.soft(await listAxeViolations(page), `axe on ${variant.name}`).toEqual([]);
+      }
+      if (variant.measuresTargets) {
+        expect.soft(await listSmallTargets(page), `targets on ${variant.name}`).toEqual([]);
       }
     }
   });
