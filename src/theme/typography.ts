@@ -18,5 +18,8 @@ export const TEXT_VARIANTS = {
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The largest font scale of text in a shape that cannot grow, such as a ring or the tab bar. */
+/** The largest font scale of any text. */
+export const MAX_FONT_SCALE = 2;
+
+/** The largest font scale in a navigation bar or the tab bar. Above it, columns stack. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -1,16 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AnimatedCircularProgress } from "react-native-circular-progress";
 import { useReducedMotion } from "react-native-reanimated";
 import { formatNumber } from "@/domain/format";
 import { calculateProgress, isOverGoal } from "@/domain/goals";
 import { useTheme } from "@/theme/ThemeContext";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
+import { useIsScreenNarrow } from "../layout/useIsScreenNarrow";
 import { AppText } from "../typography/AppText";
 import { Strong } from "../typography/Strong";
+import { useFontScale } from "../typography/useFontScale";
 
 const RING_SIZES = { regular: 132, narrow: 112 };
-const NARROW_SCREEN_WIDTH = 360;
+/** The ring has room to spare around its text, so it grows by this share of the text's growth. */
+const RING_GROWTH_RATIO = 0.75;
 
 export function describeKcalProgress(eaten: number, goal: number): string {
   if (goal === 0) return `${formatNumber(eaten)} kcal eaten`;
@@ -28,14 +30,15 @@ function getCenterTexts(eaten: number, goal: number): [figure: string, caption: 
 export function CalorieRing({ eaten, goal }: { eaten: number; goal: number }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsScreenNarrow();
+  const ringScale = 1 + RING_GROWTH_RATIO * (useFontScale() - 1);
   const isOver = isOverGoal(eaten, goal);
   const [figure, caption] = getCenterTexts(eaten, goal);
   return (
     <View style={styles.container}>
       <View>
         <AnimatedCircularProgress
-          size={isNarrow ? RING_SIZES.narrow : RING_SIZES.regular}
+          size={Math.round(ringScale * (isNarrow ? RING_SIZES.narrow : RING_SIZES.regular))}
           width={isNarrow ? 10 : 12}
           rotation={0}
           lineCap="round"
@@ -45,18 +48,10 @@ export function CalorieRing({ eaten, goal }: { eaten: number; goal: number }) {
           backgroundColor={colors.fill}
         />
         <View style={[StyleSheet.absoluteFill, styles.center]}>
-          <AppText
-            variant={isNarrow ? "figure" : "title"}
-            color={isOver ? "warning" : "text"}
-            maxFontSizeMultiplier={1.1}
-          >
+          <AppText variant={isNarrow ? "figure" : "title"} color={isOver ? "warning" : "text"}>
             {figure}
           </AppText>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <AppText variant="caption" color="secondaryText">
             {caption}
           </AppText>
         </View>

@@ -5,11 +5,12 @@ import { formatNumber } from "@/domain/format";
 import { useTheme } from "@/theme/ThemeContext";
 import { SPACING } from "@/theme/tokens";
 import { AppText } from "../typography/AppText";
+import { useFontScale } from "../typography/useFontScale";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 const Y_AXIS_WIDTH = 40;
 /** Keeps dots at the edges inside the picture. */
 const INSET = 8;
-const LABEL_FONT_SCALE = 1.2;
 
 export interface ChartScale {
   /** `fraction` runs from 0 at the left to 1 at the right. */
@@ -21,6 +22,7 @@ export interface ChartScale {
 interface ChartFrameProps {
   /** The spoken summary of the data. */
   label: string;
+  /** At the default text size. */
   height: number;
   /** Ascending. */
   yTicks: number[];
@@ -34,13 +36,18 @@ interface ChartFrameProps {
 /** The grid, axis labels and touch handling around an SVG plot. */
 export function ChartFrame({
   label,
-  height,
+  height: baseHeight,
   yTicks,
   xLabels,
   onTouch,
   renderPlot,
 }: ChartFrameProps) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
+  // Half of the text's growth keeps the axis labels apart.
+  const height = (baseHeight * (1 + fontScale)) / 2;
+  const axisMargin = { marginRight: Y_AXIS_WIDTH * fontScale };
+  const shownXLabels = useIsTextLarge() ? [xLabels[0], xLabels.at(-1)] : xLabels;
   const [width, setWidth] = useState(0);
   const [min = 0, max = 1] = [yTicks[0], yTicks.at(-1)];
   const plotWidth = Math.max(1, width - 2 * INSET);
@@ -56,7 +63,7 @@ export function ChartFrame({
         onStartShouldSetResponder={() => true}
         onResponderGrant={reportTouch}
         onResponderMove={reportTouch}
-        style={[styles.plot, { height }]}
+        style={[styles.plot, axisMargin, { height }]}
       >
         <Svg width={width} height={height}>
           {yTicks.map((tick) => (
@@ -78,21 +85,14 @@ export function ChartFrame({
           variant="micro"
           weight="medium"
           color="secondaryText"
-          maxFontSizeMultiplier={LABEL_FONT_SCALE}
-          style={[styles.yLabel, { top: toY(tick) - 8 }]}
+          style={[styles.yLabel, { top: toY(tick) - INSET * fontScale }]}
         >
           {formatNumber(tick, 1)}
         </AppText>
       ))}
-      <View style={styles.xLabels}>
-        {xLabels.map((text, index) => (
-          <AppText
-            key={index}
-            variant="micro"
-            weight="medium"
-            color="secondaryText"
-            maxFontSizeMultiplier={LABEL_FONT_SCALE}
-          >
+      <View style={[styles.xLabels, axisMargin]}>
+        {shownXLabels.map((text, index) => (
+          <AppText key={index} variant="micro" weight="medium" color="secondaryText">
             {text}
           </AppText>
         ))}
@@ -103,12 +103,11 @@ export function ChartFrame({
 
 const styles = StyleSheet.create({
   // With box-only, `locationX` is relative to this view and never to a shape in it.
-  plot: { marginRight: Y_AXIS_WIDTH, pointerEvents: "box-only" },
+  plot: { pointerEvents: "box-only" },
   yLabel: { position: "absolute", right: 0 },
   xLabels: {
     flexDirection: "row",
     justifyContent: "space-between",
     marginTop: SPACING.xs,
-    marginRight: Y_AXIS_WIDTH,
   },
 });

@@ -15,13 +15,13 @@ import { useToday } from "@/hooks/useToday";
 import { useDayTotals } from "@/queries/entries";
 import { useGoalHistory } from "@/queries/goals";
 import { useTheme } from "@/theme/ThemeContext";
-import { RADII, SPACING } from "@/theme/tokens";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/theme/tokens";
 import { TONES } from "@/theme/tones";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { IconButton } from "../buttons/IconButton";
 import { Touchable } from "../buttons/Touchable";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 const DAY_STATUSES = {
   logged: { label: "Logged", tone: TONES.primary },
@@ -123,6 +123,7 @@ interface DayCellProps {
 
 function DayCell({ day, status, isSelected, isFuture, onPress }: DayCellProps) {
   const { colors } = useTheme();
+  const size = useIsTextLarge() ? MIN_TOUCH_SIZE : 40;
   const label = [formatDay(day, "EEEE, MMMM d"), status?.label, isSelected && "selected"]
     .filter(Boolean)
     .join(", ");
@@ -135,9 +136,8 @@ function DayCell({ day, status, isSelected, isFuture, onPress }: DayCellProps) {
     >
       <View
         style={[
-          styles.centered,
           styles.outline,
-          { borderColor: isSelected ? colors.text : "transparent" },
+          { width: size, height: size, borderColor: isSelected ? colors.text : "transparent" },
         ]}
       >
         <View
@@ -147,12 +147,7 @@ function DayCell({ day, status, isSelected, isFuture, onPress }: DayCellProps) {
             status && { backgroundColor: colors[status.tone.background] },
           ]}
         >
-          <AppText
-            variant="caption"
-            weight="bold"
-            color={status?.tone.foreground}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <AppText variant="caption" weight="bold" color={status?.tone.foreground}>
             {formatDay(day, "d")}
           </AppText>
         </View>
@@ -164,10 +159,10 @@ function DayCell({ day, status, isSelected, isFuture, onPress }: DayCellProps) {
 const styles = StyleSheet.create({
   calendar: { gap: SPACING.xs, marginHorizontal: -SPACING.md },
   grid: { flexDirection: "row", flexWrap: "wrap" },
-  cell: { width: "14.28%", minWidth: 0 },
+  cell: { width: "14.28%" },
   centered: { alignItems: "center", justifyContent: "center" },
-  outline: { width: 40, height: 40, borderRadius: RADII.pill, borderWidth: 1.5 },
-  disc: { width: 34, height: 34, borderRadius: RADII.pill },
+  outline: { padding: 1.5, borderRadius: RADII.pill, borderWidth: 1.5 },
+  disc: { flex: 1, borderRadius: RADII.pill },
   legend: { justifyContent: "center", marginTop: SPACING.xs },
   swatch: { width: 12, height: 12, borderRadius: RADII.pill },
 });

@@ -13,6 +13,7 @@ import { FieldFrame } from "../forms/FieldFrame";
 import { PlainInput } from "../forms/PlainInput";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 interface AmountEditorProps {
   input: AmountInput;
@@ -31,6 +32,7 @@ function formatUnitSuffix(unit: Unit): string {
 /** The quantity field with its steppers, and the unit chips. */
 export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditorProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const selectedUnit = units.find((unit) => isSameUnit(unit, input.unit)) ?? input.unit;
   const allUnits = units.includes(selectedUnit) ? units : [selectedUnit, ...units];
   const options = allUnits.map((unit) => ({
@@ -60,9 +62,9 @@ export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditor
             onChangeText={input.setText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.quantity}
+            style={[styles.quantity, isTextLarge && styles.scaledQuantity]}
           />
+          {/* With large text, the selected chip repeats the unit at full size. */}
           <AppText
             color="secondaryText"
             numberOfLines={1}
@@ -81,7 +83,7 @@ export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditor
         />
       </Row>
       <FieldError message={input.error} />
-      {options.length > 1 && (
+      {(options.length > 1 || isTextLarge) && (
         <ChipGroup
           label="Unit"
           options={options}
@@ -96,5 +98,7 @@ export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditor
 const styles = StyleSheet.create({
   frame: { flex: 1, gap: SPACING.sm, paddingLeft: SPACING.xs },
   quantity: { flex: 5, fontSize: 26, fontFamily: FONT_FAMILIES.extraBold, textAlign: "right" },
+  // Five characters still fit at the largest font scale.
+  scaledQuantity: { fontSize: 20 },
   unit: { flex: 4 },
 });

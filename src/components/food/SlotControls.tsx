@@ -1,14 +1,13 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { StyleSheet } from "react-native";
 import type { MealSlot } from "@/domain/meals";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { Button } from "../buttons/Button";
 import { DateButton } from "../forms/DateButton";
 import { Row } from "../layout/Row";
+import { useIsLineShort } from "../typography/useIsLineShort";
 import { MealPicker } from "./MealPicker";
 
-interface SlotControlsProps {
+export interface SlotControlsProps {
   slot: MealSlot;
   onChange: (slot: MealSlot) => void;
   submitLabel: string;
@@ -24,16 +23,10 @@ export function SlotControls({
   isSubmitDisabled,
   onSubmit,
 }: SlotControlsProps) {
-  const { fontScale } = useWindowDimensions();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  // With large text, the keyboard would push the quantity field off the top of a small screen.
-  const showsMealPicker = !isKeyboardVisible || fontScale <= COMPACT_FONT_SCALE;
   return (
     <>
-      {showsMealPicker && (
-        <MealPicker meal={slot.meal} onChange={(meal) => onChange({ ...slot, meal })} />
-      )}
-      <Row wraps style={styles.actions}>
+      <MealPicker meal={slot.meal} onChange={(meal) => onChange({ ...slot, meal })} />
+      <Row wraps style={[styles.actions, useIsLineShort() && styles.stacked]}>
         <DateButton date={slot.date} onChange={(date) => onChange({ ...slot, date })} />
         <Button
           label={submitLabel}
@@ -48,5 +41,6 @@ export function SlotControls({
 
 const styles = StyleSheet.create({
   actions: { rowGap: SPACING.sm, marginTop: SPACING.xs },
+  stacked: { flexDirection: "column", flexWrap: "nowrap", alignItems: "stretch" },
   submit: { flexGrow: 1 },
 });

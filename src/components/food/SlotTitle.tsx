@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { formatSlot, type MealSlot } from "@/domain/meals";
 import { useToday } from "@/hooks/useToday";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../media/Icon";
 import { AppText } from "../typography/AppText";
@@ -31,7 +30,7 @@ export function SlotTitle({ slot, onChange }: SlotTitleProps) {
         onPress={() => setIsOpen(true)}
         style={styles.title}
       >
-        <AppText variant="section" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <AppText variant="section" numberOfLines={1}>
           {title}
         </AppText>
         <Icon name="chevron-down" size={20} color="secondaryText" />

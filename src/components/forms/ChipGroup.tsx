@@ -2,10 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { SPACING } from "@/theme/tokens";
 import { Chip } from "../buttons/Chip";
-import type { SingleChoiceProps } from "./options";
+import { getRadioProps, type SingleChoiceProps } from "./options";
 
 /** A row of chips that scrolls to the edges of a parent with the standard margin. */
-export function ChipGroup<Value>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
+export function ChipGroup<Value>(props: SingleChoiceProps<Value>) {
+  const { label, options, value } = props;
   return (
     <ScrollView
       horizontal
@@ -17,11 +18,8 @@ export function ChipGroup<Value>({ label, options, value, onChange }: SingleChoi
         {options.map((option) => (
           <Chip
             key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={option.value === value}
+            {...getRadioProps(option, props)}
             tone={option.value === value ? "inverse" : "neutral"}
-            onPress={() => onChange(option.value)}
           />
         ))}
       </View>

@@ -5,7 +5,7 @@ import { Touchable } from "../buttons/Touchable";
 import { Icon, type IconName } from "../media/Icon";
 import { IconTile } from "../media/IconTile";
 import { AppText } from "../typography/AppText";
-import type { Option, SingleChoiceProps } from "./options";
+import { getRadioProps, type Option, type SingleChoiceProps } from "./options";
 
 export interface CardOption<Value> extends Option<Value> {
   description: string;
@@ -17,7 +17,8 @@ interface ChoiceCardsProps<Value> extends SingleChoiceProps<Value> {
   options: readonly CardOption<Value>[];
 }
 
-export function ChoiceCards<Value>({ label, options, value, onChange }: ChoiceCardsProps<Value>) {
+export function ChoiceCards<Value>(props: ChoiceCardsProps<Value>) {
+  const { label, options, value } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   // Large text widens a half card past 50%, which gives it a row of its own.
@@ -29,11 +30,8 @@ export function ChoiceCards<Value>({ label, options, value, onChange }: ChoiceCa
         return (
           <Touchable
             key={option.label}
-            role="radio"
-            label={option.label}
+            {...getRadioProps(option, props)}
             accessibilityHint={option.description}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
             style={[styles.card, icon ? styles.wide : halfStyle, isSelected && styles.selected]}
           >
             {icon && <IconTile icon={icon} tone={isSelected ? "solid" : "primary"} size={48} />}

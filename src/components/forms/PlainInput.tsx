@@ -9,7 +9,7 @@ import {
 } from "react-native";
 import { useTheme } from "@/theme/ThemeContext";
 import { MIN_TOUCH_SIZE } from "@/theme/tokens";
-import { FONT_FAMILIES } from "@/theme/typography";
+import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/theme/typography";
 import { SheetContext } from "../layout/Sheet";
 
 const NUMERIC_INPUT_MODES = { decimal: "decimal", integer: "numeric" } as const;
@@ -39,7 +39,7 @@ export function PlainInput({ numeric, style, onFocus, ...props }: PlainInputProp
       inputMode={numeric && NUMERIC_INPUT_MODES[numeric]}
       selectTextOnFocus={numeric !== undefined}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
       {...props}

@@ -3,17 +3,13 @@ import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { Touchable } from "../buttons/Touchable";
 import { AppText } from "../typography/AppText";
-import type { SingleChoiceProps } from "./options";
+import { useIsLineShort } from "../typography/useIsLineShort";
+import { getRadioProps, type SingleChoiceProps } from "./options";
 
-/** The largest scale at which the four meals fit on one line of a regular phone. */
-const MAX_LABEL_SCALE = 1.5;
-
-export function SegmentedControl<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: SingleChoiceProps<Value>) {
+export function SegmentedControl<Value>(props: SingleChoiceProps<Value>) {
+  const { label, options, value } = props;
+  // Four large labels do not fit on one line, and would wrap as three and one.
+  const hasTwoColumns = useIsLineShort() && options.length > 3;
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -22,11 +18,8 @@ export function SegmentedControl<Value>({
         return (
           <Touchable
             key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
+            {...getRadioProps(option, props)}
+            style={[styles.target, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -34,7 +27,6 @@ export function SegmentedControl<Value>({
                 weight="semibold"
                 color={isSelected ? "text" : "secondaryText"}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {option.label}
               </AppText>
@@ -54,6 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   target: { flexGrow: 1, padding: SPACING.xs },
+  halfWidth: { minWidth: "50%" },
   segment: {
     flexGrow: 1,
     alignItems: "center",

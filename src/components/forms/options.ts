@@ -11,3 +11,16 @@ export interface SingleChoiceProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
 }
+
+/** The role, spoken name, state and action of the control for one `option`. */
+export function getRadioProps<Value>(
+  option: Option<Value>,
+  { value, onChange }: SingleChoiceProps<Value>,
+) {
+  return {
+    role: "radio",
+    label: option.label,
+    "aria-checked": option.value === value,
+    onPress: () => onChange(option.value),
+  } as const;
+}

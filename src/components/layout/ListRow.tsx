@@ -18,10 +18,13 @@ interface ListRowProps {
   tone?: Tone;
   /** Replaces the chevron. On a row with `onPress` it must not be a control. */
   accessory?: ReactNode;
+  /** Makes the row a radio button, with a check mark when true. */
+  isChecked?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, value, icon, tone, accessory, onPress }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, value, icon, tone, accessory, isChecked, onPress } = props;
   const chevron = onPress && <Icon name="chevron-right" color="secondaryText" />;
   const content = (
     <>
@@ -29,7 +32,7 @@ export function ListRow({ title, subtitle, value, icon, tone, accessory, onPress
       <Row spreads wraps style={styles.texts}>
         <View style={styles.titles}>
           <AppText variant="label" color={tone === "error" ? "destructive" : "text"}>
-            {title}
+            {joinNumbersToUnits(title)}
           </AppText>
           {subtitle ? (
             <AppText variant="caption" color="secondaryText">
@@ -39,12 +42,15 @@ export function ListRow({ title, subtitle, value, icon, tone, accessory, onPress
         </View>
         {value ? <AppText color="secondaryText">{value}</AppText> : null}
       </Row>
+      {isChecked && <Icon name="check" color="primary" />}
       {accessory === undefined ? chevron : accessory}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
+      role={isChecked === undefined ? "button" : "radio"}
+      aria-checked={isChecked}
       label={[title, subtitle, value].filter(Boolean).join(", ")}
       onPress={onPress}
       style={styles.row}

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Icon, type IconName } from "../media/Icon";
+import type { IconName } from "../media/Icon";
 import { ListRow } from "./ListRow";
 import { Sheet } from "./Sheet";
 
@@ -23,15 +23,17 @@ interface MenuSheetProps {
 
 /** Calls `onClose` before the selected item's `onSelect`. */
 export function MenuSheet({ title, items, onClose, staysOpen }: MenuSheetProps) {
+  const isChoice = items.some((item) => item.isSelected !== undefined);
   return (
     <Sheet title={title} onClose={onClose}>
-      <View>
+      <View role={isChoice ? "radiogroup" : undefined}>
         {items.map(({ onSelect, isDestructive, isSelected, ...item }) => (
           <ListRow
             key={item.title}
             {...item}
             tone={isDestructive ? "error" : "primary"}
-            accessory={isSelected ? <Icon name="check" color="primary" /> : null}
+            accessory={null}
+            isChecked={isSelected}
             onPress={() => {
               if (!staysOpen) onClose();
               onSelect();

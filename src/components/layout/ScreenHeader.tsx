@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { IconButton } from "../buttons/IconButton";
 import { AppText } from "../typography/AppText";
+import { HeaderBar } from "./HeaderBar";
 import { Row } from "./Row";
 
 interface ScreenHeaderProps {
@@ -18,7 +18,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, isModal, actions }: ScreenHeaderProps) {
   const navigation = useNavigation();
   return (
-    <Row gap="xs" style={styles.header}>
+    <HeaderBar gap="xs" style={styles.header}>
       <Row style={styles.side}>
         <IconButton
           icon={isModal ? "close" : "chevron-left"}
@@ -28,12 +28,7 @@ export function ScreenHeader({ title, isModal, actions }: ScreenHeaderProps) {
       </Row>
       <View style={styles.title}>
         {typeof title === "string" ? (
-          <AppText
-            variant="section"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <AppText variant="section" role="heading" numberOfLines={1}>
             {title}
           </AppText>
         ) : (
@@ -41,7 +36,7 @@ export function ScreenHeader({ title, isModal, actions }: ScreenHeaderProps) {
         )}
       </View>
       <View style={[styles.side, styles.actions]}>{actions ?? <View style={styles.spacer} />}</View>
-    </Row>
+    </HeaderBar>
   );
 }
 

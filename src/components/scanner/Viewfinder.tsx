@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { AppText } from "../typography/AppText";
 
 const CORNER_SIZE = 36;
@@ -16,10 +15,12 @@ const CORNERS = [
 export function Viewfinder({ hint }: { hint: string }) {
   return (
     <View style={styles.overlay}>
-      <View style={styles.frame}>
-        {CORNERS.map((position, index) => (
-          <View key={index} style={[styles.corner, position]} />
-        ))}
+      <View style={styles.frameArea}>
+        <View style={styles.frame}>
+          {CORNERS.map((position, index) => (
+            <View key={index} style={[styles.corner, position]} />
+          ))}
+        </View>
       </View>
       <View style={styles.hint}>
         <AppText
@@ -27,7 +28,6 @@ export function Viewfinder({ hint }: { hint: string }) {
           weight="semibold"
           align="center"
           aria-live="polite"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.hintText}
         >
           {hint}
@@ -41,11 +41,13 @@ const styles = StyleSheet.create({
   overlay: {
     ...StyleSheet.absoluteFill,
     alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: SPACING.md,
+    padding: SPACING.md,
+    // As tall as a one-line hint and its margin, so that the frame is centered.
+    paddingTop: 45,
     pointerEvents: "none",
   },
-  frame: { width: "68%", maxWidth: 280, height: "52%", maxHeight: 170 },
+  frameArea: { flex: 1, width: "72%", maxWidth: 280, justifyContent: "center" },
+  frame: { height: "84%", maxHeight: 170 },
   corner: {
     position: "absolute",
     width: CORNER_SIZE,
@@ -56,9 +58,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
   },
   hint: {
-    position: "absolute",
-    bottom: SPACING.md,
-    maxWidth: "92%",
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,

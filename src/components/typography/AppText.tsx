@@ -1,12 +1,17 @@
+import { createContext, use } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { useTheme } from "@/theme/ThemeContext";
 import type { ColorName } from "@/theme/tokens";
 import {
   FONT_FAMILIES,
+  MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type FontWeight,
   type TextVariant,
 } from "@/theme/typography";
+
+/** The largest font scale of every `AppText` below the provider. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,7 +31,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...props}
       style={[
         styles.text,

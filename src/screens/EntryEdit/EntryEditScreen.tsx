@@ -5,7 +5,7 @@ import { FoodHeading } from "@/components/food/FoodHeading";
 import { CATEGORY_ICONS } from "@/components/food/foodIcons";
 import { NutritionTable } from "@/components/food/NutritionTable";
 import { QuickAddFields } from "@/components/food/QuickAddFields";
-import { SlotControls } from "@/components/food/SlotControls";
+import { SlotFooter } from "@/components/food/SlotFooter";
 import { TotalsPreview } from "@/components/food/TotalsPreview";
 import { useEntryRemoval } from "@/components/food/useEntryRemoval";
 import { DiscardGuard } from "@/components/forms/DiscardGuard";
@@ -80,7 +80,7 @@ export function EntryEditScreen({ route }: RootScreenProps<"EntryEdit">) {
       footer={
         <>
           {!showsFields && amountEditor}
-          <SlotControls
+          <SlotFooter
             slot={slot}
             onChange={setSlot}
             submitLabel="Save"

@@ -2,7 +2,7 @@ import { AmountEditor } from "@/components/food/AmountEditor";
 import { FoodHeading } from "@/components/food/FoodHeading";
 import { CATEGORY_ICONS } from "@/components/food/foodIcons";
 import { NutritionTable } from "@/components/food/NutritionTable";
-import { SlotControls } from "@/components/food/SlotControls";
+import { SlotFooter } from "@/components/food/SlotFooter";
 import { TotalsPreview } from "@/components/food/TotalsPreview";
 import { useLogAndReturn } from "@/components/food/useLogAndReturn";
 import { Screen } from "@/components/layout/Screen";
@@ -81,7 +81,7 @@ function FoodDetailForm({
             baseUnit={food.baseUnit}
             autoFocus={focusesAmount}
           />
-          <SlotControls
+          <SlotFooter
             slot={slot}
             onChange={onChangeSlot}
             submitLabel={amount ? `Log ${formatNumber(nutrients.kcal)} kcal` : "Log"}

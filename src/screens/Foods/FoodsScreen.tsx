@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { Chip } from "@/components/buttons/Chip";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
@@ -8,6 +8,7 @@ import { StateMessage } from "@/components/feedback/StateMessage";
 import { SearchField } from "@/components/forms/SearchField";
 import { SegmentedControl } from "@/components/forms/SegmentedControl";
 import { Screen } from "@/components/layout/Screen";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { splitWords } from "@/domain/search/words";
 import { SPACING } from "@/theme/tokens";
@@ -76,11 +77,7 @@ export function FoodsScreen() {
       {matches.length > 0 ? (
         <ItemList key={segment} items={matches} />
       ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.state}
-        >
+        <ScrollArea>
           {items ? (
             <StateMessage {...(items.length === 0 ? emptyState : noMatchState)}>
               {noun && (
@@ -94,7 +91,7 @@ export function FoodsScreen() {
           ) : (
             <QueryFallback query={query} />
           )}
-        </ScrollView>
+        </ScrollArea>
       )}
     </Screen>
   );
@@ -102,5 +99,4 @@ export function FoodsScreen() {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  state: { flexGrow: 1, paddingHorizontal: SPACING.lg },
 });

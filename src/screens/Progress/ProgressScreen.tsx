@@ -7,6 +7,7 @@ import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
 import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { VirtualList } from "@/components/layout/VirtualList";
 import { SectionTitle } from "@/components/typography/SectionTitle";
@@ -44,20 +45,20 @@ export function ProgressScreen() {
         />
       }
     >
-      <VirtualList
-        data={report?.weeks}
-        keyExtractor={(week) => week.firstDay}
-        renderItem={({ item }) => <WeekCard week={item} />}
-        onEndReached={loadEarlierWeeks}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          report ? (
-            <Overview report={report} onLogWeight={logWeight} />
-          ) : (
-            <QueryFallback query={query} blockHeights={[330, 170, 90]} />
-          )
-        }
-      />
+      {report ? (
+        <VirtualList
+          data={report.weeks}
+          keyExtractor={(week) => week.firstDay}
+          renderItem={({ item }) => <WeekCard week={item} />}
+          onEndReached={loadEarlierWeeks}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={<Overview report={report} onLogWeight={logWeight} />}
+        />
+      ) : (
+        <ScrollArea>
+          <QueryFallback query={query} blockHeights={[330, 170, 90]} />
+        </ScrollArea>
+      )}
       {isLoggingWeight && <WeightSheet onClose={() => setIsLoggingWeight(false)} />}
     </Screen>
   );

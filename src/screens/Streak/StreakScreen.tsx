@@ -4,6 +4,7 @@ import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { useIsScreenNarrow } from "@/components/layout/useIsScreenNarrow";
 import { AppText } from "@/components/typography/AppText";
 import { useReturnToToday } from "@/hooks/useReturnToToday";
 import { useToday } from "@/hooks/useToday";
@@ -16,15 +17,16 @@ export function StreakScreen() {
   const today = useToday();
   const query = useStreaks(today);
   const returnToToday = useReturnToToday();
+  const isScreenNarrow = useIsScreenNarrow();
+  const calendar = <MonthCalendar selectedDate={today} onSelect={returnToToday} />;
   return (
     <Screen header={<ScreenHeader title="Streak" />}>
       {query.data ? (
         <>
           <StreakSummary {...query.data} />
           <MilestoneCard dayCount={query.data.current.dayCount} />
-          <Card style={styles.calendar}>
-            <MonthCalendar selectedDate={today} onSelect={returnToToday} />
-          </Card>
+          {/* Seven 44 pt days do not fit inside a card on a narrow screen. */}
+          {isScreenNarrow ? calendar : <Card style={styles.calendar}>{calendar}</Card>}
           <AppText variant="caption" color="secondaryText" align="center">
             A day counts when you log any food. It’s on target within 10% of your calorie goal, with
             at least 90% of your protein.

@@ -67,7 +67,7 @@ test("choosing another meal logs to that meal", async () => {
   const listEntries = await openSuggestions();
 
   await press("Lunch, change meal");
-  await press("Dinner");
+  await press("Dinner", "radio");
   await press("Log Chicken plate");
 
   expect(await listEntries()).toMatchObject([{ meal: "dinner" }]);
@@ -101,4 +101,12 @@ test("with no catalog and no foods, it says so and offers to add one", async () 
 
   expect(screen.getByText("Food database unavailable")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Add food" })).toBeOnTheScreen();
+});
+
+test("the meal menu reports the current meal as checked", async () => {
+  await openSuggestions();
+
+  await press("Lunch, change meal");
+
+  expect(screen.getByRole("radio", { checked: true })).toHaveAccessibleName("Lunch");
 });

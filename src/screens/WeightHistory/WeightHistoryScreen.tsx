@@ -7,6 +7,7 @@ import { Divider } from "@/components/layout/Divider";
 import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { SwipeRow } from "@/components/layout/SwipeRow";
 import { VirtualList } from "@/components/layout/VirtualList";
 import { useWeightRemoval } from "@/components/weight/useWeightRemoval";
@@ -50,24 +51,25 @@ export function WeightHistoryScreen() {
       header={<ScreenHeader title="All weights" />}
       footer={<Button label="Log weight" icon="plus" onPress={() => setSheet({})} />}
     >
-      <VirtualList
-        data={weights}
-        keyExtractor={(weight) => weight.date}
-        renderItem={({ item, index }) => renderWeight(item, weights[index + 1])}
-        ListEmptyComponent={
-          <View style={styles.row}>
-            {query.data ? (
-              <StateMessage
-                icon="scale-bathroom"
-                title="No weights yet"
-                message="Each weight you log is listed here."
-              />
-            ) : (
-              <QueryFallback query={query} />
-            )}
-          </View>
-        }
-      />
+      {weights.length > 0 ? (
+        <VirtualList
+          data={weights}
+          keyExtractor={(weight) => weight.date}
+          renderItem={({ item, index }) => renderWeight(item, weights[index + 1])}
+        />
+      ) : (
+        <ScrollArea>
+          {query.data ? (
+            <StateMessage
+              icon="scale-bathroom"
+              title="No weights yet"
+              message="Each weight you log is listed here."
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </ScrollArea>
+      )}
       {sheet && <WeightSheet weight={sheet.weight} onClose={() => setSheet(null)} />}
     </Screen>
   );

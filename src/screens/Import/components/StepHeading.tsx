@@ -1,12 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/typography/AppText";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 
 export function StepHeading({ title, message }: { title: string; message: string }) {
   return (
     <View style={styles.heading}>
-      <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText variant="title" role="heading">
         {title}
       </AppText>
       <AppText color="secondaryText">{message}</AppText>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SlotControls } from "@/components/food/SlotControls";
+import { SlotFooter } from "@/components/food/SlotFooter";
 import { TotalsPreview } from "@/components/food/TotalsPreview";
 import { useLogAndReturn } from "@/components/food/useLogAndReturn";
 import { ListCard } from "@/components/layout/ListCard";
@@ -51,7 +51,7 @@ export function MealForm({ meal, caption, picture, headerAction, initialSlot }: 
       footer={
         <>
           <PortionStepper factor={factor} onChange={setFactor} />
-          <SlotControls
+          <SlotFooter
             slot={slot}
             onChange={setSlot}
             submitLabel={drafts.length > 0 ? `Log ${formatNumber(totals.kcal)} kcal` : "Log"}

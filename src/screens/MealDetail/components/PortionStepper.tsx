@@ -4,7 +4,6 @@ import { Row } from "@/components/layout/Row";
 import { AppText } from "@/components/typography/AppText";
 import { PORTION_FACTOR } from "@/domain/templates/portionFactor";
 import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 
 interface PortionStepperProps {
   factor: number;
@@ -24,13 +23,9 @@ export function PortionStepper({ factor, onChange }: PortionStepperProps) {
         disabled={factor <= min}
         onPress={() => onChange(factor - step)}
       />
-      <Row accessible style={styles.value}>
-        <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {factor}×
-        </AppText>
-        <AppText color="secondaryText" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          portion
-        </AppText>
+      <Row wraps accessible style={styles.value}>
+        <AppText variant="title">{factor}×</AppText>
+        <AppText color="secondaryText">portion</AppText>
       </Row>
       <IconButton
         icon="plus"

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/buttons/IconButton";
 import { TextButton } from "@/components/buttons/TextButton";
 import { ProgressBar } from "@/components/charts/ProgressBar";
+import { HeaderBar } from "@/components/layout/HeaderBar";
 import { Row } from "@/components/layout/Row";
 import { SPACING } from "@/theme/tokens";
 
@@ -15,7 +16,7 @@ interface StepHeaderProps {
 
 export function StepHeader({ stepNumber, onBack, onSkip }: StepHeaderProps) {
   return (
-    <Row gap="xs" style={styles.header}>
+    <HeaderBar gap="xs" style={styles.header}>
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
       <Row
         gap="xs"
@@ -34,7 +35,7 @@ export function StepHeader({ stepNumber, onBack, onSkip }: StepHeaderProps) {
         ))}
       </Row>
       {onSkip && <TextButton label="Skip" color="secondaryText" onPress={onSkip} />}
-    </Row>
+    </HeaderBar>
   );
 }
 

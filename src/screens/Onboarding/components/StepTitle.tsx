@@ -1,17 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/typography/AppText";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 
 export function StepTitle({ title, message }: { title: string; message: string }) {
   return (
     <View style={styles.container}>
-      <AppText
-        variant="title"
-        role="heading"
-        align="center"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <AppText variant="title" role="heading" align="center">
         {title}
       </AppText>
       <AppText color="secondaryText" align="center">

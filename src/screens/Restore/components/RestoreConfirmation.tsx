@@ -9,6 +9,7 @@ import { Row } from "@/components/layout/Row";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppText } from "@/components/typography/AppText";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { countRecords, recordCountsSchema, type RecordCounts } from "@/domain/backup";
 import { describeError } from "@/domain/errors";
 import { formatNumber } from "@/domain/format";
@@ -19,7 +20,6 @@ import { useProfile } from "@/queries/profile";
 import { formatDateTime } from "@/domain/timeOfDay";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 
 const COUNT_LABELS: Record<keyof RecordCounts, string> = {
   entries: "Foods logged",
@@ -51,6 +51,9 @@ export function RestoreConfirmation({
       if (hasDiary) returnToToday(today);
     },
   });
+  // With large text, each name has a line of its own above its counts.
+  const isTextLarge = useIsTextLarge();
+  const countStyle = isTextLarge ? styles.wideCount : styles.count;
   const backupCounts = countRecords(backup);
 
   return (
@@ -97,8 +100,7 @@ export function RestoreConfirmation({
                 variant="caption"
                 color="secondaryText"
                 align="right"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.count}
+                style={countStyle}
               >
                 {heading}
               </AppText>
@@ -112,24 +114,16 @@ export function RestoreConfirmation({
           ];
           const label = `${COUNT_LABELS[name]}: ${backupCount} in the backup${hasDiary ? `, ${currentCount} on this phone` : ""}`;
           return (
-            <Row key={name} accessible role="group" aria-label={label} style={styles.row}>
-              <AppText style={styles.name}>{COUNT_LABELS[name]}</AppText>
+            <Row key={name} wraps accessible role="group" aria-label={label} style={styles.row}>
+              <AppText style={isTextLarge && hasDiary ? styles.wideName : styles.name}>
+                {COUNT_LABELS[name]}
+              </AppText>
               {hasDiary && (
-                <AppText
-                  color="secondaryText"
-                  align="right"
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                  style={styles.count}
-                >
+                <AppText color="secondaryText" align="right" style={countStyle}>
                   {currentCount}
                 </AppText>
               )}
-              <AppText
-                weight="bold"
-                align="right"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.count}
-              >
+              <AppText weight="bold" align="right" style={countStyle}>
                 {backupCount}
               </AppText>
             </Row>
@@ -144,5 +138,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   headings: { justifyContent: "flex-end", paddingVertical: SPACING.sm },
   name: { flex: 1 },
-  count: { width: "25%" },
+  count: { width: "28%" },
+  wideName: { width: "100%" },
+  wideCount: { flex: 1 },
 });

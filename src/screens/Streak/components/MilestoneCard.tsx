@@ -4,6 +4,7 @@ import { Card } from "@/components/layout/Card";
 import { Row } from "@/components/layout/Row";
 import { Icon } from "@/components/media/Icon";
 import { AppText } from "@/components/typography/AppText";
+import { joinNumbersToUnits } from "@/components/typography/noBreakSpace";
 import { formatCount, formatNumber } from "@/domain/format";
 import { getNextMilestone } from "@/domain/streak";
 
@@ -14,7 +15,7 @@ export function MilestoneCard({ dayCount }: { dayCount: number }) {
   return (
     <Card accessible role="group" aria-label={`${title}, ${remainingText}`}>
       <Row spreads wraps>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label">{joinNumbersToUnits(title)}</AppText>
         <AppText variant="caption" color="secondaryText">
           {remainingText}
         </AppText>

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from "react-native";
+import { MAX_FONT_SCALE } from "@/theme/typography";
+
+/** The factor by which a shape must grow to hold its text: from 1 to `MAX_FONT_SCALE`. */
+export function useFontScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+}
