@@ -81,6 +81,13 @@ defineScreenshot("add-food-meal", { demo: "empty" }, async (page) => {
   await page.getByRole("button", { name: "Log all 3" }).waitFor();
 });
 
+defineScreenshot("add-food-meal-full-disk", { demo: "empty" }, async (page) => {
+  await openSearch(page, MEAL_LINE);
+  await setPreviewOptions(page, { writes: "full" });
+  await pressButton(page, "Log all 3");
+  await page.getByText(/storage is full/).waitFor();
+});
+
 defineScreenshot("add-food-meal-unmatched", { demo: "empty" }, async (page) => {
   await openSearch(page, "2 eggs, 1 zzyzx, 3 cans banana, 1 apple and 120 kcal");
   await pressFirstButton(page, /^Remove Apple/);

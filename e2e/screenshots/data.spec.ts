@@ -1,5 +1,5 @@
 import { chooseOption, pickFile, pressFirstButton } from "../support/actions";
-import { defineScreenshot } from "../support/defineScreenshot";
+import { defineScreenshot, waitUntilIdle } from "../support/defineScreenshot";
 import { openSetting, openTab } from "../support/navigation";
 
 const BACKUP_PATH = "test/fixtures/version1/backup.json";
@@ -34,8 +34,9 @@ defineScreenshot("data-delete", { demo: "empty" }, async (page) => {
   await openData(page);
   await pressFirstButton(page, "Delete all data");
   const field = page.getByLabel("Type DELETE to confirm");
-  // A click waits until the sheet stops moving. Focus before that scrolls the page in a browser.
-  await field.click();
+  // Focus before the sheet stops moving scrolls the page in a browser.
+  await field.waitFor();
+  await waitUntilIdle(page);
   await field.fill("DELETE");
 });
 

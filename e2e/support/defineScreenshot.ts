@@ -28,7 +28,7 @@ function listSelectedVariants() {
 }
 
 /** Waits until the app stops changing the DOM. An endless animation ends the wait by timeout. */
-function waitUntilIdle(page: Page) {
+export function waitUntilIdle(page: Page) {
   return page.evaluate(
     async ([idleDurationMs, timeoutMs]) => {
       const deadline = performance.now() + timeoutMs;

@@ -23,37 +23,35 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
-    <View
-      role="tablist"
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
-    >
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? "primary" : "secondaryText";
-        // iOS has no trait for the tab role.
-        const valueText = Platform.select({ ios: `tab, ${index + 1} of ${state.routes.length}` });
-        function selectTab() {
-          navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(name);
-        }
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            label={name}
-            aria-selected={isSelected}
-            aria-valuetext={valueText}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[name as keyof TabRoutes]} size={24} color={color} />
-            <AppText variant="micro" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {name}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <View onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? "primary" : "secondaryText";
+          // iOS has no trait for the tab role.
+          const valueText = Platform.select({ ios: `tab, ${index + 1} of ${state.routes.length}` });
+          function selectTab() {
+            navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+            if (!isSelected) navigation.navigate(name);
+          }
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              label={name}
+              aria-selected={isSelected}
+              aria-valuetext={valueText}
+              onPress={selectTab}
+              style={styles.tab}
+            >
+              <Icon name={TAB_ICONS[name as keyof TabRoutes]} size={24} color={color} />
+              <AppText variant="micro" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { CONTROL_HEIGHT, RADII, SPACING } from "@/theme/tokens";
 import { TONES, type Tone } from "@/theme/tones";
 import { Icon, type IconName } from "../media/Icon";
 import { AppText } from "../typography/AppText";
+import { useIsLineShort } from "../typography/useIsLineShort";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface ButtonProps extends Omit<TouchableProps, "children"> {
@@ -24,13 +25,15 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[variant];
+  // Large text needs the icon's width. A neutral button shows a value, which its icon explains.
+  const showsIcon = !useIsLineShort() || variant === "neutral";
   return (
     <Touchable
       {...props}
       label={spokenLabel ?? label}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >
-      {icon && <Icon name={icon} size={20} color={foreground} />}
+      {icon && showsIcon && <Icon name={icon} size={20} color={foreground} />}
       <AppText weight="bold" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -30,7 +30,7 @@ export function Chip({ label, spokenLabel, tone = "neutral", icon, style, ...pro
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center", maxWidth: "100%" },
+  target: { justifyContent: "center", maxWidth: "100%", paddingVertical: SPACING.xs },
   chip: {
     minHeight: 36,
     flexDirection: "row",
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.xs,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
 });

@@ -10,7 +10,7 @@ import { AppText } from "../typography/AppText";
 import { Strong } from "../typography/Strong";
 import { useFontScale } from "../typography/useFontScale";
 
-const RING_SIZES = { regular: 132, narrow: 112 };
+const RING_SIZES = { regular: 132, narrow: 108 };
 /** The ring has room to spare around its text, so it grows by this share of the text's growth. */
 const RING_GROWTH_RATIO = 0.75;
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { MACROS, type MacroTotals } from "@/domain/nutrients";
 import { SPACING } from "@/theme/tokens";
+import { useIsScreenNarrow } from "../layout/useIsScreenNarrow";
 import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { CalorieRing, describeKcalProgress } from "./CalorieRing";
 import { describeMacroProgress, MacroBar } from "./MacroBar";
@@ -21,8 +22,9 @@ export function describeIntake({ intake, goals }: IntakeOverviewProps): string {
 /** The calorie ring beside the three macro bars, or above them with large text. */
 export function IntakeOverview({ intake, goals }: IntakeOverviewProps) {
   const isStacked = useIsTextLarge();
+  const gap = useIsScreenNarrow() ? SPACING.md : SPACING.lg;
   return (
-    <View style={[styles.overview, !isStacked && styles.row]}>
+    <View style={[styles.overview, !isStacked && styles.row, { gap }]}>
       <CalorieRing eaten={intake.kcal} goal={goals.kcal} />
       <View style={[styles.bars, isStacked ? styles.stackedBars : styles.sideBars]}>
         {MACROS.map((macro) => (
@@ -34,7 +36,7 @@ export function IntakeOverview({ intake, goals }: IntakeOverviewProps) {
 }
 
 const styles = StyleSheet.create({
-  overview: { alignItems: "center", gap: SPACING.lg },
+  overview: { alignItems: "center" },
   row: { flexDirection: "row" },
   bars: { gap: SPACING.lg, paddingBottom: SPACING.sm },
   sideBars: { flex: 1 },

@@ -4,6 +4,7 @@ import { calculateProgress } from "@/domain/goals";
 import { NUTRIENT_LABELS, type Macro } from "@/domain/nutrients";
 import { SPACING } from "@/theme/tokens";
 import { Row } from "../layout/Row";
+import { useIsScreenNarrow } from "../layout/useIsScreenNarrow";
 import { AppText } from "../typography/AppText";
 import { Strong } from "../typography/Strong";
 import { ProgressBar } from "./ProgressBar";
@@ -20,16 +21,19 @@ export function describeMacroProgress({ macro, eaten, goal }: MacroBarProps): st
 
 /** Protein is drawn larger than the other macros. */
 export function MacroBar({ macro, eaten, goal }: MacroBarProps) {
+  const isNarrow = useIsScreenNarrow();
   const isProtein = macro === "protein";
   return (
     <View style={styles.bar}>
-      <Row spreads wraps style={styles.texts}>
+      <Row spreads wraps gap="xs" style={styles.texts}>
         <AppText variant={isProtein ? "label" : "caption"} weight="semibold">
           {NUTRIENT_LABELS[macro]}
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {isProtein ? (
-            <AppText variant="section">{formatNumber(eaten)}</AppText>
+            <AppText variant={isNarrow ? "label" : "section"} weight="bold">
+              {formatNumber(eaten)}
+            </AppText>
           ) : (
             <Strong>{formatNumber(eaten)}</Strong>
           )}{" "}

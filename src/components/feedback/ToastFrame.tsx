@@ -1,20 +1,16 @@
-import { use, useEffect, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { use, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { SPACING } from "@/theme/tokens";
+import { MeasuredView } from "../layout/MeasuredView";
 import { ToastLayoutContext } from "./toastLayout";
 
 /** Gives a toast its margins, and reports its height to `ToastHost`. */
 export function ToastFrame({ children }: { children: ReactNode }) {
   const { setToastHeight } = use(ToastLayoutContext);
-  useEffect(() => () => setToastHeight(0), [setToastHeight]);
   return (
-    <View
-      testID="toast"
-      onLayout={(event) => setToastHeight(event.nativeEvent.layout.height)}
-      style={styles.frame}
-    >
+    <MeasuredView testID="toast" setHeight={setToastHeight} style={styles.frame}>
       {children}
-    </View>
+    </MeasuredView>
   );
 }
 

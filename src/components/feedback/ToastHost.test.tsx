@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { BottomSheetModal } from "@gorhom/bottom-sheet";
-import { flushUpdates, press, renderApp } from "@test/helpers/renderApp";
+import { flushUpdates, press, renderApp, typeInto } from "@test/helpers/renderApp";
 import { showToast } from "./toasts";
 
 /** The frame of the safe area mock, which has no insets. */
@@ -54,6 +54,26 @@ test("rests on the tab bar", async () => {
   await presentToast();
 
   expect(getToastOffset()).toBe(HEIGHTS.tabBar);
+});
+
+test("rests on Today's floating actions", async () => {
+  await launchWithKeyboard(0);
+  reportHeight(screen.getByTestId("footer"), HEIGHTS.footer);
+
+  await presentToast();
+
+  expect(getToastOffset()).toBe(HEIGHTS.tabBar + HEIGHTS.footer);
+});
+
+test("rests on the footer of a typed meal", async () => {
+  await launchWithKeyboard(0);
+  await press("Add food");
+  await typeInto("Search foods", "2 eggs, 1 toast");
+  reportHeight(await screen.findByTestId("body-footer"), HEIGHTS.footer);
+
+  await presentToast();
+
+  expect(getToastOffset()).toBe(HEIGHTS.footer);
 });
 
 test("rests on the bottom edge of a screen without bars", async () => {

@@ -10,6 +10,7 @@ import { SPACING } from "@/theme/tokens";
 import { ProgressBar } from "../charts/ProgressBar";
 import { Card } from "../layout/Card";
 import { AppText } from "../typography/AppText";
+import { joinNumbersToUnits } from "../typography/noBreakSpace";
 import { MacroColumns } from "./MacroColumns";
 
 interface TotalsPreviewProps {
@@ -40,7 +41,7 @@ export function TotalsPreview({ nutrients, date, replacedEntryId }: TotalsPrevie
           color={isOverGoal(after.kcal, goals.kcal) ? "warning" : "primary"}
         />
         <AppText variant="caption" color="secondaryText">
-          {dayEntries ? describeOutcome(after, goals, dayText) : " "}
+          {dayEntries ? joinNumbersToUnits(describeOutcome(after, goals, dayText)) : " "}
         </AppText>
       </View>
     </Card>

@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADII.tile - 2,
   },
   selected: { backgroundColor: colors.raised, boxShadow: "0 1px 3px rgba(20, 20, 18, 0.12)" },

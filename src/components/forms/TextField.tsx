@@ -70,5 +70,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  unit: { flexShrink: 0, paddingRight: SPACING.md },
+  unit: { flexShrink: 0, paddingRight: SPACING.sm },
 });

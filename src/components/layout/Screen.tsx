@@ -12,6 +12,8 @@ import { createThemedStyles } from "@/theme/ThemeContext";
 import { FLOATING_SHADOW, RADII, SPACING } from "@/theme/tokens";
 import { ToastAnchor } from "../feedback/ToastAnchor";
 import { TOAST_CLEARANCE } from "../feedback/toastLayout";
+import { BodyFooterContext } from "./BodyFooter";
+import { MeasuredView } from "./MeasuredView";
 
 interface ScreenProps {
   header?: ReactNode;
@@ -41,6 +43,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [bodyFooterHeight, setBodyFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
   const tabBarHeight = use(BottomTabBarHeightContext);
 
@@ -48,7 +51,7 @@ export function Screen({
   const toastAnchor = use(NavigationContext) && (
     <ToastAnchor
       baseHeight={tabBarHeight ?? insets.bottom}
-      footerHeight={footer ? footerHeight : 0}
+      footerHeight={footerHeight + bodyFooterHeight}
     />
   );
 
@@ -61,13 +64,13 @@ export function Screen({
         { paddingBottom: bottomInset },
       ]}
     >
-      <View
+      <MeasuredView
         testID="footer"
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        setHeight={setFooterHeight}
         style={[styles.footerContent, isFooterRaised && styles.raisedFooterContent]}
       >
         {footer}
-      </View>
+      </MeasuredView>
     </View>
   ) : null;
 
@@ -80,7 +83,9 @@ export function Screen({
         style={[styles.screen, { paddingTop: insets.top }]}
       >
         {header}
-        <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>{children}</View>
+        <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
+          <BodyFooterContext value={setBodyFooterHeight}>{children}</BodyFooterContext>
+        </View>
         {footerView}
         {toastAnchor}
       </KeyboardAvoidingView>

@@ -96,7 +96,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <Row spreads>
-            <AppText variant="section" role="heading">
+            <AppText variant="section" role="heading" style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label="Dismiss" tone="muted" size={32} onPress={onClose} />
@@ -122,5 +122,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.fill,
   },
+  title: { paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 }));

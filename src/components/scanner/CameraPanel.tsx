@@ -8,6 +8,7 @@ import { RADII, SPACING } from "@/theme/tokens";
 import { Button } from "../buttons/Button";
 import { IconButton } from "../buttons/IconButton";
 import { StateMessage } from "../feedback/StateMessage";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { CameraAccessMessage } from "./CameraAccessMessage";
 import { Viewfinder } from "./Viewfinder";
 
@@ -33,6 +34,7 @@ export function CameraPanel({
 }: CameraPanelProps) {
   const { camera } = useServices();
   const { state, requestPermission } = usePermission(camera);
+  const isTextLarge = useIsTextLarge();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -69,7 +71,7 @@ export function CameraPanel({
   }
 
   return (
-    <View style={[styles.panel, isExpanded && styles.expanded]}>
+    <View style={[styles.panel, isTextLarge && styles.tall, isExpanded && styles.expanded]}>
       {state === "granted" && isActive && (
         <View style={StyleSheet.absoluteFill}>
           <camera.BarcodeView
@@ -101,6 +103,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     backgroundColor: "black",
   },
+  // A large hint takes two lines.
+  tall: { minHeight: 290 },
   expanded: { flexGrow: 1 },
   torch: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
 });

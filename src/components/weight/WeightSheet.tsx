@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { z } from "zod";
 import {
   createWeightKgField,
@@ -13,12 +12,9 @@ import { useToday } from "@/hooks/useToday";
 import { useFlags } from "@/queries/flags";
 import { useSaveWeight, useWeights } from "@/queries/weights";
 import { useServices } from "@/services/ServicesContext";
-import { SPACING } from "@/theme/tokens";
-import { Button } from "../buttons/Button";
 import { TextButton } from "../buttons/TextButton";
-import { DateButton } from "../forms/DateButton";
+import { DateSubmitRow } from "../forms/DateSubmitRow";
 import { FormField } from "../forms/FormField";
-import { Row } from "../layout/Row";
 import { Sheet } from "../layout/Sheet";
 import { AppText } from "../typography/AppText";
 import { useWeightRemoval } from "./useWeightRemoval";
@@ -84,10 +80,12 @@ function WeightForm({ weight, onClose }: WeightSheetProps) {
           Replaces the {formatWeight(replacedWeight.kg, weightUnit)} logged for this day.
         </AppText>
       )}
-      <Row wraps style={styles.actions}>
-        <DateButton date={date} onChange={setDate} />
-        <Button label="Save weight" onPress={submitForm} style={styles.submit} />
-      </Row>
+      <DateSubmitRow
+        date={date}
+        onChangeDate={setDate}
+        submitLabel="Save weight"
+        onSubmit={submitForm}
+      />
       {weight && (
         <TextButton
           label="Delete weight"
@@ -99,5 +97,3 @@ function WeightForm({ weight, onClose }: WeightSheetProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { rowGap: SPACING.sm }, submit: { flexGrow: 1 } });

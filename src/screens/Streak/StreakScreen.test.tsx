@@ -58,6 +58,15 @@ describe("a milestone", () => {
     expect(await screen.findByText("3 days in a row")).toBeOnTheScreen();
   });
 
+  test("leaves with Today, so that it covers no other header", async () => {
+    await renderDiary(["2027-01-06", "2027-01-07", "2027-01-08"]);
+    await screen.findByText("3 days in a row");
+
+    await press("Add food");
+
+    expect(screen.queryByText("3 days in a row")).not.toBeOnTheScreen();
+  });
+
   test("is not celebrated again after a restart", async () => {
     const { services } = await renderDiary(["2027-01-06", "2027-01-07", "2027-01-08"]);
     await screen.findByText("3 days in a row");

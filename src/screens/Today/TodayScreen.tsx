@@ -9,9 +9,14 @@ import { useShownDate } from "./hooks/useShownDate";
 export function TodayScreen(props: BottomTabScreenProps<TabRoutes, "Today">) {
   const [date, showDate] = useShownDate(props);
   return (
-    <Screen isTab hasOwnScroll header={<DateHeader date={date} onChange={showDate} />}>
+    <Screen
+      isTab
+      hasOwnScroll
+      isFooterFloating
+      header={<DateHeader date={date} onChange={showDate} />}
+      footer={<FloatingActions date={date} />}
+    >
       <DiaryList date={date} onChangeDate={showDate} />
-      <FloatingActions date={date} />
     </Screen>
   );
 }

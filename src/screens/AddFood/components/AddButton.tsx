@@ -5,7 +5,6 @@ import { AppText } from "@/components/typography/AppText";
 import { countItemLoggings, getItemName, type LoggableItem } from "@/domain/foodListItems";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import type { LoggingTarget } from "../loggingTarget";
 
 interface AddButtonProps {
@@ -26,12 +25,7 @@ export function AddButton({ item, target }: AddButtonProps) {
     >
       <View style={[styles.circle, addedCount > 0 && styles.added]}>
         {addedCount > 0 ? (
-          <AppText
-            variant="caption"
-            weight="bold"
-            color="onPrimary"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <AppText variant="caption" weight="bold" color="onPrimary">
             +{addedCount}
           </AppText>
         ) : (
@@ -45,8 +39,9 @@ export function AddButton({ item, target }: AddButtonProps) {
 const useStyles = createThemedStyles((colors) => ({
   target: { alignSelf: "stretch", alignItems: "flex-end", justifyContent: "center" },
   circle: {
-    width: 36,
-    height: 36,
+    minWidth: 36,
+    minHeight: 36,
+    paddingHorizontal: 6,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

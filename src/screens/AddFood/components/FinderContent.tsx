@@ -1,13 +1,13 @@
 import { useLayoutEffect, useRef } from "react";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { listSearchItems } from "@/domain/foodListItems";
 import { useInterpretedLine, useIsCatalogOpening } from "@/queries/search";
 import { useMealSources } from "../hooks/useMealSources";
 import type { LoggingTarget } from "../loggingTarget";
 import { BrowseSegments } from "./BrowseSegments";
 import { MealLine } from "./MealLine";
-import { ScrollArea } from "./ScrollArea";
 import { SearchResults } from "./SearchResults";
 
 interface FinderContentProps {

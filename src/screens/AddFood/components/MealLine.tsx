@@ -2,6 +2,7 @@ import { Fragment, useState, type RefObject } from "react";
 import { View } from "react-native";
 import { useLogAndReturn } from "@/components/food/useLogAndReturn";
 import { Divider } from "@/components/layout/Divider";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { AppText } from "@/components/typography/AppText";
 import { SectionTitle } from "@/components/typography/SectionTitle";
 import type { LoggableItem } from "@/domain/foodListItems";
@@ -13,7 +14,6 @@ import { FinderCatalogNotice } from "./FinderCatalogNotice";
 import { LoggableRow } from "./LoggableRow";
 import { MealLineFooter } from "./MealLineFooter";
 import { MealLineRow } from "./MealLineRow";
-import { ScrollArea } from "./ScrollArea";
 
 interface MealLineProps {
   line: Extract<InterpretedLine, { kind: "meal" }>;

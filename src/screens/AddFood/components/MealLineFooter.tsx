@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { NutritionLine } from "@/components/food/NutritionLine";
+import { BodyFooter } from "@/components/layout/BodyFooter";
 import { Row } from "@/components/layout/Row";
 import { AppText } from "@/components/typography/AppText";
 import { sumDrafts, type EntryDraft } from "@/domain/entry";
@@ -19,19 +20,21 @@ function formatLogLabel(draftCount: number, unmatchedCount: number): string {
 
 export function MealLineFooter({ drafts, unmatchedCount, onLog }: MealLineFooterProps) {
   return (
-    <Row wraps gap="md" style={styles.footer}>
-      <View style={styles.total}>
-        <AppText variant="label">Total</AppText>
-        <NutritionLine nutrients={sumDrafts(drafts)} />
-      </View>
-      <Button
-        label={formatLogLabel(drafts.length, unmatchedCount)}
-        disabled={drafts.length === 0}
-        ignoresDoubleTap
-        onPress={onLog}
-        style={styles.button}
-      />
-    </Row>
+    <BodyFooter>
+      <Row wraps gap="md" style={styles.footer}>
+        <View style={styles.total}>
+          <AppText variant="label">Total</AppText>
+          <NutritionLine nutrients={sumDrafts(drafts)} />
+        </View>
+        <Button
+          label={formatLogLabel(drafts.length, unmatchedCount)}
+          disabled={drafts.length === 0}
+          ignoresDoubleTap
+          onPress={onLog}
+          style={styles.button}
+        />
+      </Row>
+    </BodyFooter>
   );
 }
 

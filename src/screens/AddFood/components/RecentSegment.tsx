@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { listFamiliarItems, type FamiliarFoods, type LoggableItem } from "@/domain/foodListItems";
 import { useFamiliarFoods } from "@/queries/userFoods";
 import type { LoggingTarget } from "../loggingTarget";
 import { FoodList } from "./FoodList";
 import { ManualEntryActions } from "./ManualEntryActions";
-import { ScrollArea } from "./ScrollArea";
 import { TypingGuide } from "./TypingGuide";
 
 interface RecentSegmentProps {

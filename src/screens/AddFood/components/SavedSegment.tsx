@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/buttons/Button";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { listSavedItems } from "@/domain/foodListItems";
 import { useSavedMeals } from "@/queries/savedMeals";
 import { useOwnFoods } from "@/queries/userFoods";
 import type { LoggingTarget } from "../loggingTarget";
 import { FoodList } from "./FoodList";
-import { ScrollArea } from "./ScrollArea";
 
 export function SavedSegment({ target }: { target: LoggingTarget }) {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { StateMessage } from "@/components/feedback/StateMessage";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { AppText } from "@/components/typography/AppText";
 import { normalizeBarcode } from "@/domain/barcodes/barcode";
 import { listSearchItems, type MealSources } from "@/domain/foodListItems";
@@ -7,7 +8,6 @@ import type { LoggingTarget } from "../loggingTarget";
 import { FinderCatalogNotice } from "./FinderCatalogNotice";
 import { FoodList } from "./FoodList";
 import { ManualEntryActions } from "./ManualEntryActions";
-import { ScrollArea } from "./ScrollArea";
 
 interface SearchResultsProps {
   line: Exclude<InterpretedLine, { kind: "meal" }>;

@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
 import { FoodRow } from "@/components/food/FoodRow";
 import { SearchField } from "@/components/forms/SearchField";
+import { Divider } from "@/components/layout/Divider";
 import { Sheet } from "@/components/layout/Sheet";
 import { describeIgnoredAmount } from "@/domain/foodListItems";
 import type { FoodMatch } from "@/domain/typedLine/lineInterpretation";
@@ -40,15 +41,17 @@ function SwapSearch({ text: initialText, onChoose }: Omit<SwapSheetProps, "onClo
     <>
       <SearchField label="Search for this item" value={text} onChangeText={setText} />
       <View style={styles.results}>
-        {matches.slice(0, MAX_MATCH_COUNT).map((match) => (
-          <FoodRow
-            key={match.food.id}
-            food={match.food}
-            amount={match.amount}
-            note={describeIgnoredAmount(match)}
-            isNoteWarning
-            onPress={() => chooseMatch(match)}
-          />
+        {matches.slice(0, MAX_MATCH_COUNT).map((match, index) => (
+          <Fragment key={match.food.id}>
+            {index > 0 && <Divider />}
+            <FoodRow
+              food={match.food}
+              amount={match.amount}
+              note={describeIgnoredAmount(match)}
+              isNoteWarning
+              onPress={() => chooseMatch(match)}
+            />
+          </Fragment>
         ))}
         {query.data === undefined && <QueryFallback query={query} />}
         {query.data !== undefined && matches.length === 0 && (

@@ -1,10 +1,11 @@
 import { useWindowDimensions, View } from "react-native";
 import { TemplatePhoto } from "@/components/templates/TemplatePhoto";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { useServices } from "@/services/ServicesContext";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 
-/** The photographs shrink on a short screen, to leave room for the choices. */
+/** The photographs shrink on a short screen and are omitted with large text, to leave room for the choices. */
 const SHORT_WINDOW_HEIGHT = 700;
 
 /** The first three template photographs, fanned out. Decorative. */
@@ -12,7 +13,7 @@ export function MealPhotos() {
   const styles = useStyles();
   const [left, center, right] = useServices().mealTemplates;
   const height = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 92 : 168;
-  if (!left || !center || !right) return null;
+  if (useIsTextLarge() || !left || !center || !right) return null;
   return (
     <View aria-hidden style={[styles.photos, { height }]}>
       <TemplatePhoto photo={left.photo} style={[styles.side, styles.left]} />

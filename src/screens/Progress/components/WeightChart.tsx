@@ -99,7 +99,7 @@ export function WeightChart({ points, range, selectedPoint, onSelect }: WeightCh
             x1={marker.cx}
             x2={marker.cx}
             y1={0}
-            y2={CHART_HEIGHT}
+            y2="100%"
             stroke={colors.secondaryText}
             strokeDasharray={[3, 3]}
           />

@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   headings: { justifyContent: "flex-end", paddingVertical: SPACING.sm },
   name: { flex: 1 },
-  count: { width: "28%" },
+  count: { width: "27%" },
   wideName: { width: "100%" },
   wideCount: { flex: 1 },
 });

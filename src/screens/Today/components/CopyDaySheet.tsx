@@ -1,15 +1,11 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { Button } from "@/components/buttons/Button";
 import { describeEntries } from "@/components/food/useEntryRemoval";
-import { DateButton } from "@/components/forms/DateButton";
-import { Row } from "@/components/layout/Row";
+import { DateSubmitRow } from "@/components/forms/DateSubmitRow";
 import { Sheet } from "@/components/layout/Sheet";
 import { AppText } from "@/components/typography/AppText";
 import { shiftDay, type DayKey } from "@/domain/dates";
 import type { Entry } from "@/domain/entry";
 import { useToday } from "@/hooks/useToday";
-import { SPACING } from "@/theme/tokens";
 
 interface CopyDaySheetProps {
   sourceDate: DayKey;
@@ -26,17 +22,13 @@ export function CopyDaySheet({ sourceDate, entries, onSubmit, onClose }: CopyDay
       <AppText color="secondaryText">
         Adds {describeEntries(entries)} to the same meals on the day you choose.
       </AppText>
-      <Row wraps style={styles.actions}>
-        <DateButton date={date} onChange={setDate} />
-        <Button
-          label="Copy day"
-          disabled={date === sourceDate}
-          onPress={() => onSubmit(date)}
-          style={styles.submit}
-        />
-      </Row>
+      <DateSubmitRow
+        date={date}
+        onChangeDate={setDate}
+        submitLabel="Copy day"
+        isSubmitDisabled={date === sourceDate}
+        onSubmit={() => onSubmit(date)}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ actions: { rowGap: SPACING.sm }, submit: { flexGrow: 1 } });

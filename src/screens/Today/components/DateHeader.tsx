@@ -4,6 +4,7 @@ import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
 import { Touchable } from "@/components/buttons/Touchable";
 import { MonthCalendar } from "@/components/charts/MonthCalendar";
+import { HeaderBar } from "@/components/layout/HeaderBar";
 import { Row } from "@/components/layout/Row";
 import { Sheet } from "@/components/layout/Sheet";
 import { Icon } from "@/components/media/Icon";
@@ -30,7 +31,7 @@ export function DateHeader({ date, onChange }: DateHeaderProps) {
   }
 
   return (
-    <Row spreads wraps gap="xxs" style={styles.header}>
+    <HeaderBar spreads wraps gap="xxs" style={styles.header}>
       <Row style={styles.navigation}>
         <IconButton
           icon="chevron-left"
@@ -43,12 +44,7 @@ export function DateHeader({ date, onChange }: DateHeaderProps) {
           onPress={() => setIsCalendarOpen(true)}
           style={styles.title}
         >
-          <AppText
-            variant={isToday ? "title" : "section"}
-            weight="extraBold"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-          >
+          <AppText variant={isToday ? "title" : "section"} weight="extraBold" numberOfLines={1}>
             {title}
           </AppText>
           {isToday && <Icon name="chevron-down" size={20} color="secondaryText" />}
@@ -71,7 +67,7 @@ export function DateHeader({ date, onChange }: DateHeaderProps) {
           )}
         </Sheet>
       )}
-    </Row>
+    </HeaderBar>
   );
 }
 

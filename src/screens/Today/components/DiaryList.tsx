@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { useEntryRemoval } from "@/components/food/useEntryRemoval";
+import { ScrollArea } from "@/components/layout/ScrollArea";
 import { VirtualList } from "@/components/layout/VirtualList";
 import { AppText } from "@/components/typography/AppText";
 import { shiftDay, type DayKey } from "@/domain/dates";
@@ -62,6 +63,18 @@ export function DiaryList({ date, onChangeDate }: DiaryListProps) {
     }
   }
 
+  const weekStrip = <WeekStrip date={date} onSelect={onChangeDate} />;
+  if (!day && query.isError) {
+    return (
+      <ScrollArea>
+        {weekStrip}
+        <View style={styles.error}>
+          <QueryFallback query={query} />
+        </View>
+      </ScrollArea>
+    );
+  }
+
   return (
     <>
       <VirtualList
@@ -79,7 +92,7 @@ export function DiaryList({ date, onChangeDate }: DiaryListProps) {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            <WeekStrip date={date} onSelect={onChangeDate} />
+            {weekStrip}
             {day ? (
               <>
                 <SummaryCard date={day.date} entries={day.entries} />
@@ -109,5 +122,6 @@ export function DiaryList({ date, onChangeDate }: DiaryListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_ACTIONS_CLEARANCE },
+  error: { flexGrow: 1, paddingBottom: FLOATING_ACTIONS_CLEARANCE - SPACING.lg },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -33,13 +33,7 @@ export function FloatingActions({ date }: { date: DayKey }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  actions: {
-    position: "absolute",
-    left: SPACING.lg,
-    right: SPACING.lg,
-    bottom: SPACING.md,
-    alignItems: "stretch",
-  },
+  actions: { alignItems: "stretch" },
   add: { flex: 1, boxShadow: FLOATING_SHADOW },
   scan: {
     width: CONTROL_HEIGHT + SPACING.sm,

@@ -6,13 +6,13 @@ import { MacroDot } from "@/components/food/MacroDot";
 import { Row } from "@/components/layout/Row";
 import { IconTile } from "@/components/media/IconTile";
 import { AppText } from "@/components/typography/AppText";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { sumNutrient } from "@/domain/dayNutrients";
 import type { Entry } from "@/domain/entry";
 import { formatNumber } from "@/domain/format";
 import { MEAL_LABELS, type MealSlot } from "@/domain/meals";
 import { MACROS, NUTRIENT_LABELS } from "@/domain/nutrients";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import type { MealSelection } from "./MealMenu";
 
 interface MealRowProps {
@@ -24,12 +24,13 @@ interface MealRowProps {
 export function MealRow({ slot, entries, onOpenMenu }: MealRowProps) {
   const navigation = useNavigation();
   const title = MEAL_LABELS[slot.meal];
+  const isTextLarge = useIsTextLarge();
   const hasEntries = entries.length > 0;
   return (
     <View style={styles.row}>
-      <IconTile icon={MEAL_ICONS[slot.meal]} />
-      <View style={styles.texts}>
-        <AppText variant="section" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      {!isTextLarge && <IconTile icon={MEAL_ICONS[slot.meal]} />}
+      <View style={[styles.texts, !isTextLarge && styles.afterTile]}>
+        <AppText variant="section" role="heading">
           {title}
         </AppText>
         {hasEntries && <Subtotal entries={entries} />}
@@ -53,6 +54,7 @@ export function MealRow({ slot, entries, onOpenMenu }: MealRowProps) {
 }
 
 function Subtotal({ entries }: { entries: Entry[] }) {
+  const isTextLarge = useIsTextLarge();
   const kcalText = `${formatNumber(sumNutrient(entries, "kcal").total)} kcal`;
   const macros = MACROS.map((macro) => ({
     macro,
@@ -67,7 +69,11 @@ function Subtotal({ entries }: { entries: Entry[] }) {
       aria-label={[kcalText, ...spokenMacros].join(", ")}
       style={styles.subtotal}
     >
-      <AppText variant="caption" weight="bold" style={styles.figure}>
+      <AppText
+        variant="caption"
+        weight="bold"
+        style={[styles.figure, isTextLarge && styles.ownLine]}
+      >
         {kcalText}
       </AppText>
       {macros.map(({ macro, grams }) => (
@@ -90,8 +96,10 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
   },
-  texts: { flex: 1, marginLeft: SPACING.md },
+  texts: { flex: 1 },
+  afterTile: { marginLeft: SPACING.md },
   subtotal: { columnGap: 6 },
   macro: { columnGap: 3 },
+  ownLine: { width: "100%" },
   figure: { fontSize: 12 },
 });

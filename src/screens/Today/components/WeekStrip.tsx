@@ -48,6 +48,7 @@ interface DayRingProps {
   onPress: () => void;
 }
 
+/** Seven of these share one line, so their text is limited. The calendar shows it at full size. */
 function DayRing({ day, kcal, isSelected, onPress }: DayRingProps) {
   const { colors } = useTheme();
   const isFuture = day > useToday();
@@ -87,7 +88,7 @@ function DayRing({ day, kcal, isSelected, onPress }: DayRingProps) {
             variant="caption"
             weight="bold"
             color={isSelected ? "onPrimary" : "text"}
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {formatDay(day, "d")}
           </AppText>

@@ -3,6 +3,7 @@ import Animated, { ZoomIn } from "react-native-reanimated";
 import { Icon } from "@/components/media/Icon";
 import { IconTile } from "@/components/media/IconTile";
 import { AppText } from "@/components/typography/AppText";
+import { joinNumbersToUnits } from "@/components/typography/noBreakSpace";
 import { formatCount } from "@/domain/format";
 import { getNextMilestone } from "@/domain/streak";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -25,7 +26,7 @@ export function MilestoneBanner({ dayCount }: { dayCount: number }) {
       <View style={styles.texts}>
         <AppText variant="section">{title}</AppText>
         <AppText variant="caption" color="secondaryText">
-          Well done. Next up: {formatCount(getNextMilestone(dayCount), "day")}.
+          Well done. Next up: {joinNumbersToUnits(formatCount(getNextMilestone(dayCount), "day"))}.
         </AppText>
       </View>
       <View style={styles.sparkles}>

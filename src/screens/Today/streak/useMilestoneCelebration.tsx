@@ -7,6 +7,7 @@ import { useServices } from "@/services/ServicesContext";
 import { MilestoneBanner } from "./MilestoneBanner";
 
 const DURATION_MS = 4000;
+const TOAST_ID = "milestone";
 
 /** Shows a banner, once, when `visibleStreak` stands at a milestone. */
 export function useMilestoneCelebration(visibleStreak: CurrentStreak | undefined) {
@@ -20,6 +21,7 @@ export function useMilestoneCelebration(visibleStreak: CurrentStreak | undefined
       haptics.playSuccess();
       // At the top, it leaves the Undo toast and the logging buttons uncovered.
       toast.custom(<MilestoneBanner dayCount={dayCount} />, {
+        id: TOAST_ID,
         duration: DURATION_MS,
         toasterId: "top",
       });
@@ -30,6 +32,9 @@ export function useMilestoneCelebration(visibleStreak: CurrentStreak | undefined
   const milestoneDay =
     visibleStreak && isMilestone(visibleStreak.dayCount) ? visibleStreak.lastDay : null;
   useEffect(() => {
-    if (milestoneDay !== null) celebrateMilestone();
+    if (milestoneDay === null) return;
+    celebrateMilestone();
+    // On the next screen, the banner would cover the header's actions.
+    return () => void toast.dismiss(TOAST_ID);
   }, [milestoneDay]);
 }
