@@ -2,11 +2,13 @@ import type { Food } from "@/domain/food";
 import type { SqlExecutor, SqlValue } from "@/services/sql";
 import { CATALOG_FORMAT_VERSION, GTIN_ID_PREFIX } from "../catalog/catalogSchema";
 import { CATALOG_FOOD_COLUMNS, parseCatalogFood } from "../catalog/parseCatalogFood";
+import { createCatalogRowCache, type CatalogRowCache } from "../search/catalogRowCache";
 
 const SELECTED_COLUMNS = CATALOG_FOOD_COLUMNS.map((column) => `foods.${column}`).join(", ");
 
 export interface CatalogRepo {
   connection: SqlExecutor;
+  rowCache: CatalogRowCache;
   /**
    * Selects from the `foods` view of `catalogSchema.ts`. `clause` is the SQL after `FROM foods`
    * and must not contain user text. Nutrient columns are per 100 g or ml, and `serving_amount` is
@@ -46,6 +48,7 @@ export async function createCatalogRepo(connection: SqlExecutor): Promise<Catalo
 
   return {
     connection,
+    rowCache: createCatalogRowCache(connection),
     selectFoods,
 
     async selectFoodsById(ids) {

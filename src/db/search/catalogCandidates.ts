@@ -1,11 +1,9 @@
-import { z } from "zod";
-import { foodCategorySchema } from "@/domain/foodCategories";
 import { createLetterMask } from "@/domain/search/letterMask";
 import type { QueryVariant } from "@/domain/search/queryVariants";
-import { TIER_SCORES, type CatalogCandidate, type Tier } from "@/domain/search/rankCatalogFoods";
+import type { CatalogCandidate } from "@/domain/search/rankCatalogFoods";
 import { isCorrectable, listSpellingProbes, type Vocabulary } from "@/domain/search/spelling";
 import type { SqlExecutor } from "@/services/sql";
-import { queryPackedRows } from "./queryPackedRows";
+import type { CatalogRepo } from "../repositories/catalogRepo";
 import { createRankQuery } from "./rankQuery";
 
 const GENERIC_LIMIT = "65";
@@ -14,11 +12,9 @@ const BRANDED_LIMIT = "min(60, 80 - (SELECT count(*) FROM generic))";
 const LOOSE_LIMIT = "20";
 const SIMILAR_WORD_LIMIT = 40;
 
-const tierSchema = z.enum(Object.keys(TIER_SCORES) as Tier[]);
-
 /** The first matches in static rank order, with separate limits for generic and branded foods. */
 export async function selectCatalogCandidates(
-  catalog: SqlExecutor,
+  catalog: CatalogRepo,
   variants: QueryVariant[],
 ): Promise<CatalogCandidate[]> {
   const strictVariants = variants.filter((variant) => !variant.isLoose);
@@ -28,25 +24,14 @@ export async function selectCatalogCandidates(
   if (looseVariants.length > 0) {
     otherQueries.push(createRankQuery("generic_index", looseVariants, LOOSE_LIMIT));
   }
-  const rows = await queryPackedRows(
-    catalog,
-    ["food_rank", "id", "name", "aliases", "brand", "brand_keywords", "tier", "category", "kcal"],
-    `FROM foods WHERE food_rank IN (
-       WITH generic AS MATERIALIZED (${genericQuery.sql})
+  const [row] = await catalog.connection.queryRows(
+    `WITH generic AS MATERIALIZED (${genericQuery.sql})
+     SELECT json_group_array(rowid) AS ranks FROM (
        SELECT * FROM generic UNION ALL ${otherQueries.map(({ sql }) => sql).join(" UNION ALL ")})`,
     [genericQuery, ...otherQueries].flatMap(({ parameters }) => parameters),
   );
-  return rows.map((row) => ({
-    rank: Number(row.food_rank),
-    id: String(row.id),
-    name: String(row.name),
-    aliases: row.aliases ? String(row.aliases).split("\n") : [],
-    brand: row.brand ? String(row.brand) : null,
-    brandKeywords: row.brand_keywords ? String(row.brand_keywords).split(" ") : null,
-    tier: tierSchema.parse(row.tier),
-    category: foodCategorySchema.parse(row.category),
-    kcal: Number(row.kcal),
-  }));
+  const ranks = new Set<number>(JSON.parse(String(row?.ranks)));
+  return catalog.rowCache.readCandidates([...ranks].sort((first, second) => first - second));
 }
 
 /** SQL for `bits` without its lowest set bit. */

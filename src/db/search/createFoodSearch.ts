@@ -1,10 +1,10 @@
-import type { FoodAmount } from "@/domain/amount";
+import { getServingAmount, type FoodAmount } from "@/domain/amount";
 import { mergeHits, type SearchHit, type SearchPurpose } from "@/domain/search/mergeHits";
 import { listQueryVariants } from "@/domain/search/queryVariants";
 import { removeStopWords, splitWords } from "@/domain/search/words";
 import type { CatalogRepo } from "../repositories/catalogRepo";
 import type { Store } from "../store";
-import { loadCatalogFoods, loadUserFoods } from "./loadHitFoods";
+import { loadUserFoods } from "./loadUserFoods";
 import { searchCatalog } from "./searchCatalog";
 import { selectUserCandidates } from "./userCandidates";
 
@@ -34,21 +34,26 @@ export function createFoodSearch({ database, catalog }: Store) {
 
       const typedVariants = listQueryVariants({ words, penalty: 0 });
       const { catalogHits = [], variants = typedVariants } =
-        (await readCatalog((repo) => searchCatalog(repo.connection, words, typedVariants))) ?? {};
+        (await readCatalog((repo) => searchCatalog(repo, words, typedVariants))) ?? {};
       const catalogIds = catalogHits.map((hit) => hit.candidate.id);
       const userCandidates = await selectUserCandidates(database, variants, catalogIds);
       return mergeHits({ userCandidates, catalogHits, variants }, purpose);
     },
 
-    /** Loads the foods of `hits`, in any order, with at most one call to each database. */
+    /** Loads the foods of `hits`, in any order, with their default amounts. */
     async loadFoods(hits: SearchHit[]): Promise<FoodAmount[]> {
       const userIds = hits.filter((hit) => hit.tier === "user").map((hit) => hit.id);
       const ranks = hits.flatMap((hit) => hit.catalogRank ?? []);
       const [userFoods, catalogFoods] = await Promise.all([
         loadUserFoods(database, userIds),
-        readCatalog((repo) => loadCatalogFoods(repo.connection, ranks)),
+        readCatalog((repo) => repo.rowCache.readFoods(ranks)),
       ]);
-      return [...(catalogFoods ?? []), ...userFoods];
+      // A catalog food that has been logged is a hit of the user's, so the others have no last amount.
+      const servings = (catalogFoods ?? []).map((food) => ({
+        food,
+        amount: getServingAmount(food),
+      }));
+      return [...servings, ...userFoods];
     },
   };
 }

@@ -5,7 +5,7 @@ import {
 } from "@/domain/search/queryVariants";
 import { rankCatalogFoods, type CatalogHit } from "@/domain/search/rankCatalogFoods";
 import { listCorrectedSpellings } from "@/domain/search/spelling";
-import type { SqlExecutor } from "@/services/sql";
+import type { CatalogRepo } from "../repositories/catalogRepo";
 import { selectCatalogCandidates, selectSimilarWords } from "./catalogCandidates";
 
 const LONG_WORD_LENGTH = 8;
@@ -25,9 +25,9 @@ function isSpellingConfirmed(hits: CatalogHit[], words: string[]): boolean {
   return genericCount >= (words.some((word) => word.length >= LONG_WORD_LENGTH) ? 3 : 1);
 }
 
-/** One SQL call for a query that is spelled correctly, and up to three for one that is not. */
+/** Looks for corrections only if the typed words find no common food or brand. */
 export async function searchCatalog(
-  catalog: SqlExecutor,
+  catalog: CatalogRepo,
   words: string[],
   typedVariants: QueryVariant[],
 ): Promise<CatalogSearchResult> {
@@ -36,7 +36,10 @@ export async function searchCatalog(
   if (words.length > MAX_VARIED_WORD_COUNT || isSpellingConfirmed(catalogHits, words))
     return { catalogHits, variants: typedVariants };
 
-  const spellings = listCorrectedSpellings(words, await selectSimilarWords(catalog, words));
+  const spellings = listCorrectedSpellings(
+    words,
+    await selectSimilarWords(catalog.connection, words),
+  );
   if (spellings.length === 0) return { catalogHits, variants: typedVariants };
 
   const correctedVariants = spellings.flatMap(listQueryVariants);

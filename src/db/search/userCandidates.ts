@@ -12,15 +12,31 @@ const TEXT_MATCH_LIMIT = 50;
 /** A name at most this much longer than the query may be an exact match, so the limit keeps it. */
 const EXACT_NAME_MARGIN = 3;
 
-/** The first test rejects most rows without building a string. */
-const HAS_WORD_PREFIX = "instr(search_text, ?) AND instr(' ' || search_text, ?)";
-
 /** The start that all the forms of `term` share: `berr` for berry and berries. */
 function getSharedPrefix({ forms }: QueryTerm): string {
   return forms.reduce((prefix, form) => {
     const length = [...prefix].findIndex((letter, index) => letter !== form[index]);
     return length < 0 ? prefix : prefix.slice(0, length);
   });
+}
+
+/**
+ * Matches a text that has a word for each prefix of some list. The first test rejects most rows
+ * with one search for all the lists that start alike, and without building a string.
+ */
+function createTextCondition(prefixLists: string[][]) {
+  const starts = [...new Set(prefixLists.map(([prefix = ""]) => prefix))];
+  const shortestStarts = starts.filter(
+    (start) => !starts.some((other) => other !== start && start.startsWith(other)),
+  );
+  const hasStart = shortestStarts.map(() => "instr(search_text, ?)").join(" OR ");
+  const hasWords = prefixLists
+    .map((prefixes) => prefixes.map(() => "instr(' ' || search_text, ?)").join(" AND "))
+    .join(" OR ");
+  return {
+    sql: `(${hasStart}) AND (${hasWords})`,
+    parameters: [...shortestStarts, ...prefixLists.flat().map((prefix) => ` ${prefix}`)],
+  };
 }
 
 /** The copy of a catalog food stays after its entries are deleted. */
@@ -46,9 +62,7 @@ export async function selectUserCandidates(
 ): Promise<UserCandidate[]> {
   const strictVariants = variants.filter((variant) => !variant.isLoose);
   const prefixLists = strictVariants.map(({ terms }) => terms.map(getSharedPrefix));
-  const textCondition = prefixLists
-    .map((prefixes) => prefixes.map(() => HAS_WORD_PREFIX).join(" AND "))
-    .join(" OR ");
+  const textCondition = createTextCondition(prefixLists);
   const queryLength = prefixLists[0]?.join(" ").length ?? 0;
   const rows = await queryPackedRows(
     database,
@@ -59,20 +73,17 @@ export async function selectUserCandidates(
          ${createLastEntryQuery("created_at")} AS logged_at
        FROM foods WHERE ${IS_ACTIVE_FOOD} AND rowid IN (
          SELECT foods.rowid FROM json_each(?1) JOIN foods ON foods.id = value UNION ALL
-         SELECT foods.rowid FROM json_each(?1) JOIN foods ON replaces_food_id = value UNION ALL
+         SELECT rowid FROM foods WHERE replaces_food_id IS NOT NULL
+           AND +replaces_food_id IN (SELECT value FROM json_each(?1)) UNION ALL
          SELECT * FROM (
            SELECT food_rowid FROM (
              SELECT rowid AS food_rowid, length(search_text) > ?2 AS is_long,
                source = 'usda' AS is_catalog_food, id IN (${LATEST_FOOD_IDS}) AS is_latest
-             FROM foods WHERE (${textCondition}) AND deleted_at IS NULL
+             FROM foods WHERE ${textCondition.sql} AND deleted_at IS NULL
              ORDER BY rowid DESC LIMIT -1)
            ORDER BY is_long, is_catalog_food, is_latest DESC, food_rowid DESC
            LIMIT ${TEXT_MATCH_LIMIT})))`,
-    [
-      JSON.stringify(catalogIds),
-      queryLength + EXACT_NAME_MARGIN,
-      ...prefixLists.flat().flatMap((prefix) => [prefix, ` ${prefix}`]),
-    ],
+    [JSON.stringify(catalogIds), queryLength + EXACT_NAME_MARGIN, ...textCondition.parameters],
   );
   return rows
     .filter(isInUse)

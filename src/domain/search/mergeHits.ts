@@ -34,6 +34,18 @@ function createCatalogSearchHit(hit: CatalogHit): SearchHit {
   return { id, tier, catalogRank: rank, brand, match: hit.match, isExact: isExactHit(hit) };
 }
 
+function inheritCatalogHit(id: string, hit: CatalogHit): SearchHit {
+  const { brand } = hit.candidate;
+  return { id, tier: "user", catalogRank: null, brand, match: hit.match, isExact: isExactHit(hit) };
+}
+
+function hasWholeWords({ name, brand }: UserCandidate, variants: QueryVariant[]): boolean {
+  const words = parseLabel(name).words.concat(parseLabel(brand ?? "").words);
+  return variants.some(({ terms }) =>
+    terms.every(({ forms }) => forms.some((form) => words.includes(form))),
+  );
+}
+
 const getStrength = (hit: SearchHit) => Number(hit.isExact) + Number(hit.match.isWholeWords);
 
 /** Orders by strength of match, and keeps the order of `candidates` within each strength. */
@@ -45,13 +57,16 @@ function matchUserFoods(
   const catalogHitsById = new Map(catalogHits.map((hit) => [hit.candidate.id, hit]));
   const strictVariants = variants.filter((variant) => !variant.isLoose);
 
-  const hits = candidates.flatMap(({ id, name, brand, catalogId }): SearchHit[] => {
+  const hits = candidates.flatMap((candidate): SearchHit[] => {
+    const { id, name, brand, catalogId } = candidate;
     // The catalog's match counts too, because only the catalog has the aliases.
     const catalogHit = catalogHitsById.get(catalogId ?? "");
-    const inheritedHit = catalogHit && createCatalogSearchHit(catalogHit);
+    const inheritedHit = catalogHit && inheritCatalogHit(id, catalogHit);
+    // Only a match of whole words can replace the inherited one, and most keystrokes have none.
+    if (inheritedHit && !hasWholeWords(candidate, strictVariants)) return [inheritedHit];
     const match = matchName({ name, brand, aliases: [], brandKeywords: null }, strictVariants);
     const isExact = match !== null && match.isWholeWords && match.coversSubject;
-    if (inheritedHit && !isExact) return [{ ...inheritedHit, id, tier: "user", catalogRank: null }];
+    if (inheritedHit && !isExact) return [inheritedHit];
     return match ? [{ id, tier: "user", catalogRank: null, brand, match, isExact }] : [];
   });
   return hits.sort((first, second) => getStrength(second) - getStrength(first));

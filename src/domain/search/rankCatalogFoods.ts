@@ -30,6 +30,8 @@ export interface CatalogCandidate extends SearchableFood {
   id: string;
   /** The static order of the catalog, from 0. */
   rank: number;
+  /** From `createNameKey`. */
+  nameKey: string;
   tier: Tier;
   category: FoodCategory;
   kcal: number;
@@ -128,12 +130,11 @@ function scoreHit(hit: CatalogHit, { isGenericName, isStartOfStaple }: QueryKind
 }
 
 /** Equal for names that differ only in word order, plurals, punctuation, `raw` or `fresh`. */
-function createNameKey({ name, brand }: CatalogCandidate): string {
-  const stems = parseLabel(name).stems.concat(parseLabel(brand ?? "").stems);
-  return stems
-    .filter((stem, index) => stems.indexOf(stem) === index)
-    .sort()
-    .join(" ");
+export function createNameKey(name: string, brand: string | null): string {
+  const words = [...parseLabel(name).words, ...parseLabel(brand ?? "").words]
+    .filter((word) => word !== "raw" && word !== "fresh")
+    .map((word) => word.replace(/(ies|es|s|e|y)$/, ""));
+  return [...new Set(words)].sort().join(" ");
 }
 
 /** Keeps the first of the foods that read the same, or nearly the same with similar energy. */
@@ -141,7 +142,7 @@ function removeNearDuplicates(hits: CatalogHit[]): CatalogHit[] {
   const keptByKey = new Map<string, CatalogCandidate[]>();
   return hits.filter(({ candidate }) => {
     if (keptByKey.size >= MAX_RESULT_COUNT) return false;
-    const key = createNameKey(candidate);
+    const key = candidate.nameKey;
     const kept = keptByKey.get(key) ?? [];
     const isDuplicate = kept.some(
       ({ name, kcal }) =>
