@@ -62,3 +62,10 @@ defineScreenshot("restore-safety-copy", { demo: "empty" }, async (page) => {
   await pressFirstButton(page, /^Restore from a backup/);
   await page.getByText("Go back to a safety copy").waitFor();
 });
+
+defineScreenshot("restore-preview-counts", { demo: "1", textScale: "2" }, async (page) => {
+  await chooseBackup(page, BACKUP_PATH);
+  await page
+    .getByText("This phone", { exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+});

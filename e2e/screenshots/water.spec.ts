@@ -37,3 +37,10 @@ defineScreenshot("water-goal-reached-fl-oz", { demo: "1" }, async (page) => {
     .getByRole("img", { name: /^Water.*goal reached/ })
     .evaluate((summary) => summary.scrollIntoView());
 });
+
+defineScreenshot("water-undo-full-sheet", { demo: "1" }, async (page) => {
+  await page.getByRole("button", { name: "Add 250 ml of water" }).click({ clickCount: 16 });
+  await openWaterSheet(page);
+  await pressFirstButton(page, /^Remove/);
+  await page.getByRole("button", { name: "Undo" }).waitFor();
+});
