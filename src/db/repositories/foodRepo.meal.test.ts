@@ -9,7 +9,15 @@ const createMeat = (name, kcal, portions, tier) =>
   createNamedFood(name, { referenceNutrients: createNutrients({ kcal }), portions, tier });
 
 const MILK = createDrink("Milk", "milk");
+const EGG = createNamedFood("Egg", { portions: createPortions("1 large", 50) });
 const FOODS = [
+  EGG,
+  createNamedFood("Bacon"),
+  createNamedFood("Cheese"),
+  createNamedFood("Bacon, egg and cheese biscuit", { aliases: ["bacon egg and cheese"] }),
+  createNamedFood("Fizz Cola", { tier: "popular", brand: "Fizz" }),
+  createNamedFood("Fizz Zero Sugar Cherry Cola", { tier: "branded", brand: "Fizz" }),
+  createNamedFood("Crunchy Bar", { tier: "branded", brand: "Acme" }),
   MILK,
   createDrink("Chocolate milk", "milk"),
   createDrink("Coffee", "coffee"),
@@ -51,9 +59,16 @@ describe("milk with no amount", () => {
     expect((await describeItems(text)).pop()).toBe(expectedItem);
   });
 
-  test("keeps a smaller amount that the user last logged", async () => {
-    await fixture.logFood(MILK, { quantity: 15, unit: MILLILITER });
-    expect(await describeItems("coffee with milk")).toEqual(["1 cup Coffee", "15 ml Milk"]);
+  test.each([15, 60])("keeps the %d ml that the user last logged", async (quantity) => {
+    await fixture.logFood(MILK, { quantity, unit: MILLILITER });
+    expect(await describeItems("coffee with milk")).toEqual([
+      "1 cup Coffee",
+      `${quantity} ml Milk`,
+    ]);
+  });
+
+  test("is a whole cup before cereal", async () => {
+    expect(await describeItems("coffee, milk and cereal")).toContain("1 cup Milk");
   });
 });
 
@@ -69,6 +84,23 @@ describe("a unit that the best match lacks", () => {
 
 test("a can selects the canned food", async () => {
   expect(await describeItems("a can of chickpeas")).toEqual(["1 can Chickpeas, canned"]);
+});
+
+test("a can of a custom food is not replaced by the canned staple", async () => {
+  await fixture.saveCustomFood("Chickpeas", { portions: createPortions("1 can", 240) });
+  expect(await describeItems("a can of chickpeas")).toEqual(["1 can Chickpeas"]);
+});
+
+test("whole egg keeps the last amount of egg", async () => {
+  await fixture.logFood(EGG, { quantity: 3, unit: EGG.portions[0] });
+  expect(await describeItems("whole egg")).toEqual(["3 large Egg"]);
+});
+
+test.each([
+  ["bacon, egg and cheese", 1],
+  ["bacon, eggs and cheese", 3],
+])("%j has %d items", async (text, itemCount) => {
+  expect(await describeItems(text)).toHaveLength(itemCount);
 });
 
 test("a dish is found by the class of its filling", async () => {
@@ -87,4 +119,15 @@ test("an exclusion selects the food that is named with it", async () => {
 
 test("an amount before an exclusion applies", async () => {
   expect(await describeItems("coffee x2, no sugar")).toEqual(["2 cups Coffee"]);
+});
+
+test("a product after an exclusion is an item", async () => {
+  expect(await describeItems("coffee no sugar, acme bar")).toEqual([
+    "1 cup Coffee",
+    "100 g Crunchy Bar",
+  ]);
+});
+
+test("an exclusion selects the brand's product without the ingredient", async () => {
+  expect(await describeItems("fizz no sugar")).toEqual(["100 g Fizz Zero Sugar Cherry Cola"]);
 });

@@ -20,6 +20,8 @@ export interface SearchHit {
   tier: Tier | "user";
   /** The key of the catalog's row. Null for a food of the user's. */
   catalogRank: number | null;
+  /** A custom food, a recipe or an edited copy. */
+  isOwnFood: boolean;
   brand: string | null;
   match: NameMatch;
   /** The query is this food's name or its brand, not only words that occur in them. */
@@ -31,12 +33,14 @@ export type SearchPurpose = "browse" | "select";
 
 function createCatalogSearchHit(hit: CatalogHit): SearchHit {
   const { id, tier, rank, brand } = hit.candidate;
-  return { id, tier, catalogRank: rank, brand, match: hit.match, isExact: isExactHit(hit) };
+  const isExact = isExactHit(hit);
+  return { id, tier, catalogRank: rank, isOwnFood: false, brand, match: hit.match, isExact };
 }
 
-function inheritCatalogHit(id: string, hit: CatalogHit): SearchHit {
-  const { brand } = hit.candidate;
-  return { id, tier: "user", catalogRank: null, brand, match: hit.match, isExact: isExactHit(hit) };
+function createUserHit(food: UserCandidate, match: NameMatch, isExact: boolean): SearchHit {
+  const { id, brand, catalogId } = food;
+  const isOwnFood = id !== catalogId;
+  return { id, tier: "user", catalogRank: null, isOwnFood, brand, match, isExact };
 }
 
 function hasWholeWords({ name, brand }: UserCandidate, variants: QueryVariant[]): boolean {
@@ -58,16 +62,17 @@ function matchUserFoods(
   const strictVariants = variants.filter((variant) => !variant.isLoose);
 
   const hits = candidates.flatMap((candidate): SearchHit[] => {
-    const { id, name, brand, catalogId } = candidate;
+    const { name, brand, catalogId } = candidate;
     // The catalog's match counts too, because only the catalog has the aliases.
     const catalogHit = catalogHitsById.get(catalogId ?? "");
-    const inheritedHit = catalogHit && inheritCatalogHit(id, catalogHit);
+    const inheritedHit =
+      catalogHit && createUserHit(candidate, catalogHit.match, isExactHit(catalogHit));
     // Only a match of whole words can replace the inherited one, and most keystrokes have none.
     if (inheritedHit && !hasWholeWords(candidate, strictVariants)) return [inheritedHit];
     const match = matchName({ name, brand, aliases: [], brandKeywords: null }, strictVariants);
     const isExact = match !== null && match.isWholeWords && match.coversSubject;
     if (inheritedHit && !isExact) return [inheritedHit];
-    return match ? [{ id, tier: "user", catalogRank: null, brand, match, isExact }] : [];
+    return match ? [createUserHit(candidate, match, isExact)] : [];
   });
   return hits.sort((first, second) => getStrength(second) - getStrength(first));
 }

@@ -4,7 +4,7 @@ import type { ItemReading, TypedAmount } from "./parseItem";
 
 /** These are also words of names (`double cheeseburger`), so the parser leaves them in the name. */
 const NAME_SIZE = /^(?:double|mini|(?:6|12)[ -]inch|footlong)(?= )/i;
-const WHOLE_ITEM = /^whole (?!grain|wheat|meal|milk)\S.*[^s]$/i;
+const WHOLE_ITEM = /^whole (?!grain|wheat|meal|milk|egg)\S.*[^s]$/i;
 const SINGLE_ITEM: TypedAmount = { quantity: 1, unit: null, size: null, isAfterName: false };
 
 /** `whole pizza`, but not `whole wheat pasta` or `whole almonds`. */

@@ -25,6 +25,7 @@ test.each([
   ["2-3 tbsp oil", "oil", 2.5, "tbsp"],
   ["rice 100g (dry)", "rice dry", 100, "g"],
   ["chicken 150g, no skin", "chicken no skin", 150, "g"],
+  ["1 cheese pizza", "cheese pizza", 1, undefined],
   ["2 steaks 6 oz each", "steaks", 12, "oz"],
 ])("%s has the name %s and the amount %s %s", (text, ...expected) => {
   expect(parseTestItem(text)).toEqual(expected);
@@ -48,6 +49,10 @@ test.each([
   "7up",
   "85/15 beef",
   "beef 80-20",
+  "2-12 oz beers",
+  "7-11 hot dog",
+  "4 cheese pizza",
+  "rice 150g each",
   "12 grain bread",
   "half and half",
   "pound cake",

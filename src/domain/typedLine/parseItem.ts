@@ -19,7 +19,7 @@ export interface ItemReading {
 
 /** A regular expression source for what follows a number that is part of a name. */
 const NAME_SUFFIX_PATTERN =
-  '(?:\\s*[%"”]|[ -]?(?:percent|per cent|lean|inch|grain|layer|spice|up|hour|island|proof|calorie|pounder|bean (?:salad|chili)|cheese (?:pizza|blend)|musketeers?)\\b|\\s*(?:and|&|n) half\\b|[ -]\\d\\d (?:ground|beef|turkey|lean))';
+  '(?:\\s*[%"”]|[ -]?(?:percent|per cent|lean|inch|grain|layer|spice|up|hour|island|proof|calorie|pounder|bean (?:salad|chili)|musketeers?)\\b|(?<=(?:^| )[3-7]|three|four|five|six)[ -]?cheese (?:pizza|blend)\\b|\\s*(?:and|&|n) half\\b|[ -]\\d\\d (?:ground|beef|turkey|lean))';
 
 const QUANTITY = `(${QUANTITY_PATTERN})(?!${NAME_SUFFIX_PATTERN})`;
 const FILLER =
@@ -38,9 +38,13 @@ const TRAILING_AMOUNT = new RegExp(
   `^(.*?[^\\s,:(-])[\\s,:(-]+(?:[x×*] ?)?${QUANTITY} ?(?:[x×]|(${SIZE_PATTERN})? ?([a-z. ]*?))\\.?\\)?$`,
   "i",
 );
+/** `no bake cookie` and `no sugar jam` are names of foods. */
+const INGREDIENT =
+  "(?!bake|(?:sugar|salt|fat|carb|yolk) (?!(?:added|no|or)\\b)[a-z])[a-z]+(?: (?!(?:and|with|on|n|no|or)\\b)[a-z]+)?";
+/** A regular expression source for what the user left out: `no cheese or mayo`, `without skin`. */
+export const EXCLUSION_PATTERN = `(?:no|without) ${INGREDIENT}(?:,? (?:or|no|and no) ${INGREDIENT})*`;
 /** A regular expression source for what describes a food without naming one: `raw`, `no skin`. */
-export const DETAIL_PATTERN =
-  "(?:raw|dry|uncooked|cooked|grilled|baked|boiled|roasted|steamed|fried|drained|frozen|(?:no|without) (?!bake)[a-z]+(?: [a-z]+)?)";
+export const DETAIL_PATTERN = `(?:raw|dry|uncooked|cooked|grilled|baked|boiled|roasted|steamed|fried|drained|frozen|${EXCLUSION_PATTERN})`;
 /** `rice 100 g cooked` */
 const DETAIL_AFTER_AMOUNT = new RegExp(
   `^(.+?)[ ,(]+(${QUANTITY_PATTERN} ?${UNIT_PATTERN}|[x×] ?\\d+)[ ,()]+(${DETAIL_PATTERN})(?: weight)?\\)?$`,
@@ -126,10 +130,13 @@ export function parseItem(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): [ItemReading, ...ItemReading[]] {
-  const itemText = text
-    .replace(FILLER, "")
-    .replace(EACH, "")
-    .replace(DETAIL_AFTER_AMOUNT, "$1 $3 $2");
+  const coreText = text.replace(FILLER, "");
+  // With no count, `each` is about other items too: `chicken and rice 150 g each`.
+  const hasEach = EACH.test(coreText) && LEADING_QUANTITY.test(coreText);
+  const itemText = (hasEach ? coreText.replace(EACH, "") : coreText).replace(
+    DETAIL_AFTER_AMOUNT,
+    "$1 $3 $2",
+  );
   const literal = { name: itemText, amount: null };
   const leadingReadings = readLeadingAmount(itemText, decimalSeparator);
   const [leading] = leadingReadings;
@@ -137,7 +144,7 @@ export function parseItem(
   // In `1 chicken breast, 200 g` the measure is the more exact amount.
   const trailing = readTrailingAmount(leading?.name ?? itemText, decimalSeparator);
   if (trailing?.amount?.unit && (!leading || trailing.amount.unit.kind !== "portion")) {
-    const count = EACH.test(text) ? (leading?.amount?.quantity ?? 1) : 1;
+    const count = hasEach ? (leading?.amount?.quantity ?? 1) : 1;
     return [
       { ...trailing, amount: { ...trailing.amount, quantity: count * trailing.amount.quantity } },
     ];

@@ -18,7 +18,8 @@ const GLYPH = "[¼-¾⅐-⅞]";
 const DIGIT_FRACTION = `(?:\\d[/⁄]\\d{1,2}(?!\\d)|${GLYPH})`;
 const DECIMAL = "(?:\\d+(?:[.,]\\d+)*|[.,]\\d+)";
 
-const RANGE_PATTERN = "\\d+(?:[-–]| to | or )\\d+";
+/** `7-11` is a store. */
+const RANGE_PATTERN = "(?!7-11\\b)\\d+(?:[-–]| to | or )\\d+";
 const RANGE = new RegExp(`^${RANGE_PATTERN}$`, "i");
 
 /** A regular expression source, with no capture group, for a typed or dictated number. */
@@ -36,12 +37,12 @@ export const QUANTITY_PATTERN = `(?:${[
 
 /**
  * Parses text that matches `QUANTITY_PATTERN`. A range such as `1-2` gives its midpoint. Returns
- * null if the digits are not a number.
+ * null if the digits are not a number, or are too far apart for a range: `2-12 oz` may be two cans.
  */
 export function parseQuantity(text: string, decimalSeparator: DecimalSeparator): number | null {
   if (RANGE.test(text)) {
     const [low = 0, high = 0] = text.split(/\D+/).map(Number);
-    return low < high ? (low + high) / 2 : null;
+    return low < high && high <= 2 * low + 1 ? (low + high) / 2 : null;
   }
   if (!/[a-z&]/i.test(text)) return parseNumber(text.replace("-", " "), decimalSeparator);
 

@@ -3,7 +3,7 @@ import type { SearchHit, SearchPurpose } from "../search/mergeHits";
 import { normalizeText } from "../search/normalizeText";
 import { listInflections, splitWords } from "../search/words";
 import type { QuickAdd } from "./lineInterpretation";
-import { parseItem, type ItemReading } from "./parseItem";
+import { EXCLUSION_PATTERN, parseItem, type ItemReading } from "./parseItem";
 import { parseQuickAdd } from "./parseQuickAdd";
 
 export interface LineContext {
@@ -24,7 +24,7 @@ const FORMS_BY_UNIT = new Map(Object.entries({
   can: "canned", tin: "canned", pack: "instant", packet: "instant", package: "instant", sachet: "instant",
 }));
 /** What the user left out: `coffee, no sugar`. */
-const EXCLUSION = /^(.+?)(?:,? (?:with|and))?,? (?:no|without) (\D+)$/i;
+const EXCLUSION = new RegExp(`^(.+?)(?:,? (?:with|and))?,? (${EXCLUSION_PATTERN})$`, "i");
 
 export const createUnmatchedItem = (text: string): LineItem => ({
   text,
@@ -63,12 +63,17 @@ function isBetterName(hit: SearchHit, name: string, otherHit: SearchHit | undefi
   return hit.isExact || hasPhrase(hit, splitWords(name));
 }
 
-/** Whether `hit` is the food without `excludedText`, and not a food that has it. */
-function isExcludedFrom(hit: SearchHit | undefined, excludedText: string): boolean {
+/** Whether `hit` is the food that `exclusion` (`no sugar`) describes, and not one with the ingredient. */
+function isExcludedFrom(hit: SearchHit | undefined, exclusion: string): boolean {
   if (!hit?.isExact || !isDirect(hit)) return false;
-  const [word] = splitWords(excludedText);
+  const [, word] = splitWords(exclusion);
   const hasNegation = ["no", "without"].some((negation) => hasPhrase(hit, [negation, word]));
   return hasNegation || hit.match.coversLabel;
+}
+
+/** A custom food, or a product that the user logs. No staple should replace it. */
+function isUsersChoice(hit: SearchHit | undefined): boolean {
+  return hit?.tier === "user" && hit.isExact && (hit.isOwnFood || hit.brand !== null);
 }
 
 /** The hits for the name, in the form that the unit implies, or without what the user left out. */
@@ -76,16 +81,21 @@ async function findReadingHits(
   { name, amount }: ItemReading,
   findHits: (query: string) => Promise<SearchHit[]>,
 ) {
+  const hits = await findHits(name);
   const form = FORMS_BY_UNIT.get(amount?.unit?.name ?? "");
-  const formHits = form ? await findHits(`${form} ${name}`) : [];
+  const formHits = form && !isUsersChoice(hits[0]) ? await findHits(`${form} ${name}`) : [];
   const [formHit] = formHits;
   if (formHit?.isExact && isDirect(formHit) && isCurated(formHit)) return formHits;
 
-  const hits = await findHits(name);
-  const [, plainName, excludedText = ""] = EXCLUSION.exec(name) ?? [];
-  if (!plainName || isExcludedFrom(hits[0], excludedText)) return hits;
+  const [, plainName, exclusion = ""] = EXCLUSION.exec(name) ?? [];
+  if (!plainName || isExcludedFrom(hits[0], exclusion)) return hits;
   const plainHits = await findHits(plainName);
-  return plainHits.length > 0 ? plainHits : hits;
+  // `coke no sugar` is another product of that brand.
+  const brand = plainHits[0]?.brand;
+  const brandHits = hits.filter(
+    (hit) => brand && hit.brand === brand && isDirect(hit) && hit.match.isWholeWords,
+  );
+  return [brandHits, plainHits].find(({ length }) => length > 0) ?? hits;
 }
 
 /** Chooses among the readings of one item by what each one finds. */

@@ -50,12 +50,18 @@ function isItemBoundary(previous: Segment, next: Segment, decimalSeparator: Deci
   );
 }
 
+/** `bacon, egg and cheese` is a sandwich, and `bacon, eggs and cheese` is three foods. */
+function hasSeparateEggs(segments: Segment[], label: string): boolean {
+  return segments.some(({ text }) => /^eggs$/i.test(text)) && /egg and cheese/i.test(label);
+}
+
 /** Whether `segments` name the one food `hit` (`mac and cheese`), not several (`eggs and ham`). */
 async function isOneFood(segments: Segment[], hit: SearchHit, context: LineContext) {
   const { label, coversLabel, coversSubject, brandMatch, variant } = hit.match;
   const hasOnlyCommas = segments.slice(1).every(({ separator }) => separator.trim() === ",");
   const labelSeparator = hasOnlyCommas ? /,/ : /&|\b(?:and|with|on|n)\b/i;
-  if (!isProduct(hit) && isDirect(hit) && coversLabel && labelSeparator.test(label)) return true;
+  const isDishName = isDirect(hit) && coversLabel && labelSeparator.test(label);
+  if (!isProduct(hit) && isDishName) return hasOnlyCommas || !hasSeparateEggs(segments, label);
   if (brandMatch && coversLabel && variant.terms.length >= MIN_PRODUCT_WORD_COUNT) return true;
 
   const dish = FILLED_DISH.exec(joinSegments(segments))?.[1]?.toLowerCase();
@@ -111,7 +117,7 @@ function cacheSearches(context: LineContext): LineContext {
 /** Splits a typed or dictated line into items, and finds the foods for each. */
 export async function readLine(text: string, lineContext: LineContext): Promise<LineItem[]> {
   if (text.length > MAX_LINE_LENGTH) return [createUnmatchedItem(text.trim())];
-  const line = normalizeLine(text, lineContext.decimalSeparator);
+  const line = normalizeLine(text);
   const context = cacheSearches(lineContext);
   let segments = splitLine(line, context.decimalSeparator);
 

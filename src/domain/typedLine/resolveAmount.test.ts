@@ -15,6 +15,9 @@ const BACON = createFood({ "2 slices": 23, "1 slice": 11.5 });
 const RAISINS = createFood({ "1 small box": 43 }, { name: "Raisins" });
 const PIZZA = createFood({ "1 slice": 107, "1 whole pizza": 853 });
 const PINEAPPLE = createFood({ "1 cup": 165, "1 slice": 84 }, { category: "fruit" });
+const MELON = createFood({ "1 wedge": 69, "1 melon": 552 }, { category: "fruit" });
+const TOMATO = createFood({ "1 medium": 123, "1 cherry tomato": 17 });
+const SUSHI = createFood({ "1 piece": 30, "1 roll": 180 });
 const FRIES = createFood({ "1 medium serving": 117, "1 fry": 5 });
 const SUGAR = createFood({ "1 tsp": 4.2, "1 cube": 2.3 });
 const CHOCOLATE = createFood({ "1 bar": 101 });
@@ -39,6 +42,12 @@ test.each([
   ["2 pizzas", "2 whole pizzas", PIZZA],
   ["half a pizza", "½ whole pizza", PIZZA],
   ["whole pizza", "1 whole pizza", PIZZA],
+  ["2 melon", "2 wedges", MELON],
+  ["2 melons", "2 melons", MELON],
+  ["2 tomatoes", "2 medium", TOMATO],
+  ["2 cherry tomatoes", "2 cherry tomatoes", TOMATO],
+  ["2 sushi rolls", "2 rolls", SUSHI],
+  ["8 sushi rolls", "8 pieces", SUSHI],
   ["1 fries", "1 medium serving", FRIES],
   ["2 sugars", "2 tsp", SUGAR],
   ["double espresso", "1 double shot", ESPRESSO],

@@ -19,6 +19,9 @@ const WEIGHED_CATEGORIES: FoodCategory[] = ["cereal", "grain", "legume", "pasta"
 /** Above this number, a bare count means pieces, not servings or packages: `10 edamame`. */
 const MAX_BARE_SERVING_COUNT = 4;
 const MAX_SMALL_PIECE_GRAMS = 10;
+/** With a singular name, several of something this heavy are its parts: `2 watermelon`. */
+const MIN_SHARED_ITEM_GRAMS = 500;
+const MINIATURE_WORD = /^(?:baby|cherry|grape|mini)$/;
 /** A portion that holds many pieces. */
 const PACKAGE_NOUN = /^(?:box|bag|pack|packet|package|pouch|container|serving|order)(?:e?s)?$/;
 const PART_NOUN = /^(?:slice|wedge|piece|chunk|leaf|floret)s?$/;
@@ -32,8 +35,13 @@ const isPluralWord = (word: string) => /[^su]s$/.test(word);
 
 /** The portion that a bare count means: one named like the food, else the first that is an item. */
 export function findCountablePortion(portions: Portion[], name: string): Portion | undefined {
-  const countable = portions.filter((portion) => !portion.measure);
   const nouns = splitWords(name).reverse();
+  // `2 tomatoes` are medium ones, although only "1 cherry tomato" has that noun.
+  const skipsMiniatures =
+    portions.some(({ size }) => size === "medium") && !hasNoun(nouns, MINIATURE_WORD);
+  const countable = portions.filter(
+    ({ measure, words }) => !measure && !(skipsMiniatures && hasNoun(words, MINIATURE_WORD)),
+  );
   const named = nouns.map((noun) => findNamedPortion(countable, noun)).find(Boolean);
   return named ?? findNamedPortion(countable, countable[0]?.words.join(" ") ?? "") ?? countable[0];
 }
@@ -47,14 +55,21 @@ export function isWholeCount({ category }: Food, name: string, quantity: number)
   );
 }
 
-/** `8 pizza` counts slices, although the food has a portion of that name. */
-function findCountedPortion(portions: Portion[], name: string, countsWholes: boolean) {
-  const isPart = ({ words }: Portion) => hasNoun(words, PART_NOUN);
-  const wholes = portions.filter((portion) => !isPart(portion));
-  if (countsWholes) return findCountablePortion(wholes, name);
-  const [serving] = portions;
-  const isServedInParts = serving && isPart(serving) && /\bpizza$/i.test(name);
-  return isServedInParts ? serving : findCountablePortion(portions, name);
+/** Whether a count means slices or pieces of `whole`: `8 pizza`, `2 melon`, `8 sushi rolls`. */
+function isPartCount(whole: Portion | undefined, name: string, quantity: number): boolean {
+  if (/\brolls?$/i.test(name)) return quantity > MAX_BARE_SERVING_COUNT;
+  if (quantity <= 1 || splitWords(name).some(isPluralWord)) return false;
+  return /\bpizza$/i.test(name) || getPieceGrams(whole) >= MIN_SHARED_ITEM_GRAMS;
+}
+
+function findCountedPortion(food: Food, portions: Portion[], name: string, quantity: number) {
+  const parts = portions.filter(({ words }) => hasNoun(words, PART_NOUN));
+  const wholes = portions.filter((portion) => !parts.includes(portion));
+  const countable = isWholeCount(food, name, quantity) ? wholes : portions;
+  const portion = findCountablePortion(countable, name);
+  return isPartCount(portion, name, quantity)
+    ? (findCountablePortion(parts, name) ?? portion)
+    : portion;
 }
 
 /** Whether a number with no unit is g or ml: `chicken 150`, `200 potatoes`, but not `30 almonds`. */
@@ -87,8 +102,7 @@ export function resolveCount(
 ): Amount | null {
   const { quantity } = typed;
   const isPlural = splitWords(name).some(isPluralWord);
-  const countsWholes = isWholeCount(food, name, quantity);
-  const portion = findCountedPortion(portions, name, countsWholes);
+  const portion = findCountedPortion(food, portions, name, quantity);
   if (isBareMeasure(food, portion, name, typed)) return createBaseAmount(food, quantity);
   // `1 fries` is a serving. `1 fry` and `1 pancakes` are one piece.
   const isSmallPiece = getPieceGrams(portion) < MAX_SMALL_PIECE_GRAMS;
@@ -102,7 +116,7 @@ export function resolveCount(
   const isServed = SERVED_CATEGORIES.includes(food.category) || !food.baseUnit;
   const countsPieces = !isServed && isPieceCount(food, name, quantity);
   if (!portion) {
-    const needsItem = isPlural || countsPieces || countsWholes;
+    const needsItem = isPlural || countsPieces || isWholeCount(food, name, quantity);
     return isServed || !needsItem ? countServings(food, quantity) : null;
   }
   const isUnnamedPackage =

@@ -8,6 +8,8 @@ import { resolveAmount } from "./resolveAmount";
 
 /** The milk in a coffee or tea: 2 tbsp a cup. */
 const ADDED_MILK = { minMilliliters: 30, drinkShare: 1 / 8 };
+/** A last amount below this is no glass of milk, so it is what the user adds to a drink. */
+const MIN_GLASS_MILLILITERS = 150;
 const DRINK_ADDITION_CATEGORIES: FoodCategory[] = ["condiment", "milk", "oil"];
 /** A food whose energy is this close to that of the best match can stand in for it. */
 const EQUIVALENT_KCAL_TOLERANCE = 0.15;
@@ -23,8 +25,8 @@ function limitAddedMilk(foodAmount: FoodAmount, drink: FoodAmount | undefined): 
   if (!drink || !isPlainMilk(food)) return foodAmount;
   const share = (getBaseAmount(drink.amount) ?? 0) * ADDED_MILK.drinkShare;
   const quantity = Math.max(ADDED_MILK.minMilliliters, Math.round(share / 5) * 5);
-  const isSmaller = (getBaseAmount(amount) ?? 0) <= quantity;
-  return isSmaller ? foodAmount : { food, amount: { quantity, unit: MILLILITER } };
+  const isGlass = (getBaseAmount(amount) ?? 0) >= MIN_GLASS_MILLILITERS;
+  return isGlass ? { food, amount: { quantity, unit: MILLILITER } } : foodAmount;
 }
 
 /**
@@ -53,7 +55,10 @@ export function resolveItems(items: LineItem[], foodAmounts: FoodAmount[]): Meal
   /** The coffee or tea that the next item may go into: the tea of `tea with sugar and milk`. */
   let drink: FoodMatch | undefined;
 
-  return items.map(({ text, reading, hits, quickAdd }) => {
+  return items.map(({ text, reading, hits, quickAdd }, index) => {
+    // The milk of `coffee, milk and cereal` is for the cereal.
+    const [nextItem] = listFoods(items[index + 1]?.hits ?? []);
+    if (nextItem?.food.category === "cereal") drink = undefined;
     const exactIds = new Set(hits.filter((hit) => hit.isExact).map((hit) => hit.id));
     const matches = promoteFoodsWithUnit(
       listFoods(hits).map((item) => resolveAmount(limitAddedMilk(item, drink), reading)),

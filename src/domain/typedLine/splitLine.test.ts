@@ -17,6 +17,11 @@ test.each([
   ["chicken 200g, raw, rice", ["chicken 200g, raw", "rice"]],
   ["2 steaks 200g cooked", ["2 steaks 200g cooked"]],
   ["3 eggs, 50g each", ["3 eggs, 50g each"]],
+  ["toast and no sugar jam", ["toast", "no sugar jam"]],
+  ["burger, no cheese or mayo", ["burger, no cheese or mayo"]],
+  ["for breakfast, 2 eggs", ["2 eggs"]],
+  ["breakfast: 2 eggs, lunch: rice", ["2 eggs", "rice"]],
+  ["lunch: 600 kcal and dinner 800 kcal", ["lunch: 600 kcal", "dinner 800 kcal"]],
   ["2 eggs and", ["2 eggs"]],
 ])("%s", (line, expectedTexts) => {
   expect(splitLine(line, ".").map(({ text }) => text)).toEqual(expectedTexts);

@@ -1,4 +1,5 @@
 import type { DecimalSeparator } from "../numbers";
+import { removeMealName } from "./normalizeLine";
 import { DETAIL_PATTERN, parseItem } from "./parseItem";
 import { extractNutrients, parseQuickAdd } from "./parseQuickAdd";
 import { QUANTITY_PATTERN } from "./quantity";
@@ -46,7 +47,14 @@ export function joinSegments(segments: Segment[]): string {
   return segments.map(({ text, separator }, index) => (index > 0 ? separator : "") + text).join("");
 }
 
-function splitAtSeparators(line: string): Segment[] {
+/** The meal's name stays where it names a quick add: `lunch 600 kcal`. */
+function trimSegment(segment: Segment, decimalSeparator: DecimalSeparator): Segment {
+  const text = removeMealName(segment.text);
+  const hasOnlyNutrients = text !== "" && extractNutrients(text, decimalSeparator)?.name === "";
+  return hasOnlyNutrients ? segment : { ...segment, text };
+}
+
+function splitAtSeparators(line: string, decimalSeparator: DecimalSeparator): Segment[] {
   const segments: Segment[] = [];
   let [offset, separator] = [0, ""];
   for (const match of line.matchAll(TOKEN)) {
@@ -55,7 +63,9 @@ function splitAtSeparators(line: string): Segment[] {
     [offset, separator] = [match.index + match[0].length, match[0]];
   }
   segments.push({ text: line.slice(offset), separator });
-  return segments.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  return segments
+    .map((segment) => trimSegment(segment, decimalSeparator))
+    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
 }
 
 /** Whether `head` and `tail` each have an amount, on the same side of their names. */
@@ -108,7 +118,7 @@ function isContinuation(
 /** Splits a line with single spaces at every point where a new item may start. */
 export function splitLine(line: string, decimalSeparator: DecimalSeparator): Segment[] {
   const segments: Segment[] = [];
-  for (const segment of splitAtSeparators(line)) {
+  for (const segment of splitAtSeparators(line, decimalSeparator)) {
     const previous = segments[segments.length - 1];
     if (previous && isContinuation(previous.text, segment, decimalSeparator)) {
       previous.text += segment.separator + segment.text;
