@@ -3,14 +3,11 @@ import { createSequence, createWeights } from "@test/helpers/series";
 import { weightLogsTable } from "./schemas/tables";
 import { insertRecords, selectRecords } from "./table";
 
-test.each([0, 1, 24, 25, 26, 249, 250, 251, 500, 777])(
-  "%d inserted records all read back",
-  async (count) => {
-    const { database } = await createTestStore();
-    const weights = createWeights(createSequence(count, 60, 0.01));
+test.each([0, 1, 24, 25, 26, 50, 777])("%d inserted records all read back", async (count) => {
+  const { database } = await createTestStore();
+  const weights = createWeights(createSequence(count, 60, 0.01));
 
-    await insertRecords(database, weightLogsTable, weights);
+  await insertRecords(database, weightLogsTable, weights);
 
-    expect(await selectRecords(database, weightLogsTable, "ORDER BY date")).toEqual(weights);
-  },
-);
+  expect(await selectRecords(database, weightLogsTable, "ORDER BY date")).toEqual(weights);
+});

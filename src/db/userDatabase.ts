@@ -10,11 +10,11 @@ export interface UserDatabase extends SqlConnection {
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
 }
 
-/** The wording of SQLITE_CORRUPT. expo-sqlite exposes no code. */
-const CORRUPTION_MESSAGE = "database disk image is malformed";
+/** The wording of SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite exposes no code. */
+const CORRUPTION_MESSAGE = /database disk image is malformed|file is not a database/;
 
 function rethrowError(error: unknown): never {
-  throw String(error).includes(CORRUPTION_MESSAGE) ? new CorruptDiaryError() : error;
+  throw CORRUPTION_MESSAGE.test(String(error)) ? new CorruptDiaryError() : error;
 }
 
 /** Queues all work on `connection`, so that no statement joins another caller's transaction. */

@@ -47,7 +47,7 @@ test.each([
 ])("a file with %s is refused and left as it is", async (_description, damage) => {
   const damagedBytes = damageFile(damage);
 
-  await expect(openDiary()).rejects.toThrow();
+  await expect(openDiary()).rejects.toThrow(CorruptDiaryError);
 
   expect(fs.readFileSync(diaryPath)).toEqual(damagedBytes);
 });
