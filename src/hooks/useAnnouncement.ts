@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { AccessibilityInfo } from "react-native";
 
 // Without `queue`, each of several simultaneous messages interrupts the previous one.
-const announceMessage = (message: string) =>
+export const announceMessage = (message: string) =>
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 
 /**

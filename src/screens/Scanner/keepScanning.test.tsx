@@ -55,6 +55,18 @@ test("a product that is read again shows a hint for three seconds", async () => 
   expect(screen.queryByText(/^Already added/)).toBeNull();
 });
 
+test("another repeated product restarts the hint", async () => {
+  const { services } = await scanTwoProducts();
+  exceedLatchTimeout(services);
+  await scanBarcode(COLA.gtin);
+  await advanceTime(2000);
+
+  await scanBarcode(CEREAL.gtin);
+  await advanceTime(1500);
+
+  expect(screen.getByText(/^Already added/)).toBeOnTheScreen();
+});
+
 test("an undone product that is still in view is not logged again", async () => {
   const { store } = await scanTwoProducts();
 

@@ -3,7 +3,7 @@ import type { Amount, FoodAmount } from "@/domain/amount";
 import { changeEntryAmount, createFoodDraft, type Entry } from "@/domain/entry";
 import type { Food } from "@/domain/food";
 import type { MealSlot } from "@/domain/meals";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { announceMessage } from "@/hooks/useAnnouncement";
 import { useDeleteEntries, useLogEntries, useSaveEntries } from "@/queries/entries";
 
 const HINT_DURATION_MS = 3000;
@@ -13,11 +13,12 @@ export type ScannedEntry = Entry & { food?: Food };
 /** The entries that "Keep scanning" has logged, newest first. */
 export function useScannedEntries(slot: MealSlot) {
   const [entries, setEntries] = useState<ScannedEntry[]>([]);
-  const [hint, setHint] = useState<string>();
-  useAnnouncement(hint);
+  // A new object for each repeated scan, which restarts the timeout and the announcement.
+  const [hint, setHint] = useState<{ text: string } | null>(null);
   useEffect(() => {
     if (!hint) return;
-    const timeout = setTimeout(() => setHint(undefined), HINT_DURATION_MS);
+    announceMessage(hint.text);
+    const timeout = setTimeout(() => setHint(null), HINT_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [hint]);
 
@@ -45,7 +46,7 @@ export function useScannedEntries(slot: MealSlot) {
     entries,
 
     /** For the viewfinder: a toast would cover the list that the text refers to. */
-    hint,
+    hint: hint?.text,
 
     /** Logs a product once for each meal: a barcode that blurs and is read again is no second item. */
     addProduct(match: FoodAmount) {
@@ -53,7 +54,7 @@ export function useScannedEntries(slot: MealSlot) {
         ({ foodId, date, meal }) =>
           foodId === match.food.id && date === slot.date && meal === slot.meal,
       );
-      setHint(isAdded ? "Already added. Tap it to adjust." : undefined);
+      setHint(isAdded ? { text: "Already added. Tap it to adjust." } : null);
       if (!isAdded) logEntries.run({ ...slot, drafts: [createFoodDraft(match)] });
     },
 
