@@ -1,6 +1,7 @@
 import { act, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 import { toast } from "sonner-native";
+import { setWindow } from "./helpers/setWindow";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock(
@@ -21,6 +22,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// React Native's preset has a font scale of 2, which would test only the large-text layouts.
+beforeEach(() => setWindow({ fontScale: 1 }));
 
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });
