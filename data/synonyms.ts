@@ -65,8 +65,10 @@ export const SYNONYMS: Record<string, string[]> = {
   "skim": ["nonfat"], "fat free": ["nonfat"], "no fat": ["nonfat"], "nonfat": ["fat free"], "0": ["nonfat"],
   "lowfat": ["low fat"], "one percent": ["1"], "two percent": ["2"], "zero percent": ["nonfat"],
   "without": ["no"], "sugar free": ["diet", "zero sugar"], "uncooked": ["raw", "dry"], "dried": ["dry"],
-  "no sugar": ["zero sugar", "unsweetened", "sugar free"], "no yolk": ["white"],
-  "without sugar": ["zero sugar", "unsweetened", "sugar free"], "without yolk": ["white"],
+  "no sugar": ["zero sugar", "unsweetened", "sugar free"],
+  "without sugar": ["zero sugar", "unsweetened", "sugar free"],
+  "egg no yolk": ["egg white"], "egg without yolk": ["egg white"],
+  "eggs no yolk": ["egg white"], "eggs without yolk": ["egg white"],
   "dry": ["dried", "raw"], "whole grain": ["whole wheat"], "roast": ["roasted"],
 };
 

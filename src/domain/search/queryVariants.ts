@@ -50,12 +50,12 @@ function findSubstitutes(phrase: string, table: PhraseTable): string[] {
   return keys.map((key) => table.get(key)).find(Boolean) ?? [];
 }
 
-/** Every way to replace phrases of one or two words. The first result is `words` unchanged. */
+/** Every way to replace phrases of up to three words. The first result is `words` unchanged. */
 function listRewrites(words: string[], table: PhraseTable): string[][] {
   if (words.length === 0) return [[]];
   const tails = listRewrites(words.slice(1), table);
   const rewrites = tails.map((tail) => [...words.slice(0, 1), ...tail]);
-  for (const length of words.length > 1 ? [2, 1] : [1]) {
+  for (const length of [3, 2, 1].filter((wordCount) => wordCount <= words.length)) {
     const phrase = words.slice(0, length).join(" ");
     for (const substitute of findSubstitutes(phrase, table)) {
       const head = substitute.split(" ").filter(Boolean);

@@ -51,7 +51,7 @@ const DETAIL_AFTER_AMOUNT = new RegExp(
   "i",
 );
 /** `2 steaks, 6 oz each` */
-const EACH = /(?<=[a-z.)]) (?:each|ea|apiece)\)?$/i;
+export const EACH = /(?<=[a-z.)]) (?:each|ea|apiece)\)?$/i;
 /** `3 pizza slices`. Cups and bars are absent, because they end the names of other foods. */
 const TRAILING_UNIT =
   /^(.+) ((?:slice|piece|strip|rasher|clove|stalk|stick|spear|fillet|scoop|can|bottle|link|square|serving|wedge|floret|packet|cube|shot)s?|patty|patties|leaf|leaves)$/i;

@@ -25,3 +25,16 @@ test.each([
 ])("%s is not a quick add", (text) => {
   expect(parseQuickAdd(text, ".")).toBeNull();
 });
+
+test.each([
+  ["2 burgers 500 cal 25g protein each", "2 burgers", { kcal: 1000, protein: 50 }],
+  ["3 slices of pizza at 280 kcal each", "3 slices of pizza", { kcal: 840 }],
+  ["2 burgers 500 cal", "2 burgers", { kcal: 500 }],
+  ["12 oz beers 150 cal each", "12 oz beers", { kcal: 150 }],
+])("the count in %s applies only to values for each item", (text, name, nutrients) => {
+  expect(parseQuickAdd(text, ".")).toMatchObject({ name, nutrients });
+});
+
+test("values for each item whose total is out of range are no quick add", () => {
+  expect(parseQuickAdd("30 burgers 500 cal each", ".")).toBeNull();
+});

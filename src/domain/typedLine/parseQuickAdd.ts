@@ -1,6 +1,13 @@
 import { isInRange, parseNumber, type DecimalSeparator, type NumberRange } from "../numbers";
-import { calculateMacroKcal, createNutrients, MACROS, type Macro } from "../nutrients";
+import {
+  calculateMacroKcal,
+  createNutrients,
+  MACROS,
+  scaleNutrients,
+  type Macro,
+} from "../nutrients";
 import type { QuickAdd } from "./lineInterpretation";
+import { EACH, parseItem } from "./parseItem";
 
 type Key = "kcal" | Macro;
 
@@ -42,6 +49,19 @@ export function extractNutrients(text: string, decimalSeparator: DecimalSeparato
   return { values, name: name.replace(/ +/g, " ") };
 }
 
+/** Multiplies the values of `2 burgers 500 kcal each`. Null if the total is out of range. */
+function applyCount(quickAdd: QuickAdd, decimalSeparator: DecimalSeparator): QuickAdd | null {
+  if (!quickAdd.name || !EACH.test(quickAdd.name)) return quickAdd;
+  const name = quickAdd.name.replace(EACH, "").replace(NAME_END_PADDING, "");
+  const [{ amount }] = parseItem(name, decimalSeparator);
+  const isCount = amount && (amount.unit === null || amount.unit.kind === "portion");
+  const nutrients = scaleNutrients(quickAdd.nutrients, isCount ? amount.quantity : 1);
+  const isValid =
+    isInRange(nutrients.kcal, QUICK_ADD_KCAL_RANGE) &&
+    MACROS.every((macro) => isInRange(nutrients[macro] ?? 0, QUICK_ADD_MACRO_RANGE));
+  return isValid ? { name, nutrients } : null;
+}
+
 /** Reads `450 kcal`, `burrito 450 cal 30g protein`, or all three macros with no energy. */
 export function parseQuickAdd(text: string, decimalSeparator: DecimalSeparator): QuickAdd | null {
   const { values, name } = extractNutrients(text, decimalSeparator) ?? {};
@@ -49,5 +69,6 @@ export function parseQuickAdd(text: string, decimalSeparator: DecimalSeparator):
   const hasAllMacros = protein !== undefined && carb !== undefined && fat !== undefined;
   const kcal = values?.kcal ?? (hasAllMacros ? calculateMacroKcal({ protein, carb, fat }) : null);
   if (kcal === null || NEGATIVE_NUMBER.test(text)) return null;
-  return { name: name || null, nutrients: createNutrients({ ...values, kcal }) };
+  const nutrients = createNutrients({ ...values, kcal });
+  return applyCount({ name: name || null, nutrients }, decimalSeparator);
 }
