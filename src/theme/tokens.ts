@@ -71,4 +71,5 @@ export const RADII = { tile: 12, control: 16, card: 20, sheet: 28, pill: 999 } a
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
+export const TODAY_HEADER_HEIGHT = 52;
 export const FLOATING_SHADOW = "0 4px 20px rgba(20, 20, 18, 0.14)";

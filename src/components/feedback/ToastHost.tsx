@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
+import { TODAY_HEADER_HEIGHT } from "@/theme/tokens";
 import { MaxSheetHeightContext, ToastLayoutContext } from "./toastLayout";
 
 // On iOS the default window overlay is modal: VoiceOver could reach nothing but the toast.
@@ -27,7 +28,12 @@ export function ToastHost({ children }: { children: ReactNode }) {
   return (
     <ToastLayoutContext value={{ setBottomBars, setSheetCount, setToastHeight }}>
       <MaxSheetHeightContext value={maxSheetHeight}>{children}</MaxSheetHeightContext>
-      <Toaster {...TOASTER_PROPS} id="top" position="top-center" />
+      <Toaster
+        {...TOASTER_PROPS}
+        id="top"
+        position="top-center"
+        offset={insets.top + TODAY_HEADER_HEIGHT}
+      />
       {/* Changing `position` would remount the toast, and `offset={0}` selects a default. */}
       <Toaster
         {...TOASTER_PROPS}

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
 import { use, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -64,6 +64,7 @@ export function Screen({
         { paddingBottom: bottomInset },
       ]}
     >
+      {isFooterFloating && <View style={styles.floatingBackdrop} />}
       <MeasuredView
         testID="footer"
         setHeight={setFooterHeight}
@@ -133,6 +134,13 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: 0,
     backgroundColor: "transparent",
     pointerEvents: "box-none",
+  },
+  // Fades the list out behind the buttons, so that no part of a row shows between or below them.
+  floatingBackdrop: {
+    ...StyleSheet.absoluteFill,
+    top: SPACING.xl,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 12px 12px ${colors.background}`,
   },
   raisedFooter: {
     backgroundColor: colors.card,

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { StateMessage } from "@/components/feedback/StateMessage";
+import { TOAST_CLEARANCE } from "@/components/feedback/toastLayout";
 import { Divider } from "@/components/layout/Divider";
 import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
@@ -36,7 +37,10 @@ export function WeightHistoryScreen() {
           <ListRow
             title={formatWeight(weight.kg, weightUnit)}
             subtitle={formatRelativeDay(weight.date, today)}
-            value={previousWeight && formatWeightChange(weight.kg - previousWeight.kg, weightUnit)}
+            value={
+              previousWeight &&
+              `${formatWeightChange(weight.kg - previousWeight.kg, weightUnit)} ${weightUnit}`
+            }
             onPress={() => setSheet({ weight })}
           />
           <Divider />
@@ -54,6 +58,7 @@ export function WeightHistoryScreen() {
       {weights.length > 0 ? (
         <VirtualList
           data={weights}
+          contentContainerStyle={styles.content}
           keyExtractor={(weight) => weight.date}
           renderItem={({ item, index }) => renderWeight(item, weights[index + 1])}
         />
@@ -76,5 +81,6 @@ export function WeightHistoryScreen() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  content: { paddingBottom: TOAST_CLEARANCE },
   row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.background },
 }));

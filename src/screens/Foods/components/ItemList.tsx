@@ -1,4 +1,6 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { TOAST_CLEARANCE } from "@/components/feedback/toastLayout";
 import { MenuSheet } from "@/components/layout/MenuSheet";
 import { VirtualList } from "@/components/layout/VirtualList";
 import type { SegmentItem } from "../hooks/useSegmentItems";
@@ -11,6 +13,7 @@ export function ItemList({ items }: { items: SegmentItem[] }) {
       <VirtualList
         data={items}
         keyExtractor={(item) => item.id}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         renderItem={({ item, index }) => (
@@ -36,3 +39,5 @@ export function ItemList({ items }: { items: SegmentItem[] }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: TOAST_CLEARANCE } });

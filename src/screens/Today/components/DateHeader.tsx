@@ -11,7 +11,7 @@ import { Icon } from "@/components/media/Icon";
 import { AppText } from "@/components/typography/AppText";
 import { formatRelativeDay, shiftDay, type DayKey } from "@/domain/dates";
 import { useToday } from "@/hooks/useToday";
-import { SPACING } from "@/theme/tokens";
+import { SPACING, TODAY_HEADER_HEIGHT } from "@/theme/tokens";
 import { StreakBadge } from "../streak/StreakBadge";
 
 interface DateHeaderProps {
@@ -73,7 +73,7 @@ export function DateHeader({ date, onChange }: DateHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 52,
+    minHeight: TODAY_HEADER_HEIGHT,
     alignContent: "center",
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.lg,

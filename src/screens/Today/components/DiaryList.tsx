@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
+import { TOAST_CLEARANCE } from "@/components/feedback/toastLayout";
 import { useEntryRemoval } from "@/components/food/useEntryRemoval";
 import { ScrollArea } from "@/components/layout/ScrollArea";
 import { VirtualList } from "@/components/layout/VirtualList";
@@ -121,7 +122,10 @@ export function DiaryList({ date, onChangeDate }: DiaryListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_ACTIONS_CLEARANCE },
+  content: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: FLOATING_ACTIONS_CLEARANCE + TOAST_CLEARANCE,
+  },
   error: { flexGrow: 1, paddingBottom: FLOATING_ACTIONS_CLEARANCE - SPACING.lg },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -4,6 +4,7 @@ import { Icon } from "@/components/media/Icon";
 import { IconTile } from "@/components/media/IconTile";
 import { AppText } from "@/components/typography/AppText";
 import { joinNumbersToUnits } from "@/components/typography/noBreakSpace";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { formatCount } from "@/domain/format";
 import { getNextMilestone } from "@/domain/streak";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -18,15 +19,16 @@ const SPARKLES = [
 
 export function MilestoneBanner({ dayCount }: { dayCount: number }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const title = `${formatCount(dayCount, "day")} in a row`;
   useAnnouncement(title);
   return (
     <View style={styles.banner}>
-      <IconTile icon="fire" tone="warning" />
+      {!isTextLarge && <IconTile icon="fire" tone="warning" />}
       <View style={styles.texts}>
         <AppText variant="section">{title}</AppText>
         <AppText variant="caption" color="secondaryText">
-          Well done. Next up: {joinNumbersToUnits(formatCount(getNextMilestone(dayCount), "day"))}.
+          Next up: {joinNumbersToUnits(formatCount(getNextMilestone(dayCount), "day"))}
         </AppText>
       </View>
       <View style={styles.sparkles}>
@@ -46,8 +48,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    marginHorizontal: SPACING.lg,
-    padding: SPACING.md,
+    marginHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -34,7 +34,7 @@ export function useMilestoneCelebration(visibleStreak: CurrentStreak | undefined
   useEffect(() => {
     if (milestoneDay === null) return;
     celebrateMilestone();
-    // On the next screen, the banner would cover the header's actions.
+    // On the next screen, the banner would cover the content.
     return () => void toast.dismiss(TOAST_ID);
   }, [milestoneDay]);
 }
