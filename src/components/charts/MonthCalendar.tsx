@@ -102,7 +102,12 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps) {
       <Row wraps gap="lg" style={styles.legend}>
         {Object.values(DAY_STATUSES).map(({ label, tone }) => (
           <Row key={label} gap="xs">
-            <View style={[styles.swatch, { backgroundColor: colors[tone.background] }]} />
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: colors[tone.background], borderColor: colors.primary },
+              ]}
+            />
             <AppText variant="caption" color="secondaryText">
               {label}
             </AppText>
@@ -164,5 +169,5 @@ const styles = StyleSheet.create({
   outline: { padding: 1.5, borderRadius: RADII.pill, borderWidth: 1.5 },
   disc: { flex: 1, borderRadius: RADII.pill },
   legend: { justifyContent: "center", marginTop: SPACING.xs },
-  swatch: { width: 12, height: 12, borderRadius: RADII.pill },
+  swatch: { width: 12, height: 12, borderWidth: 1, borderRadius: RADII.pill },
 });

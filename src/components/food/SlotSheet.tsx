@@ -1,6 +1,7 @@
 import { useState } from "react";
 import type { MealSlot } from "@/domain/meals";
 import { Sheet } from "../layout/Sheet";
+import { AppText } from "../typography/AppText";
 import { SlotControls } from "./SlotControls";
 
 interface SlotSheetProps {
@@ -25,6 +26,7 @@ export function SlotSheet({
   const [slot, setSlot] = useState(initialSlot);
   return (
     <Sheet title={title} onClose={onClose}>
+      {sourceSlot && <AppText color="secondaryText">Choose another meal or day.</AppText>}
       <SlotControls
         slot={slot}
         onChange={setSlot}

@@ -120,7 +120,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: 4,
     marginTop: SPACING.sm,
     borderRadius: RADII.pill,
-    backgroundColor: colors.fill,
+    backgroundColor: colors.fieldBorder,
   },
   title: { paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

@@ -1,12 +1,10 @@
 import { useFormState, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 import { formatNumber } from "@/domain/format";
 import { createMacroGoalsSchema } from "@/domain/forms/goalsForm";
 import { KCAL_PER_GRAM, MACROS, NUTRIENT_LABELS } from "@/domain/nutrients";
 import { VOLUME_UNITS } from "@/domain/water";
 import { useFlags } from "@/queries/flags";
 import { useServices } from "@/services/ServicesContext";
-import { MacroDot } from "../food/MacroDot";
 import { CompactNumberField } from "../forms/CompactNumberField";
 import { FieldRow } from "../forms/FieldRow";
 import { ListCard } from "../layout/ListCard";
@@ -15,6 +13,7 @@ import { MacroSplit } from "./MacroSplit";
 import type { GoalsForm } from "./useGoalsForm";
 
 const TILE_SIZE = 36;
+const MACRO_ICONS = { protein: "food-drumstick", carb: "barley", fat: "peanut" } as const;
 
 export function GoalFields({ form: { control } }: Pick<GoalsForm, "form">) {
   const { decimalSeparator } = useServices().locale;
@@ -39,9 +38,7 @@ export function GoalFields({ form: { control } }: Pick<GoalsForm, "form">) {
             title={NUTRIENT_LABELS[macro]}
             subtitle={`${formatNumber(macros ? macros[macro] * KCAL_PER_GRAM[macro] : null)} kcal`}
             leading={
-              <View style={styles.dot}>
-                <MacroDot macro={macro} />
-              </View>
+              <IconTile icon={MACRO_ICONS[macro]} tone="muted" color={macro} size={TILE_SIZE} />
             }
             error={errors[macro]?.message}
           >
@@ -73,5 +70,3 @@ export function GoalFields({ form: { control } }: Pick<GoalsForm, "form">) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ dot: { width: TILE_SIZE, alignItems: "center" } });

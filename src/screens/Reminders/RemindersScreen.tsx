@@ -53,7 +53,7 @@ export function RemindersScreen() {
           <ReminderStatus onRequestPermission={requestPermission} />
           <ScheduleFields settings={settings} onChange={saveSettings} />
           <AppText variant="caption" color="secondaryText" align="center">
-            They stop for the day once you reach your goal.
+            Reminders stop for the day at your water goal.
           </AppText>
         </>
       ) : (

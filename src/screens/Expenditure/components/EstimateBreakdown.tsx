@@ -37,8 +37,8 @@ export function EstimateBreakdown({ estimate, evidence }: EstimateBreakdownProps
       figure: formatSignedKcal(measuredKcal - intakeKcal),
     },
     {
-      title: `${estimate.isFromFormula ? "The formula" : "Your goal"} expects ${formatNumber(estimate.startingKcal)}`,
-      subtitle: `Counts for ${formatNumber((1 - estimate.evidenceShare) * 100)}%, less with more weigh-ins`,
+      title: "Starting estimate",
+      subtitle: `${formatNumber(estimate.startingKcal)} from your ${estimate.isFromFormula ? "profile" : "goal"}. It counts for ${formatNumber((1 - estimate.evidenceShare) * 100)}%, and less as you weigh in.`,
       figure: formatSignedKcal(estimate.kcal - measuredKcal),
     },
   ];

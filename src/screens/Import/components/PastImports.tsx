@@ -33,8 +33,8 @@ function UndoSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void
         This removes the {formatImportCounts(batch)} that came from {batch.fileName}, including any
         entries that you edited since. The rest of your diary stays.
       </AppText>
+      <Button label="Keep it" onPress={onClose} />
       <Button label="Undo import" variant="error" onPress={() => undoImport.run(batch)} />
-      <Button label="Keep it" variant="neutral" onPress={onClose} />
     </Sheet>
   );
 }

@@ -47,6 +47,7 @@ export function YieldFields({ control, ingredients }: YieldFieldsProps) {
             control={control}
             name="recipeYield.servingCount"
             label="Number of servings"
+            placeholder="e.g. 4"
             numeric="decimal"
           />
         )}

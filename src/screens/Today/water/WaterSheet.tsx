@@ -32,13 +32,19 @@ export function WaterSheet({ date, onEditGoal, onClose }: WaterSheetProps) {
   return (
     <Sheet title={`Water · ${formatRelativeDay(date, today)}`} onClose={onClose}>
       {logs.data ? (
-        <>
-          <WaterSummary totalMl={sumWaterMl(logs.data)} goalMl={dayGoals.waterMl} />
-          <WaterLogChips logs={logs.data} />
-        </>
+        <WaterSummary totalMl={sumWaterMl(logs.data)} goalMl={dayGoals.waterMl} />
       ) : (
-        <QueryFallback query={logs} blockHeights={[72]} />
+        <QueryFallback query={logs} blockHeights={[36]} />
       )}
+      <SingleNumberForm
+        label="Custom amount"
+        unit={VOLUME_UNITS[volumeUnit].label}
+        numeric={volumeUnit === "ml" ? "integer" : "decimal"}
+        field={createWaterAmountField(volumeUnit, decimalSeparator)}
+        submitLabel="Add water"
+        onSubmit={(ml) => logWater.run({ date, ml })}
+      />
+      {logs.data && <WaterLogChips logs={logs.data} />}
       <ListCard>
         <ListRow
           title="Daily goal"
@@ -48,14 +54,6 @@ export function WaterSheet({ date, onEditGoal, onClose }: WaterSheetProps) {
           onPress={onEditGoal}
         />
       </ListCard>
-      <SingleNumberForm
-        label="Custom amount"
-        unit={VOLUME_UNITS[volumeUnit].label}
-        numeric={volumeUnit === "ml" ? "integer" : "decimal"}
-        field={createWaterAmountField(volumeUnit, decimalSeparator)}
-        submitLabel="Add water"
-        onSubmit={(ml) => logWater.run({ date, ml })}
-      />
     </Sheet>
   );
 }
