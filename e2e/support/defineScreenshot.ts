@@ -17,6 +17,7 @@ const VARIANTS = [
   { name: "390-dark", size: PHONE_SIZES.regular, colorScheme: "dark", runsAxe: true },
   { name: "320-dark", size: PHONE_SIZES.small, colorScheme: "dark" },
   { name: "320-light", size: PHONE_SIZES.small, colorScheme: "light", measuresTargets: true },
+  { name: "320-large-text", size: PHONE_SIZES.small, colorScheme: "light", textScale: "2" },
   { name: "390-large-text", size: PHONE_SIZES.regular, colorScheme: "light", textScale: "2" },
 ];
 

@@ -6,6 +6,7 @@ import { TextButton } from "../buttons/TextButton";
 import { Icon, type IconName } from "../media/Icon";
 import { AppText } from "../typography/AppText";
 import { joinNumbersToUnits } from "../typography/noBreakSpace";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 interface MessageBarProps {
   icon: IconName;
@@ -16,10 +17,11 @@ interface MessageBarProps {
 /** The dark bar of a toast or a running total. Screen readers announce its message. */
 export function MessageBar({ icon, message, onUndo }: MessageBarProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(message);
   return (
-    <View style={[styles.bar, onUndo && styles.barWithAction]}>
-      <Icon name={icon} size={18} color="onInverse" />
+    <View style={[styles.bar, onUndo && styles.barWithAction, isTextLarge && styles.wrappingBar]}>
+      {!isTextLarge && <Icon name={icon} size={18} color="onInverse" />}
       <AppText
         variant="label"
         color="onInverse"
@@ -46,5 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverse,
   },
   barWithAction: { paddingRight: SPACING.sm },
-  message: { flex: 1, marginVertical: SPACING.md },
+  // Undo moves below a message that needs the whole width.
+  wrappingBar: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
+  message: { flexGrow: 1, flexShrink: 1, marginVertical: SPACING.md },
 }));

@@ -6,6 +6,7 @@ import { RADII, SPACING } from "@/theme/tokens";
 import { TONES } from "@/theme/tones";
 import { Icon, type IconName } from "../media/Icon";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 interface NoticeProps {
   tone: "primary" | "warning" | "error";
@@ -20,15 +21,18 @@ interface NoticeProps {
 export function Notice({ tone, icon, title, message, children }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isTextLarge = useIsTextLarge();
   const isAlert = tone !== "primary";
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join(". ") : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon
-        name={icon ?? (isAlert ? "alert-circle-outline" : "information-outline")}
-        size={20}
-        color={foreground}
-      />
+      {!isTextLarge && (
+        <Icon
+          name={icon ?? (isAlert ? "alert-circle-outline" : "information-outline")}
+          size={20}
+          color={foreground}
+        />
+      )}
       <View style={styles.texts}>
         {title ? (
           <AppText variant="label" color={foreground}>

@@ -3,6 +3,7 @@ import { Row } from "../layout/Row";
 import type { IconName } from "../media/Icon";
 import { IconTile } from "../media/IconTile";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 const LONG_NAME_LENGTH = 36;
 
@@ -13,9 +14,10 @@ interface FoodHeadingProps {
 }
 
 export function FoodHeading({ icon, name, caption }: FoodHeadingProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Row gap="md">
-      <IconTile icon={icon} size={56} />
+      {!isTextLarge && <IconTile icon={icon} size={56} />}
       <View style={styles.texts}>
         <AppText variant={name.length > LONG_NAME_LENGTH ? "section" : "figure"} role="heading">
           {name}

@@ -5,10 +5,11 @@ import { SPACING } from "@/theme/tokens";
 import { Touchable } from "../buttons/Touchable";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { formatNutritionLine, NutritionLine } from "./NutritionLine";
 
 export interface NutritionRowProps {
-  /** An icon tile or a thumbnail. */
+  /** An icon tile or a thumbnail. Large text takes its width. */
   leading: ReactNode;
   name: string;
   brand?: string | null;
@@ -34,13 +35,14 @@ export function NutritionRow({
   onPress,
   action,
 }: NutritionRowProps) {
+  const isTextLarge = useIsTextLarge();
   const label = [name, brand, formatNutritionLine(nutrients), detail, note]
     .filter(Boolean)
     .join(", ");
   return (
     <Row gap="xs">
       <Touchable label={label} onPress={onPress} style={styles.main}>
-        {leading}
+        {!isTextLarge && leading}
         <View style={styles.texts}>
           <AppText variant="label" numberOfLines={2}>
             {name}

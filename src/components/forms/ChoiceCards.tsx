@@ -5,6 +5,7 @@ import { Touchable } from "../buttons/Touchable";
 import { Icon, type IconName } from "../media/Icon";
 import { IconTile } from "../media/IconTile";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { getRadioProps, type Option, type SingleChoiceProps } from "./options";
 
 export interface CardOption<Value> extends Option<Value> {
@@ -21,6 +22,7 @@ export function ChoiceCards<Value>(props: ChoiceCardsProps<Value>) {
   const { label, options, value } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   // Large text widens a half card past 50%, which gives it a row of its own.
   const halfStyle = [styles.half, { width: `${40 * fontScale}%` as const }];
   return (
@@ -34,7 +36,9 @@ export function ChoiceCards<Value>(props: ChoiceCardsProps<Value>) {
             accessibilityHint={option.description}
             style={[styles.card, icon ? styles.wide : halfStyle, isSelected && styles.selected]}
           >
-            {icon && <IconTile icon={icon} tone={isSelected ? "solid" : "primary"} size={48} />}
+            {icon && !isTextLarge && (
+              <IconTile icon={icon} tone={isSelected ? "solid" : "primary"} size={48} />
+            )}
             <View style={styles.texts}>
               <View style={styles.titleRow}>
                 <AppText variant={icon ? "section" : "label"}>{option.label}</AppText>

@@ -3,12 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "@/theme/tokens";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { FieldError } from "./FieldError";
 
 interface FieldRowProps {
   title: string;
   subtitle?: string;
-  /** An icon tile or a color dot. */
+  /** An icon tile. Large text takes its width. */
   leading?: ReactNode;
   error?: string;
   /** At the default text size. */
@@ -21,11 +22,12 @@ interface FieldRowProps {
 export function FieldRow(props: FieldRowProps) {
   const { title, subtitle, leading, error, controlWidth = 124, children } = props;
   const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.container}>
       <Row wraps style={styles.row}>
         <Row gap="md" style={styles.heading}>
-          {leading}
+          {!isTextLarge && leading}
           <View style={styles.titles}>
             <AppText variant="label">{title}</AppText>
             {subtitle ? (

@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput, type TextInputProps } from "react-native";
 import { SPACING } from "@/theme/tokens";
 import { IconButton } from "../buttons/IconButton";
 import { Icon } from "../media/Icon";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { FieldFrame } from "./FieldFrame";
 import { PlainInput } from "./PlainInput";
 
@@ -14,14 +15,16 @@ interface SearchFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "o
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, accessory, ...props }: SearchFieldProps) {
+export function SearchField({ label, placeholder, accessory, ...props }: SearchFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isTextLarge = useIsTextLarge();
   return (
     <FieldFrame isFocused={isFocused}>
       <Icon name="magnify" size={20} color="secondaryText" />
       <PlainInput
         role="searchbox"
         aria-label={label}
+        placeholder={isTextLarge ? "Search" : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

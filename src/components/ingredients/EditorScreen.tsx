@@ -5,13 +5,14 @@ import { QueryFallback } from "../feedback/QueryFallback";
 import { DiscardGuard } from "../forms/DiscardGuard";
 import { Screen } from "../layout/Screen";
 import { ScreenHeader } from "../layout/ScreenHeader";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 
 interface EditorScreenProps {
   title: string;
   /** Completes the labels of the save and delete buttons. */
   noun: "food" | "meal" | "recipe";
   hasChanges: boolean;
-  /** Stays in view above the save button. */
+  /** Stays above the save button. With large text it follows the fields, which it would hide. */
   warning?: ReactNode;
   onSave: () => void;
   onDelete?: () => void;
@@ -28,6 +29,7 @@ export function EditorScreen({
   onDelete,
   children,
 }: EditorScreenProps) {
+  const isTextLarge = useIsTextLarge();
   const deleteButton = onDelete && (
     <IconButton
       icon="trash-can-outline"
@@ -41,12 +43,13 @@ export function EditorScreen({
       header={<ScreenHeader title={title} actions={deleteButton} />}
       footer={
         <>
-          {warning}
+          {!isTextLarge && warning}
           <Button label={`Save ${noun}`} onPress={onSave} />
         </>
       }
     >
       {children}
+      {isTextLarge && warning}
       <DiscardGuard hasChanges={hasChanges} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Icon, type IconName } from "../media/Icon";
 import { IconTile } from "../media/IconTile";
 import { AppText } from "../typography/AppText";
 import { joinNumbersToUnits } from "../typography/noBreakSpace";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { Row } from "./Row";
 
 interface ListRowProps {
@@ -25,10 +26,11 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, value, icon, tone, accessory, isChecked, onPress } = props;
+  const isTextLarge = useIsTextLarge();
   const chevron = onPress && <Icon name="chevron-right" color="secondaryText" />;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} size={36} />}
       <Row spreads wraps style={styles.texts}>
         <View style={styles.titles}>
           <AppText variant="label" color={tone === "error" ? "destructive" : "text"}>

@@ -28,7 +28,7 @@ export function ScreenHeader({ title, isModal, actions }: ScreenHeaderProps) {
       </Row>
       <View style={styles.title}>
         {typeof title === "string" ? (
-          <AppText variant="section" role="heading" numberOfLines={1}>
+          <AppText variant="section" role="heading" align="center" numberOfLines={2}>
             {title}
           </AppText>
         ) : (

@@ -11,6 +11,7 @@ import { ScrollArea } from "@/components/layout/ScrollArea";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { VirtualList } from "@/components/layout/VirtualList";
 import { SectionTitle } from "@/components/typography/SectionTitle";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { CheckInCard } from "@/components/weight/CheckInCard";
 import { WeightSheet } from "@/components/weight/WeightSheet";
 import { WEEKS_PER_PAGE, type ProgressReport } from "@/domain/progress/progressReport";
@@ -23,6 +24,7 @@ import { WeekCard } from "./components/WeekCard";
 import { WeightCard } from "./components/WeightCard";
 
 export function ProgressScreen() {
+  const isTextLarge = useIsTextLarge();
   const today = useToday();
   const [weekCount, setWeekCount] = useState(WEEKS_PER_PAGE);
   const [isLoggingWeight, setIsLoggingWeight] = useState(false);
@@ -41,7 +43,14 @@ export function ProgressScreen() {
       header={
         <TabHeader
           title="Progress"
-          action={<Chip label="Log weight" icon="plus" tone="solid" onPress={logWeight} />}
+          action={
+            <Chip
+              label="Log weight"
+              icon={isTextLarge ? undefined : "plus"}
+              tone="solid"
+              onPress={logWeight}
+            />
+          }
         />
       }
     >

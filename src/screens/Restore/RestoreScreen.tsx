@@ -22,24 +22,22 @@ export function RestoreScreen() {
     <Screen
       header={<ScreenHeader title="Restore" />}
       footer={
-        <>
-          {error && (
-            <Notice
-              tone="error"
-              title="Nothing was changed"
-              message={describeError(error, "This file couldn’t be read.")}
-            />
-          )}
-          <Button
-            label={isPending ? "Checking…" : "Choose a backup file"}
-            icon="file-search-outline"
-            disabled={isPending}
-            ignoresDoubleTap
-            onPress={() => readBackup(null)}
-          />
-        </>
+        <Button
+          label={isPending ? "Checking…" : "Choose a backup file"}
+          icon="file-search-outline"
+          disabled={isPending}
+          ignoresDoubleTap
+          onPress={() => readBackup(null)}
+        />
       }
     >
+      {error && (
+        <Notice
+          tone="error"
+          title="Nothing was changed"
+          message={describeError(error, "This file couldn’t be read.")}
+        />
+      )}
       <StateMessage
         icon="backup-restore"
         title="Bring your diary back"

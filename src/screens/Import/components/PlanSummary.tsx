@@ -5,6 +5,7 @@ import { Divider } from "@/components/layout/Divider";
 import { Row } from "@/components/layout/Row";
 import { IconTile } from "@/components/media/IconTile";
 import { AppText } from "@/components/typography/AppText";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { formatDay, type DayRange } from "@/domain/dates";
 import { formatCount, formatNumber } from "@/domain/format";
 import { getDayRange, type ImportPlan } from "@/domain/import/importPlan";
@@ -31,14 +32,17 @@ function Count({ value, label }: { value: number; label: string }) {
 
 export function PlanSummary({ fileName, plan }: { fileName: string; plan: ImportPlan }) {
   const { entries, weights, skippedRows, existingCount } = plan;
+  const isTextLarge = useIsTextLarge();
   const range = getDayRange([...entries, ...weights]);
   return (
     <Card>
       <Row gap="md">
-        <IconTile
-          icon={range ? "file-check-outline" : "file-outline"}
-          tone={range ? "primary" : "muted"}
-        />
+        {!isTextLarge && (
+          <IconTile
+            icon={range ? "file-check-outline" : "file-outline"}
+            tone={range ? "primary" : "muted"}
+          />
+        )}
         <View style={styles.titles}>
           <AppText variant="section" role="heading">
             {range ? formatDayRange(range) : "Nothing new to add"}

@@ -5,6 +5,7 @@ import { ProgressBar } from "@/components/charts/ProgressBar";
 import { SingleNumberForm } from "@/components/forms/SingleNumberForm";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
 import { formatDay } from "@/domain/dates";
 import {
   calculateTargetProgress,
@@ -43,6 +44,7 @@ export function TargetRow({ target, trend }: TargetRowProps) {
   const { locale } = useServices();
   const { weightUnit } = useFlags();
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = () => setIsEditing(false);
   const saveTarget = useSaveTarget({ onSuccess: closeSheet });
@@ -66,7 +68,7 @@ export function TargetRow({ target, trend }: TargetRowProps) {
         onPress={() => setIsEditing(true)}
       />
       {progress && (
-        <View style={styles.bar}>
+        <View style={[styles.bar, !isTextLarge && styles.iconIndent]}>
           <ProgressBar progress={progress.fraction} color="primary" height={7} />
         </View>
       )}
@@ -94,4 +96,7 @@ export function TargetRow({ target, trend }: TargetRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { marginLeft: 48, marginBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  bar: { marginBottom: SPACING.md },
+  iconIndent: { marginLeft: 48 },
+});

@@ -75,7 +75,6 @@ export function RestoreConfirmation({
             disabled={isPending}
             onPress={() => run(backup)}
           />
-          <TextButton label="Choose another file" disabled={isPending} onPress={onCancel} />
         </>
       }
     >
@@ -130,6 +129,7 @@ export function RestoreConfirmation({
           );
         })}
       </ListCard>
+      <TextButton label="Choose another file" disabled={isPending} onPress={onCancel} />
     </Screen>
   );
 }

@@ -71,7 +71,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.primaryTint,
   },
   stackedRow: { flexDirection: "column", gap: 0 },
-  stackedFigures: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
+  stackedFigures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    alignItems: "baseline",
+    justifyContent: "space-between",
+  },
   names: { flex: 1 },
   figures: { maxWidth: "40%" },
 }));

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { Chip } from "@/components/buttons/Chip";
-import { formatCount } from "@/domain/format";
+import { useIsTextLarge } from "@/components/typography/useIsTextLarge";
+import { formatCount, formatNumber } from "@/domain/format";
 import { useToday } from "@/hooks/useToday";
 import { useCurrentStreak } from "@/queries/streak";
 import { useMilestoneCelebration } from "./useMilestoneCelebration";
@@ -8,6 +9,7 @@ import { useMilestoneCelebration } from "./useMilestoneCelebration";
 export function StreakBadge() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isTextLarge = useIsTextLarge();
   const streak = useCurrentStreak(useToday(), { subscribed: isFocused }).data;
   useMilestoneCelebration(isFocused ? streak : undefined);
   if (!streak) return null;
@@ -16,7 +18,7 @@ export function StreakBadge() {
   return (
     <Chip
       icon="fire"
-      label={label}
+      label={isTextLarge ? formatNumber(streak.dayCount) : label}
       spokenLabel={`Streak, ${label}`}
       tone={streak.dayCount > 0 ? "warning" : "muted"}
       onPress={() => navigation.navigate("Streak")}
