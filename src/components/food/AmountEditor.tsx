@@ -5,7 +5,7 @@ import type { BaseUnit, Unit } from "@/domain/food";
 import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 import type { AmountInput } from "@/hooks/useAmountInput";
 import { SPACING } from "@/theme/tokens";
-import { FONT_FAMILIES } from "@/theme/typography";
+import { COMPACT_FONT_SCALE, FONT_FAMILIES } from "@/theme/typography";
 import { IconButton } from "../buttons/IconButton";
 import { ChipGroup } from "../forms/ChipGroup";
 import { FieldError } from "../forms/FieldError";
@@ -62,14 +62,21 @@ export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditor
             onChangeText={input.setText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.quantity, isTextLarge && styles.scaledQuantity]}
+            style={[
+              styles.quantity,
+              isTextLarge && styles.scaledQuantity,
+              isTextLarge && input.text.length > 3 && styles.longQuantity,
+            ]}
           />
-          {/* With large text, only the selected chip shows the unit. */}
-          {!isTextLarge && (
-            <AppText color="secondaryText" numberOfLines={1} style={styles.unit}>
-              {unitSuffix}
-            </AppText>
-          )}
+          {/* With large text, the selected chip repeats the unit at full size. */}
+          <AppText
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.unit}
+          >
+            {unitSuffix}
+          </AppText>
         </FieldFrame>
         <IconButton
           icon="plus"
@@ -95,7 +102,8 @@ export function AmountEditor({ input, units, baseUnit, autoFocus }: AmountEditor
 const styles = StyleSheet.create({
   frame: { flex: 1, gap: SPACING.sm, paddingLeft: SPACING.xs },
   quantity: { flex: 5, fontSize: 26, fontFamily: FONT_FAMILIES.extraBold, textAlign: "right" },
-  // Five characters still fit at the largest font scale.
-  scaledQuantity: { fontSize: 20, textAlign: "center" },
+  scaledQuantity: { fontSize: 20 },
+  // Four digits still fit at the largest font scale on a 320 pt screen.
+  longQuantity: { minWidth: 110 },
   unit: { flex: 4 },
 });
