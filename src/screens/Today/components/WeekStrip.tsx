@@ -4,7 +4,7 @@ import { Touchable } from "@/components/buttons/Touchable";
 import { AppText } from "@/components/typography/AppText";
 import { formatDay, getWeekRange, listDays, type DayKey } from "@/domain/dates";
 import { formatNumber } from "@/domain/format";
-import { calculateProgress } from "@/domain/goals";
+import { calculateProgress, isOverGoal } from "@/domain/goals";
 import { useToday } from "@/hooks/useToday";
 import { useDayTotals } from "@/queries/entries";
 import { useGoals } from "@/queries/goals";
@@ -52,7 +52,8 @@ interface DayRingProps {
 function DayRing({ day, kcal, isSelected, onPress }: DayRingProps) {
   const { colors } = useTheme();
   const isFuture = day > useToday();
-  const progress = calculateProgress(kcal, useGoals(day).kcal);
+  const { kcal: kcalGoal } = useGoals(day);
+  const progress = calculateProgress(kcal, kcalGoal);
   const ring = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: RING_WIDTH, fill: "none" };
   const label = `${formatDay(day, "EEEE, MMMM d")}, ${formatNumber(kcal)} kcal${isSelected ? ", selected" : ""}`;
   return (
@@ -73,7 +74,7 @@ function DayRing({ day, kcal, isSelected, onPress }: DayRingProps) {
             {progress > 0 && (
               <Circle
                 {...ring}
-                stroke={colors.primary}
+                stroke={isOverGoal(kcal, kcalGoal) ? colors.warning : colors.primary}
                 strokeLinecap="round"
                 strokeDasharray={[progress * CIRCUMFERENCE, CIRCUMFERENCE]}
               />
