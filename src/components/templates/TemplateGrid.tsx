@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { MealSlot } from "@/domain/meals";
 import { filterTemplates, type TemplateFilter } from "@/domain/templates/templateFilters";
 import { useTemplates } from "@/queries/templates";
 import { useServices } from "@/services/ServicesContext";
 import { SPACING } from "@/theme/tokens";
-import { COMPACT_FONT_SCALE } from "@/theme/typography";
 import { QueryFallback } from "../feedback/QueryFallback";
 import { StateMessage } from "../feedback/StateMessage";
 import { CATALOG_UNAVAILABLE_TITLE, CatalogNotice } from "../food/CatalogNotice";
@@ -14,6 +13,7 @@ import { MEAL_OPTIONS } from "../food/MealPicker";
 import { ChipGroup } from "../forms/ChipGroup";
 import type { Option } from "../forms/options";
 import { VirtualList } from "../layout/VirtualList";
+import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { TemplateCard } from "./TemplateCard";
 
 const FILTER_OPTIONS: Option<TemplateFilter>[] = [
@@ -31,7 +31,7 @@ export function TemplateGrid({ slot }: { slot: MealSlot }) {
   const navigation = useNavigation();
   const bundledCount = useServices().mealTemplates.length;
   const query = useTemplates();
-  const columnCount = useWindowDimensions().fontScale > COMPACT_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsTextLarge() ? 1 : 2;
   const [filter, setFilter] = useState<TemplateFilter>("all");
 
   if (!query.data) {

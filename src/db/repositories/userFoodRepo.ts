@@ -2,7 +2,7 @@ import { amountSchema, getDefaultAmount, type Amount, type FoodAmount } from "@/
 import { shiftDay } from "@/domain/dates";
 import type { Food, UserFood } from "@/domain/food";
 import type { MealSlot } from "@/domain/meals";
-import type { SqlExecutor } from "@/services/sql";
+import type { SqlExecutor, SqlRow } from "@/services/sql";
 import { foodsTable } from "../schemas/foodsTable";
 import type { Store } from "../store";
 import { insertRecords, selectRecords } from "../table";
@@ -34,6 +34,12 @@ export function createLastEntryQuery(column: "rowid" | "created_at"): string {
     ${selectLast("= foods.id")}, ${selectLast("IN (foods.id, foods.replaces_food_id)")})`;
 }
 
+/** The amount in a row's entry columns. Null if the row has no entry. */
+export function parseLastAmount(row: SqlRow): Amount | null {
+  const { quantity, unit_label: label, unit_base_amount: baseAmount } = row;
+  return quantity === null ? null : amountSchema.parse({ quantity, unit: { label, baseAmount } });
+}
+
 export async function findUserFood(executor: SqlExecutor, id: string): Promise<UserFood | null> {
   const [food] = await selectRecords(executor, foodsTable, "WHERE id = ?", [id]);
   return food ?? null;
@@ -50,22 +56,14 @@ export async function keepCatalogFoods(transaction: SqlExecutor, foods: readonly
 
 /** The foods in the user database: custom foods, recipes and the catalog foods in use. */
 export function createUserFoodRepo({ database, clock }: Store) {
-  async function getLastAmounts(foods: readonly Food[]): Promise<Map<string, Amount>> {
+  async function getLastAmounts(foods: readonly Food[]): Promise<Map<string, Amount | null>> {
     const rows = await database.queryRows(
       `SELECT foods.id, quantity, unit_label, unit_base_amount
        FROM foods JOIN entries ON entries.rowid = ${createLastEntryQuery("rowid")}
        WHERE foods.id IN (SELECT value FROM json_each(?))`,
       [JSON.stringify(foods.map((food) => food.id))],
     );
-    return new Map(
-      rows.map((row) => [
-        String(row.id),
-        amountSchema.parse({
-          quantity: row.quantity,
-          unit: { label: row.unit_label, baseAmount: row.unit_base_amount },
-        }),
-      ]),
-    );
+    return new Map(rows.map((row) => [String(row.id), parseLastAmount(row)]));
   }
 
   /** Pairs each food with the amount last logged, else one serving. */

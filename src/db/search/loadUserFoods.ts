@@ -1,11 +1,7 @@
-import { amountSchema, getDefaultAmount, type FoodAmount } from "@/domain/amount";
-import type { SqlExecutor, SqlRow } from "@/services/sql";
-import { createLastEntryQuery } from "../repositories/userFoodRepo";
+import { getDefaultAmount, type FoodAmount } from "@/domain/amount";
+import type { SqlExecutor } from "@/services/sql";
+import { createLastEntryQuery, parseLastAmount } from "../repositories/userFoodRepo";
 import { foodsTable } from "../schemas/foodsTable";
-
-function parseLastAmount({ quantity, unit_label: label, unit_base_amount: baseAmount }: SqlRow) {
-  return quantity === null ? null : amountSchema.parse({ quantity, unit: { label, baseAmount } });
-}
 
 /** Reads the foods and their last amounts in one statement. */
 export async function loadUserFoods(database: SqlExecutor, ids: string[]): Promise<FoodAmount[]> {

@@ -3,6 +3,7 @@ import {
   calculateMacroKcal,
   createNutrients,
   MACROS,
+  MAIN_NUTRIENTS,
   scaleNutrients,
   type Macro,
 } from "../nutrients";
@@ -32,14 +33,17 @@ function getKey(word: string): Key {
   return MACROS.find((macro) => macro[0] === word.charAt(0).toLowerCase()) ?? "kcal";
 }
 
+function isValidValue(key: Key, value: number): boolean {
+  return isInRange(value, key === "kcal" ? QUICK_ADD_KCAL_RANGE : QUICK_ADD_MACRO_RANGE);
+}
+
 /** The nutrient values in `text`, and the text around them. Null if a value is invalid. */
 export function extractNutrients(text: string, decimalSeparator: DecimalSeparator) {
   const values: Partial<Record<Key, number>> = {};
   for (const match of text.matchAll(NUTRIENT_VALUE)) {
     const key = getKey(match[2] ?? match[3] ?? "");
     const value = parseNumber(match[1] ?? match[4] ?? "", decimalSeparator);
-    const range = key === "kcal" ? QUICK_ADD_KCAL_RANGE : QUICK_ADD_MACRO_RANGE;
-    if (value === null || key in values || !isInRange(value, range)) return null;
+    if (value === null || key in values || !isValidValue(key, value)) return null;
     values[key] = value;
   }
   const name = text
@@ -56,9 +60,7 @@ function applyCount(quickAdd: QuickAdd, decimalSeparator: DecimalSeparator): Qui
   const [{ amount }] = parseItem(name, decimalSeparator);
   const isCount = amount && (amount.unit === null || amount.unit.kind === "portion");
   const nutrients = scaleNutrients(quickAdd.nutrients, isCount ? amount.quantity : 1);
-  const isValid =
-    isInRange(nutrients.kcal, QUICK_ADD_KCAL_RANGE) &&
-    MACROS.every((macro) => isInRange(nutrients[macro] ?? 0, QUICK_ADD_MACRO_RANGE));
+  const isValid = MAIN_NUTRIENTS.every((key) => isValidValue(key, nutrients[key] ?? 0));
   return isValid ? { name, nutrients } : null;
 }
 
