@@ -1,5 +1,5 @@
 import type { Control } from "react-hook-form";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { UNKNOWN_VALUE } from "@/domain/format";
 import { MACROS, NUTRIENT_LABELS } from "@/domain/nutrients";
 import type { QuickAddFormValues } from "@/domain/forms/quickAddForm";
@@ -7,6 +7,7 @@ import type { QuickAdd } from "@/domain/typedLine/lineInterpretation";
 import { SPACING } from "@/theme/tokens";
 import { FormField } from "../forms/FormField";
 import { Row } from "../layout/Row";
+import { useFontScale } from "../typography/useFontScale";
 
 /** At the default text size. A field that does not fit moves to the next line. */
 const MIN_FIELD_WIDTHS = { main: 130, macro: 80 };
@@ -17,7 +18,7 @@ interface QuickAddFieldsProps {
 }
 
 export function QuickAddFields({ control, autoFocus }: QuickAddFieldsProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const getFieldStyle = (minWidth: number) => ({ flexGrow: 1, flexBasis: minWidth * fontScale });
   return (
     <>

@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { createThemedStyles } from "@/theme/ThemeContext";
 import { RADII, SPACING } from "@/theme/tokens";
 import { Touchable } from "../buttons/Touchable";
 import { Icon, type IconName } from "../media/Icon";
 import { IconTile } from "../media/IconTile";
 import { AppText } from "../typography/AppText";
+import { useFontScale } from "../typography/useFontScale";
 import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { getRadioProps, type Option, type SingleChoiceProps } from "./options";
 
@@ -21,7 +22,7 @@ interface ChoiceCardsProps<Value> extends SingleChoiceProps<Value> {
 export function ChoiceCards<Value>(props: ChoiceCardsProps<Value>) {
   const { label, options, value } = props;
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isTextLarge = useIsTextLarge();
   // Large text widens a half card past 50%, which gives it a row of its own.
   const halfStyle = [styles.half, { width: `${40 * fontScale}%` as const }];

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/theme/tokens";
 import { Row } from "../layout/Row";
 import { AppText } from "../typography/AppText";
+import { useFontScale } from "../typography/useFontScale";
 import { useIsTextLarge } from "../typography/useIsTextLarge";
 import { FieldError } from "./FieldError";
 
@@ -21,7 +22,7 @@ interface FieldRowProps {
 /** A `ListCard` row with a control at its end. The control wraps to its own line when needed. */
 export function FieldRow(props: FieldRowProps) {
   const { title, subtitle, leading, error, controlWidth = 124, children } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.container}>
@@ -37,9 +38,7 @@ export function FieldRow(props: FieldRowProps) {
             ) : null}
           </View>
         </Row>
-        <View style={[styles.control, { width: controlWidth * Math.max(1, fontScale) }]}>
-          {children}
-        </View>
+        <View style={[styles.control, { width: controlWidth * fontScale }]}>{children}</View>
       </Row>
       <FieldError message={error} />
     </View>

@@ -1,12 +1,13 @@
 import { Children, isValidElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useFontScale } from "@/components/typography/useFontScale";
 import { SPACING } from "@/theme/tokens";
 
 const MIN_COLUMN_WIDTH = 116;
 
 /** Fields in two columns, or in one when the text is large. */
 export function FieldGrid({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.grid}>
       {Children.toArray(children)
