@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { pressButton, pressFirstButton } from "../support/actions";
-import { defineScreenshot } from "../support/defineScreenshot";
+import { defineScreenshot, waitUntilIdle } from "../support/defineScreenshot";
 import { openTab } from "../support/navigation";
 
 async function openWaterSheet(page: Page) {
@@ -41,6 +41,8 @@ defineScreenshot("water-goal-reached-fl-oz", { demo: "1" }, async (page) => {
 defineScreenshot("water-undo-full-sheet", { demo: "1" }, async (page) => {
   await page.getByRole("button", { name: "Add 250 ml of water" }).click({ clickCount: 16 });
   await openWaterSheet(page);
+  // A click during the opening animation makes the browser scroll the sheet's container.
+  await waitUntilIdle(page);
   await pressFirstButton(page, /^Remove/);
   await page.getByRole("button", { name: "Undo" }).waitFor();
 });
